@@ -1,0 +1,7 @@
+import { profileSchema } from './profile';
+import { settingsSchema } from './settings';
+
+export const PROFILE_ENTITIES = {
+  profile: { path: 'profiles', owner: 'account', schema: profileSchema },
+  settings: { path: 'settings', owner: 'account', schema: settingsSchema },
+} as const;

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { daySchema } from '../time';
+import { createTextSchema, lengthCmSchema, weightKgSchema } from '../validation';
+
+export const PROFILE_NAME_LENGTH = { min: 1, max: 20 };
+export const PROFILE_TYPES = ['self', 'spouse', 'child', 'pet', 'other'] as const;
+export const SEXES = ['female', 'male'] as const;
+
+export const profileSchema = z.object({
+  name: createTextSchema(PROFILE_NAME_LENGTH),
+  type: z.enum(PROFILE_TYPES),
+  sex: z.enum(SEXES).optional(),
+  birthDate: daySchema.optional(),
+  /** Height in centimetres, keyed by the day on which it was measured. */
+  heightsCm: z.record(z.iso.date(), lengthCmSchema),
+  goalWeightKg: weightKgSchema.optional(),
+  /** The goal's progress bar starts at the weight of this day. */
+  goalSetOn: daySchema.optional(),
+  archived: z.boolean(),
+});
+
+export type Profile = z.infer<typeof profileSchema> & { id: string };
+export type Sex = (typeof SEXES)[number];

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { getHeightCm, getSubject } from '.';
+
+test.each([
+  { type: 'self', birthDate: undefined, category: 'adult' },
+  { type: 'child', birthDate: undefined, category: 'child' },
+  { type: 'self', birthDate: '2010-01-01', category: 'child' },
+  { type: 'child', birthDate: '2000-01-01', category: 'adult' },
+  { type: 'pet', birthDate: '2000-01-01', category: 'pet' },
+])('type $type born $birthDate has category $category', ({ category, ...profile }) => {
+  expect(getSubject({ ...profile, heightsCm: {} }, '2026-05-02').category).toBe(category);
+});
+
+test.each([
+  { day: '2024-01-01', heightCm: 110 },
+  { day: '2025-12-31', heightCm: 110 },
+  { day: '2026-01-01', heightCm: 117 },
+])('a record on $day uses the height $heightCm', ({ day, heightCm }) => {
+  expect(getHeightCm({ heightsCm: { '2026-01-01': 117, '2025-01-01': 110 } }, day)).toBe(heightCm);
+});

@@ -1,0 +1,86 @@
+import { memoize } from 'es-toolkit/function';
+import { z } from 'zod';
+import { type Entity, type EntityKind, getEntityDefinition, isEntityKind } from '../entities';
+import { type Day, getDay, type Timestamp, toEpochMs } from '../time';
+import type { RecordData, SyncRecord } from './sync-record';
+
+interface ListItem {
+  id: string;
+}
+
+/** A list of items is stored as a map by item id, so that it merges per item. */
+type StoredList = Record<string, { position: number }>;
+
+interface CollectionFields {
+  /** Arrays of objects with an `id`. An array of primitives is a single value. */
+  lists: string[];
+  maps: string[];
+}
+
+export interface IndexedValues {
+  profileId: string | null;
+  day: Day | null;
+  timeMs: number | null;
+  lookupKey: string | null;
+}
+
+export const getCollectionFields = memoize((kind: EntityKind): CollectionFields => {
+  const fields = Object.entries<unknown>(getEntityDefinition(kind).schema.shape);
+  const selectNames = (predicate: (schema: unknown) => boolean): string[] =>
+    fields.filter(([, schema]) => predicate(schema)).map(([name]) => name);
+  return {
+    lists: selectNames(
+      (schema) => schema instanceof z.ZodArray && schema.element instanceof z.ZodObject,
+    ),
+    maps: selectNames((schema) => schema instanceof z.ZodRecord || schema instanceof z.ZodObject),
+  };
+});
+
+/** Keeps each stored position where the order allows, so that untouched items are not restamped. */
+export function encodeList(items: ListItem[], storedList: StoredList = {}): StoredList {
+  const list: StoredList = {};
+  let position = -1;
+  for (const { id, ...item } of items) {
+    position = Math.max(position + 1, storedList[id]?.position ?? 0);
+    list[id] = { ...item, position };
+  }
+  return list;
+}
+
+function decodeList(storedList: StoredList = {}): ListItem[] {
+  return Object.entries(storedList)
+    .map(([id, item]) => ({ ...item, id }))
+    .sort((left, right) => left.position - right.position || (left.id < right.id ? -1 : 1))
+    .map(({ position: _position, ...item }) => item);
+}
+
+export function decodeEntity<Kind extends EntityKind>(
+  kind: Kind,
+  id: string,
+  data: RecordData,
+): Entity<Kind> {
+  const { timeField } = getEntityDefinition(kind);
+  const { lists, maps } = getCollectionFields(kind);
+  const entity: RecordData = { ...data, id };
+  for (const field of lists) entity[field] = decodeList(data[field] as StoredList | undefined);
+  for (const field of maps) entity[field] ??= {};
+  const time = timeField && data[timeField];
+  if (typeof time === 'string') entity.day = getDay(time as Timestamp);
+  return entity as Entity<Kind>;
+}
+
+/** The values that both databases index. They are null for a tombstone. */
+export function getIndexedValues({ kind, data }: SyncRecord): IndexedValues {
+  const definition = isEntityKind(kind) ? getEntityDefinition(kind) : undefined;
+  const readString = (field: string | undefined): string | null => {
+    const value = field && data?.[field];
+    return typeof value === 'string' ? value : null;
+  };
+  const time = readString(definition?.timeField) as Timestamp | null;
+  return {
+    profileId: definition?.owner === 'account' ? null : readString('profileId'),
+    day: time && getDay(time),
+    timeMs: time && toEpochMs(time),
+    lookupKey: readString(definition?.lookupField),
+  };
+}

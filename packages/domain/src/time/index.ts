@@ -1,0 +1,3 @@
+export * from './day';
+export * from './timestamp';
+export * from './wall-time';

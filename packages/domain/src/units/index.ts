@@ -1,0 +1,2 @@
+export * from './display-unit';
+export * from './parse-number';
