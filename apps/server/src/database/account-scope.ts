@@ -1,0 +1,60 @@
+import { sql, type Transaction } from 'kysely';
+import { ApiError } from '../http/api-error';
+import type { Database, Tables } from './schema';
+
+/** A transaction in which row-level security exposes only the rows of `accountId`. */
+export interface AccountScope {
+  transaction: Transaction<Tables>;
+  accountId: string;
+  /** The account's version counter. */
+  version: number;
+}
+
+/** An `AccountScope` that holds the account's row lock, so its writes are numbered in commit order. */
+export interface LockedAccountScope extends AccountScope {
+  locked: true;
+}
+
+async function enterScope(
+  transaction: Transaction<Tables>,
+  accountId: string,
+  { lock }: { lock: boolean },
+): Promise<AccountScope> {
+  const account = await transaction
+    .selectFrom('accounts')
+    .select([
+      'version',
+      // A superuser or table owner bypasses row-level security, so the transaction changes role.
+      sql`set_config('role', 'body_health_account', true)`.as('role'),
+      sql`set_config('app.account_id', id::text, true)`.as('account_id'),
+    ])
+    .where('id', '=', accountId)
+    .$if(lock, (query) => query.forNoKeyUpdate())
+    .executeTakeFirst();
+  if (!account)
+    throw new ApiError(401, 'invalid_token', 'The account in the access token does not exist');
+  return { transaction, accountId, version: account.version };
+}
+
+export function withAccount<Result>(
+  db: Database,
+  accountId: string,
+  callback: (scope: AccountScope) => Promise<Result>,
+): Promise<Result> {
+  return db
+    .transaction()
+    .execute(async (transaction) =>
+      callback(await enterScope(transaction, accountId, { lock: false })),
+    );
+}
+
+export function withLockedAccount<Result>(
+  db: Database,
+  accountId: string,
+  callback: (scope: LockedAccountScope) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    const scope = await enterScope(transaction, accountId, { lock: true });
+    return callback({ ...scope, locked: true });
+  });
+}

@@ -1,0 +1,57 @@
+import { getIndexedValues, type RecordKey, type SyncRecord } from '@bht/domain/sync';
+import { sql } from 'kysely';
+import type { AccountScope, LockedAccountScope } from '../../database/account-scope';
+
+export async function selectRecords(scope: AccountScope, keys: RecordKey[]): Promise<SyncRecord[]> {
+  // The lateral join forces one primary-key lookup per key, whatever the table statistics say.
+  const { rows } = await sql<SyncRecord>`
+    select record.* from unnest(${keys.map(({ kind }) => kind)}::text[], ${keys.map(({ id }) => id)}::uuid[]) as key (kind, id),
+    lateral (
+      select kind, id, generation, data, stamps from records
+      where account_id = ${scope.accountId} and kind = key.kind and id = key.id limit 1
+    ) as record
+  `.execute(scope.transaction);
+  return rows;
+}
+
+export function selectProfileRecords(
+  scope: AccountScope,
+  profileIds: string[],
+): Promise<SyncRecord[]> {
+  return scope.transaction
+    .selectFrom('records')
+    .select(['kind', 'id', 'generation', 'data', 'stamps'])
+    .where('account_id', '=', scope.accountId)
+    .where('profile_id', 'in', profileIds)
+    .execute();
+}
+
+/** Stores `records` under the account's next versions, and advances `scope.version`. */
+export async function upsertRecords(
+  scope: LockedAccountScope,
+  records: SyncRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const { accountId, version } = scope;
+  const lastVersion = version + records.length;
+  const indexed = records.map(getIndexedValues);
+  await sql`
+    with counter as (update accounts set version = ${lastVersion} where id = ${accountId}),
+      checkpoint as (insert into commits (account_id, version) values (${accountId}, ${lastVersion}))
+    insert into records (account_id, version, kind, id, generation, profile_id, day, data, stamps)
+    select ${accountId}, ${version}::bigint + ordinal, kind, id, generation, profile_id, day, data::json, stamps::json
+    from unnest(
+      ${records.map(({ kind }) => kind)}::text[],
+      ${records.map(({ id }) => id)}::uuid[],
+      ${records.map(({ generation }) => generation)}::integer[],
+      ${indexed.map(({ profileId }) => profileId)}::uuid[],
+      ${indexed.map(({ day }) => day)}::text[],
+      ${records.map(({ data }) => data && JSON.stringify(data))}::text[],
+      ${records.map(({ stamps }) => JSON.stringify(stamps))}::text[]
+    ) with ordinality as input (kind, id, generation, profile_id, day, data, stamps, ordinal)
+    on conflict (account_id, kind, id) do update set
+      (version, generation, profile_id, day, data, stamps) =
+      (excluded.version, excluded.generation, excluded.profile_id, excluded.day, excluded.data, excluded.stamps)
+  `.execute(scope.transaction);
+  scope.version = lastVersion;
+}

@@ -1,0 +1,53 @@
+import {
+  MAX_PUSH_BYTES,
+  MAX_PUSH_RECORDS,
+  type PushResponse,
+  validateRecord,
+} from '@bht/domain/sync';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { withAccount, withLockedAccount } from '../../database/account-scope';
+import type { Database } from '../../database/schema';
+import { assertKnownCheckpoint, checkpointSchema, findCheckpoint } from './checkpoints';
+import { selectPullPage } from './pull-page';
+import { writeRecords } from './write-records';
+
+const pushBody = z.object({
+  checkpoint: checkpointSchema.nullish(),
+  records: z.array(z.unknown()).max(MAX_PUSH_RECORDS),
+});
+
+const pullQuery = z.object({
+  checkpoint: checkpointSchema.optional(),
+  since: z.coerce.number().int().nonnegative().default(0),
+});
+
+export const syncRoutes: FastifyPluginAsyncZod<{ db: Database }> = async (app, { db }) => {
+  app.post('/sync/push', {
+    bodyLimit: MAX_PUSH_BYTES,
+    schema: { body: pushBody },
+    handler: ({ accountId, body }): Promise<PushResponse> => {
+      const results = body.records.map(validateRecord);
+      const records = results.flatMap((result) => (result.valid ? result.record : []));
+      const rejections = results.flatMap((result, index) =>
+        result.valid ? [] : { index, reason: result.reason },
+      );
+      return withLockedAccount(db, accountId, async (scope) => {
+        await assertKnownCheckpoint(scope, body.checkpoint);
+        await writeRecords(scope, records);
+        return { checkpoint: await findCheckpoint(scope, scope.version), rejections };
+      });
+    },
+  });
+
+  app.get('/sync/pull', {
+    schema: { querystring: pullQuery },
+    handler: async ({ accountId, query }, reply) => {
+      const page = await withAccount(db, accountId, async (scope) => {
+        await assertKnownCheckpoint(scope, query.checkpoint);
+        return selectPullPage(scope, query.since);
+      });
+      return reply.type('application/json').send(page);
+    },
+  });
+};

@@ -1,0 +1,67 @@
+import {
+  createCascadeTombstone,
+  getIndexedValues,
+  mergeRecords,
+  serializeRecordKey,
+  type SyncRecord,
+} from '@bht/domain/sync';
+import { isEqual, uniq } from 'es-toolkit';
+import type { LockedAccountScope } from '../../database/account-scope';
+import { selectProfileRecords, selectRecords, upsertRecords } from './record-table';
+
+type RecordMap = Map<string, SyncRecord>;
+
+function listDeletedProfileIds(records: SyncRecord[]): string[] {
+  return records.filter(({ kind, data }) => kind === 'profile' && !data).map(({ id }) => id);
+}
+
+function mergeIncoming(stored: RecordMap, incoming: SyncRecord[]): RecordMap {
+  const merged: RecordMap = new Map();
+  for (const record of incoming) {
+    const key = serializeRecordKey(record);
+    const current = merged.get(key) ?? stored.get(key);
+    merged.set(key, current ? mergeRecords(current, record) : record);
+  }
+  return merged;
+}
+
+/** Replaces with a tombstone each record in `merged` whose profile is deleted. */
+async function deleteLateArrivals(
+  scope: LockedAccountScope,
+  merged: RecordMap,
+): Promise<SyncRecord[]> {
+  const records = [...merged.values()];
+  const profileIds = records.map((record) => getIndexedValues(record).profileId);
+  const profileKeys = uniq(profileIds).flatMap((id) => (id ? { kind: 'profile', id } : []));
+  if (profileKeys.length === 0) return records;
+
+  const storedProfiles = await selectRecords(scope, profileKeys);
+  const unchangedProfiles = storedProfiles.filter(
+    (profile) => !merged.has(serializeRecordKey(profile)),
+  );
+  const deletedIds = new Set(listDeletedProfileIds([...unchangedProfiles, ...records]));
+  return records.map((record, index) =>
+    deletedIds.has(profileIds[index] ?? '') ? createCascadeTombstone(record) : record,
+  );
+}
+
+/** The only write path for records: both push and the REST routes call it. */
+export async function writeRecords(
+  scope: LockedAccountScope,
+  incoming: SyncRecord[],
+): Promise<void> {
+  const storedRecords = await selectRecords(scope, incoming);
+  const stored: RecordMap = new Map(
+    storedRecords.map((record) => [serializeRecordKey(record), record]),
+  );
+  const results = await deleteLateArrivals(scope, mergeIncoming(stored, incoming));
+  const changed = results.filter(
+    (record) => !isEqual(record, stored.get(serializeRecordKey(record))),
+  );
+  await upsertRecords(scope, changed);
+
+  const deletedProfileIds = listDeletedProfileIds(changed);
+  if (deletedProfileIds.length === 0) return;
+  const orphans = await selectProfileRecords(scope, deletedProfileIds);
+  await upsertRecords(scope, orphans.map(createCascadeTombstone));
+}

@@ -1,0 +1,9 @@
+import type { Migration } from 'kysely/migration';
+import { accountsMigration } from './001-accounts';
+import { recordsMigration } from './002-records';
+
+/** Applied in the order of their keys. A released migration is never edited. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': accountsMigration,
+  '002-records': recordsMigration,
+};
