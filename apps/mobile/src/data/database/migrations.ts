@@ -1,0 +1,23 @@
+/** `user_version` counts the applied entries. A released entry is never edited. */
+export const MIGRATIONS: string[][] = [
+  [
+    `create table records (
+      kind text not null,
+      id text not null,
+      generation integer not null,
+      data text,
+      stamps text not null,
+      profile_id text,
+      day text,
+      time_ms integer,
+      lookup_key text,
+      dirty_revision integer not null,
+      rejection text,
+      primary key (kind, id)
+    )`,
+    'create index records_by_profile on records (kind, profile_id, day, time_ms, id) where data is not null',
+    'create index records_by_lookup_key on records (kind, lookup_key, profile_id, day, time_ms, id) where lookup_key is not null',
+    'create index records_outbox on records (profile_id) where dirty_revision > 0',
+    'create table preferences (key text primary key, value text not null)',
+  ],
+];

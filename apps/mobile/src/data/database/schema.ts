@@ -1,0 +1,26 @@
+import type { Day } from '@bht/domain/time';
+import type { Kysely } from 'kysely';
+
+export interface RecordRow {
+  kind: string;
+  id: string;
+  generation: number;
+  /** JSON, or null in a tombstone. */
+  data: string | null;
+  stamps: string;
+  profile_id: string | null;
+  day: Day | null;
+  time_ms: number | null;
+  lookup_key: string | null;
+  /** The number of local edits since the last acknowledgement. Rows above 0 are the outbox. */
+  dirty_revision: number;
+  /** Why the server refused the current revision. */
+  rejection: string | null;
+}
+
+export interface Tables {
+  records: RecordRow;
+  preferences: { key: string; value: string };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,17 @@
+export * from './api/errors';
+export * from './hooks/use-command';
+export * from './hooks/use-preference';
+export * from './hooks/use-services';
+export * from './hooks/use-settings';
+export * from './hooks/use-store-query';
+export * from './hooks/use-today';
+export * from './services';
+export * from './session/session';
+export * from './store/preferences';
+export type * from './store/reader';
+export type * from './store/store';
+export type * from './store/writer';
+export * from './sync/outbox';
+export * from './sync/sync-state';
+export * from './hooks/use-task-loop';
+export * from './sync/task-loop';

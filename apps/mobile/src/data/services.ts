@@ -1,0 +1,24 @@
+import type { Ports } from '../ports';
+import { openSession, type Session } from './session/session';
+import { openStore, type Store } from './store/store';
+import { syncRecords } from './sync/sync-records';
+import { createTaskLoop, type TaskLoop } from './sync/task-loop';
+
+const SYNC_INTERVAL_MS = 30_000;
+
+/** The ports and the long-lived objects built on them. Commands take this as their first argument. */
+export interface Services extends Ports {
+  store: Store;
+  session: Session;
+  recordSync: TaskLoop;
+}
+
+export async function createServices(ports: Ports): Promise<Services> {
+  const store = await openStore(ports);
+  const session = await openSession(ports, store);
+  const recordSync = createTaskLoop(
+    () => syncRecords(store, session.getApi(), ports.clock),
+    SYNC_INTERVAL_MS,
+  );
+  return { ...ports, store, session, recordSync };
+}

@@ -1,0 +1,40 @@
+import { formatQuantity } from '@bht/domain/units';
+import Flag from 'lucide-react-native/icons/flag';
+import { type ReactNode, useState } from 'react';
+import { Card, IconBadge, ListCard, ListRow } from '../../ui';
+import type { HomeCardProps } from '../feature';
+import { useUnits } from '../profiles';
+import { GoalSheet } from './goal-sheet';
+import { GoalSummary } from './goal-summary';
+import { useLatestReading } from './queries';
+import { t } from './strings';
+
+export function GoalCard({ profile, day }: HomeCardProps): ReactNode {
+  const units = useUnits(profile);
+  const record = useLatestReading(profile.id, day);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
+  const goalKg = profile.goalWeightKg;
+
+  return (
+    <>
+      {record && goalKg ? (
+        <Card gap={4} onPress={openSheet}>
+          <GoalSummary profile={profile} day={day} currentKg={record.weightKg} goalKg={goalKg} />
+        </Card>
+      ) : (
+        <ListCard>
+          <ListRow
+            leading={<IconBadge icon={Flag} shape="circle" />}
+            title={
+              goalKg ? t('goal', { weight: formatQuantity(goalKg, units.weight) }) : t('setGoal')
+            }
+            caption={t(goalKg ? 'goalNeedsWeight' : 'setGoalCaption')}
+            onPress={openSheet}
+          />
+        </ListCard>
+      )}
+      {isSheetOpen && <GoalSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

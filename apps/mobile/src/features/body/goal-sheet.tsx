@@ -1,0 +1,50 @@
+import type { Profile } from '@bht/domain/profiles';
+import { WEIGHT_RANGE_KG, weightKgSchema } from '@bht/domain/validation';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useCommand } from '../../data';
+import { Button, NumberField, Sheet, useFormField } from '../../ui';
+import { useUnits } from '../profiles';
+import { saveGoalWeight } from './commands';
+import { t } from './strings';
+
+const formSchema = z.object({ goalWeightKg: weightKgSchema.nullable() });
+
+export function GoalSheet({
+  profile,
+  onClose,
+}: {
+  profile: Profile;
+  onClose: () => void;
+}): ReactNode {
+  const units = useUnits(profile);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { goalWeightKg: profile.goalWeightKg ?? null },
+  });
+  const goalWeight = useFormField(control, 'goalWeightKg');
+  const save = useCommand(saveGoalWeight, { onSuccess: onClose });
+  const submitForm = (): void =>
+    void handleSubmit((values) => save.run({ ...values, profileId: profile.id }))();
+  return (
+    <Sheet
+      title={t('setGoal')}
+      subtitle={profile.name}
+      onClose={onClose}
+      footer={<Button grow label={t('save')} onPress={submitForm} />}
+    >
+      <NumberField
+        {...goalWeight}
+        large
+        autoFocus
+        label={t('goalWeight')}
+        hint={t('goalHint')}
+        unit={units.weight}
+        range={WEIGHT_RANGE_KG}
+        onSubmitEditing={submitForm}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Plus from 'lucide-react-native/icons/plus';
+import Weight from 'lucide-react-native/icons/weight';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useToday } from '../../data';
+import { useNavigator } from '../../navigation';
+import {
+  Column,
+  formatRelativeDay,
+  formatTime,
+  HeroCard,
+  Icon,
+  IconButton,
+  RecordNowButton,
+  Row,
+  Text,
+} from '../../ui';
+import type { HomeCardProps } from '../feature';
+import { useLatestReading } from './queries';
+import { ScaleArtwork } from './scale-artwork';
+import { t } from './strings';
+import { WeightEntrySheet } from './weight-entry-sheet';
+import { WeightSummary } from './weight-summary';
+
+function CardTitle({ caption }: { caption?: string }): ReactNode {
+  return (
+    <Row wrap gap={6} style={{ flexGrow: 1, flexShrink: 1 }}>
+      <Icon icon={Weight} size={16} />
+      <Text variant="label">{t('weight')}</Text>
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+    </Row>
+  );
+}
+
+function Welcome({ name, onRecord }: { name: string; onRecord: () => void }): ReactNode {
+  return (
+    <Row gap={16}>
+      <Column grow gap={12} align="flex-start">
+        <CardTitle />
+        <Column gap={2} style={{ alignSelf: 'stretch' }}>
+          <Text variant="heading">{t('welcome', { name })}</Text>
+          <Text variant="caption" color="muted">
+            {t('welcomePrompt')}
+          </Text>
+        </Column>
+        <RecordNowButton title={t('weight')} variant="strong" onPress={onRecord} />
+      </Column>
+      <View style={{ marginRight: 8, transform: [{ rotate: '8deg' }] }}>
+        <ScaleArtwork size={108} />
+      </View>
+    </Row>
+  );
+}
+
+export function WeightCard({ profile, day }: HomeCardProps): ReactNode {
+  const { open } = useNavigator();
+  const today = useToday();
+  const record = useLatestReading(profile.id, day);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openScale = (): void => open('ScaleMeasure');
+
+  return (
+    <HeroCard role="group" aria-label={t('weight')} gap={0}>
+      {record ? (
+        <>
+          <Row style={{ marginTop: -10, marginRight: -10 }}>
+            <CardTitle
+              caption={
+                record.day === day
+                  ? formatTime(record.measuredAt)
+                  : formatRelativeDay(record.day, today)
+              }
+            />
+            <IconButton
+              icon={Bluetooth}
+              label={t('measureWithScale')}
+              fill="tint"
+              size={32}
+              onPress={openScale}
+            />
+            <IconButton
+              icon={Plus}
+              label={t('addWeight')}
+              fill="strong"
+              size={32}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </Row>
+          <WeightSummary profile={profile} record={record} />
+        </>
+      ) : (
+        <Welcome name={profile.name} onRecord={() => setIsSheetOpen(true)} />
+      )}
+      {isSheetOpen && (
+        <WeightEntrySheet
+          profile={profile}
+          day={day}
+          onUseScale={openScale}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </HeroCard>
+  );
+}

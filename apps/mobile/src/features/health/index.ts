@@ -1,0 +1,2 @@
+export { deleteFromHealth, writeToHealth } from './health-export';
+export { linkHealthProfile } from './health-link';

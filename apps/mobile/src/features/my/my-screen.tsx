@@ -1,0 +1,49 @@
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { ACCOUNT, usePreference } from '../../data';
+import { AppMark, Column, EmptyState, ListCard, ListRow, Screen, TabHeader, Text } from '../../ui';
+import { type SettingsRow, useFeatures } from '../feature';
+import { t } from './strings';
+
+const SECTIONS: SettingsRow['section'][] = ['family', 'preferences', 'data', 'help', 'account'];
+
+function SettingsSection({ section }: { section: SettingsRow['section'] }): ReactNode {
+  const rows = useFeatures()
+    .flatMap(({ settingsRows = [] }) => settingsRows)
+    .filter((row) => row.section === section);
+  if (rows.length === 0) return null;
+  return (
+    <Column gap={6}>
+      <Text role="heading" variant="label" color="muted" style={{ paddingLeft: 4, paddingTop: 4 }}>
+        {t(section)}
+      </Text>
+      <ListCard>
+        {rows.map(({ id, Component }) => (
+          <Component key={id} />
+        ))}
+      </ListCard>
+    </Column>
+  );
+}
+
+export function MyScreen(): ReactNode {
+  const account = usePreference(ACCOUNT);
+  return (
+    <Screen header={<TabHeader title={t('my')} />}>
+      <ListCard>
+        <ListRow
+          leading={<AppMark size={40} />}
+          title={account?.email ?? t('appleAccount')}
+          caption={t('signedIn')}
+        />
+      </ListCard>
+      {SECTIONS.map((section) => (
+        <SettingsSection key={section} section={section} />
+      ))}
+    </Screen>
+  );
+}
+
+export function MyDefaultDetail(): ReactNode {
+  return <EmptyState icon={Settings} title={t('detailTitle')} message={t('detailMessage')} />;
+}

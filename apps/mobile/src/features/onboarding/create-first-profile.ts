@@ -1,0 +1,14 @@
+import { saveSettings, type Services } from '../../data';
+import { linkHealthProfile } from '../health';
+import { createProfile, type ProfileFormResult } from '../profiles';
+
+export function createFirstProfile(
+  { store, clock }: Services,
+  { values, unitSettings }: ProfileFormResult,
+): Promise<void> {
+  return store.write(async (writer) => {
+    const profileId = await createProfile(writer, values, clock.now());
+    await saveSettings(writer, unitSettings);
+    if (values.type !== 'pet') await linkHealthProfile(writer, profileId);
+  });
+}

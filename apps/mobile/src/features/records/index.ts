@@ -1,0 +1,15 @@
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import type { Feature } from '../feature';
+import { RecordsEmptyState, RecordsScreen } from './records-screen';
+import { t } from './strings';
+
+export const recordsFeature: Feature = {
+  name: 'records',
+  tab: {
+    name: 'Records',
+    label: t('title'),
+    icon: NotebookText,
+    Screen: RecordsScreen,
+    DefaultDetail: RecordsEmptyState,
+  },
+};

@@ -1,0 +1,18 @@
+import type { Dialect } from 'kysely';
+import type { HealthPlatform } from './health';
+import type { Radio } from './radio';
+import type { Clock, Haptics, Linking, Network, Secrets } from './system';
+
+/** Everything that the app needs from its device. An entry point supplies all of it. */
+export interface Ports {
+  apiUrl: string;
+  clock: Clock;
+  database: Dialect;
+  generateId: () => string;
+  haptics: Haptics;
+  health: HealthPlatform;
+  linking: Linking;
+  network: Network;
+  radio: Radio;
+  secrets: Secrets;
+}

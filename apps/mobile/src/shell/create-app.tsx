@@ -1,0 +1,47 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentType, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { type Feature, FeaturesContext } from '../features/feature';
+import type { Ports } from '../ports';
+import { Boundary, ToastHost, WindowLayoutProvider } from '../ui';
+import { AccountGate } from './account-gate';
+import { FEATURES } from './features';
+import { createQueryClient } from './query-client';
+import { ServicesProvider } from './services-provider';
+
+/** `additionalFeatures` lets an entry point add its own, as the preview does for its panel. */
+export function createApp(ports: Ports, additionalFeatures: Feature[] = []): ComponentType {
+  const queryClient = createQueryClient();
+  const features = [...FEATURES, ...additionalFeatures];
+
+  return function App(): ReactNode {
+    const [areFontsLoaded, fontError] = useFonts({
+      Inter_500Medium,
+      Inter_600SemiBold,
+      Inter_700Bold,
+    });
+    if (!areFontsLoaded && !fontError) return null;
+    return (
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <FeaturesContext value={features}>
+            <WindowLayoutProvider>
+              <StatusBar style="auto" />
+              <Boundary>
+                <ServicesProvider ports={ports}>
+                  <AccountGate />
+                </ServicesProvider>
+              </Boundary>
+              <ToastHost />
+            </WindowLayoutProvider>
+          </FeaturesContext>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    );
+  };
+}

@@ -1,0 +1,97 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { Touchable } from '../buttons/touchable';
+import { Column, Row } from '../layout/stack';
+import { useTheme } from '../theme/theme';
+import type { Tone } from '../theme/tokens';
+import { Icon, IconBadge } from './icon';
+import { Text } from './text';
+
+interface ListRowProps {
+  title: string;
+  caption?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Replaces `icon`. */
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the row. Replaces the chevron. */
+  value?: ReactNode;
+  /** A control of its own, outside the row's press target. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  caption,
+  icon,
+  tone,
+  leading,
+  value,
+  action,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      <Column grow>
+        <Text variant="row">{title}</Text>
+        {caption ? (
+          <Text variant="caption" color="muted">
+            {caption}
+          </Text>
+        ) : null}
+      </Column>
+      {value ?? (onPress && !action && <Icon icon={ChevronRight} color="muted" />)}
+    </>
+  );
+  return (
+    <Row gap={8}>
+      {onPress ? (
+        <Touchable style={styles.content} onPress={onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'caption' | 'icon' | 'tone'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme(row.tone);
+  return (
+    <ListRow
+      {...row}
+      action={
+        <Switch
+          aria-label={row.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          trackColor={{ true: colors.glow, false: colors.line }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 60,
+    paddingVertical: 10,
+  },
+});

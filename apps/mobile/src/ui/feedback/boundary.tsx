@@ -1,0 +1,43 @@
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '../buttons/button';
+import { t } from '../strings';
+import { useTheme } from '../theme/theme';
+import { EmptyState } from './empty-state';
+
+export function LoadingState(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      color={colors.strong}
+      style={{ flexGrow: 1, padding: 24 }}
+    />
+  );
+}
+
+interface BoundaryProps {
+  onGoBack?: () => void;
+  children: ReactNode;
+}
+
+/** Shows the loading state while `children` suspend, and the error state if they throw. */
+export function Boundary({ onGoBack, children }: BoundaryProps): ReactNode {
+  const { reset } = useQueryErrorResetBoundary();
+  return (
+    <ErrorBoundary
+      onReset={reset}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <EmptyState icon={TriangleAlert} title={t('errorTitle')} message={t('errorBody')}>
+          <Button label={t('tryAgain')} onPress={resetErrorBoundary} />
+          {onGoBack && <Button variant="plain" label={t('goBack')} onPress={onGoBack} />}
+        </EmptyState>
+      )}
+    >
+      <Suspense fallback={<LoadingState />}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}

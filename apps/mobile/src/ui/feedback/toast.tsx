@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Touchable } from '../buttons/touchable';
+import { Text } from '../display/text';
+import { Row } from '../layout/stack';
+import { t } from '../strings';
+import { useTheme } from '../theme/theme';
+import { GUTTER, HEIGHT, RADIUS } from '../theme/tokens';
+
+const VISIBLE_MS = 6000;
+const FOOTER_CLEARANCE = 88;
+
+interface ToastOptions {
+  onUndo?: () => void;
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({ type: 'message', text1: message, props: options, visibilityTime: VISIBLE_MS });
+}
+
+export function showFailureToast(): void {
+  showToast(t('saveFailed'));
+}
+
+function ToastBar({
+  text1,
+  isVisible,
+  hide,
+  props: { onUndo },
+}: ToastConfigParams<ToastOptions>): ReactNode {
+  const { colors } = useTheme();
+  if (!isVisible) return null;
+  return (
+    <Row role="status" style={[styles.bar, { backgroundColor: colors.ink }]}>
+      <Text color="on" grow style={styles.message}>
+        {text1}
+      </Text>
+      {onUndo && (
+        <Touchable
+          style={styles.undo}
+          onPress={() => {
+            hide();
+            onUndo();
+          }}
+        >
+          <Text variant="row" color="on">
+            {t('undo')}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: (params: ToastConfigParams<ToastOptions>) => <ToastBar {...params} />,
+};
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { width: '92%', maxWidth: 440, borderRadius: RADIUS.tile },
+  message: { paddingHorizontal: GUTTER, paddingVertical: 14 },
+  undo: { minHeight: HEIGHT.touchTarget, justifyContent: 'center', paddingHorizontal: GUTTER },
+});

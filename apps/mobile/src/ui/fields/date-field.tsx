@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from 'react';
+import { Column, Row } from '../layout/stack';
+import { t } from '../strings';
+import { Field, type FieldProps } from './field';
+import { Input, type InputProps } from './text-field';
+
+const PARTS = [
+  { name: 'day', maxLength: 2 },
+  { name: 'month', maxLength: 2 },
+  { name: 'year', maxLength: 4 },
+] as const;
+
+type DateParts = Record<(typeof PARTS)[number]['name'], string>;
+
+interface DateFieldProps extends FieldProps, Pick<InputProps, 'ref'> {
+  /** The initial `YYYY-MM-DD`, or null for blank. */
+  value: string | null;
+  /** Receives unvalidated text; the form's schema checks it. */
+  onChange: (value: string | null) => void;
+}
+
+function splitDate(value: string | null): DateParts {
+  const [year = '', month = '', day = ''] = value?.split('-') ?? [];
+  return { day, month, year };
+}
+
+/** A typed date, for dates too distant for a calendar. Three boxes leave no doubt about the order. */
+export function DateField({ value, onChange, ref, ...field }: DateFieldProps): ReactNode {
+  const [parts, setParts] = useState(() => splitDate(value));
+
+  function changeParts(nextParts: DateParts): void {
+    const { day, month, year } = nextParts;
+    setParts(nextParts);
+    onChange(
+      day || month || year ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}` : null,
+    );
+  }
+
+  return (
+    <Field {...field}>
+      <Row gap={8}>
+        {PARTS.map(({ name, maxLength }, index) => (
+          <Column key={name} grow>
+            <Input
+              ref={index === 0 ? ref : undefined}
+              inputMode="numeric"
+              label={`${field.label}: ${t(name)}`}
+              placeholder={t(name)}
+              maxLength={maxLength}
+              invalid={field.error !== undefined}
+              value={parts[name]}
+              onChange={(text) => changeParts({ ...parts, [name]: text.trim() })}
+            />
+          </Column>
+        ))}
+      </Row>
+    </Field>
+  );
+}

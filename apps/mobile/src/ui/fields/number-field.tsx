@@ -1,0 +1,85 @@
+import {
+  type DisplayUnit,
+  formatRangeLimits,
+  parseQuantity,
+  splitQuantity,
+} from '@bht/domain/units';
+import type { NumberRange } from '@bht/domain/validation';
+import { isEqual } from 'es-toolkit/predicate';
+import { type ReactNode, useState } from 'react';
+import { Column, Row } from '../layout/stack';
+import { t } from '../strings';
+import { Field, type FieldProps } from './field';
+import { Input, type InputProps } from './text-field';
+
+interface NumberFieldProps
+  extends
+    FieldProps,
+    Pick<InputProps, 'autoFocus' | 'large' | 'onSubmitEditing' | 'placeholder' | 'ref'> {
+  /** In stored (metric) units. Null is blank, and NaN is text that is not a number. */
+  value: number | null;
+  /** Called only when the user types, so reopening and saving never changes a stored value. */
+  onChange: (value: number | null) => void;
+  unit: DisplayUnit;
+  /** In stored units. */
+  range: NumberRange;
+  /** Shows a message that names `range`. */
+  invalid?: boolean;
+}
+
+/** The one input for numbers. It accepts a decimal comma or point, and compound units. */
+export function NumberField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  unit,
+  range,
+  invalid,
+  autoFocus,
+  ref,
+  ...input
+}: NumberFieldProps): ReactNode {
+  const [typed, setTyped] = useState<{
+    texts: string[];
+    value: number | null;
+    unit: DisplayUnit;
+  }>();
+  const parts = splitQuantity(value ?? 0, unit);
+  // Typed text is kept verbatim until `value` or `unit` changes from outside.
+  const isTypedCurrent = typed && Object.is(typed.value, value) && isEqual(typed.unit, unit);
+  const texts = isTypedCurrent
+    ? typed.texts
+    : parts.map(({ text }) => (Number.isFinite(value) ? text : ''));
+  const message = error ?? (invalid ? t('rangeError', formatRangeLimits(range, unit)) : undefined);
+
+  function changeText(index: number, text: string): void {
+    const nextTexts = texts.with(index, text);
+    const nextValue = parseQuantity(nextTexts, unit);
+    setTyped({ texts: nextTexts, value: nextValue, unit });
+    onChange(nextValue);
+  }
+
+  return (
+    <Field label={label} hint={hint} error={message}>
+      <Row gap={8}>
+        {parts.map(({ symbol }, index) => (
+          <Column key={symbol} grow>
+            <Input
+              {...input}
+              {...(index === 0 && { autoFocus, ref })}
+              selectTextOnFocus
+              inputMode="decimal"
+              label={parts.length > 1 ? `${label} (${symbol})` : label}
+              suffix={symbol}
+              invalid={message !== undefined}
+              value={texts[index] ?? ''}
+              onChange={(text) => changeText(index, text)}
+            />
+          </Column>
+        ))}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,89 @@
+import { createContext, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Boundary } from '../feedback/boundary';
+import { ToneContext, useTheme } from '../theme/theme';
+import { CARD_GAP, GUTTER, type Tone } from '../theme/tokens';
+import { HeroSurface } from './card';
+
+const NARROW_CONTENT_WIDTH = 480;
+
+/** True above the tab bar, which already covers the bottom safe area. */
+export const HasTabBarContext = createContext(false);
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  tone?: Tone | 'hero';
+  /** Set to false when `children` is a list that scrolls itself. */
+  scroll?: boolean;
+  /** Limits the width on a tablet, for a screen outside the two panes. */
+  narrow?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  tone = 'body',
+  scroll = true,
+  narrow,
+  children,
+}: ScreenProps): ReactNode {
+  const { colors } = useTheme('neutral');
+  const insets = useSafeAreaInsets();
+  const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
+  const Surface = tone === 'hero' ? HeroSurface : View;
+  const widthStyle = narrow && styles.narrow;
+  const footerSurface = tone !== 'hero' && {
+    backgroundColor: colors.card,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+  };
+
+  return (
+    <ToneContext value={tone}>
+      <Surface style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.page }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {header ? <View style={[styles.header, widthStyle]}>{header}</View> : null}
+          <Boundary>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[
+                  styles.content,
+                  widthStyle,
+                  { paddingBottom: GUTTER + (footer ? 0 : bottomInset) },
+                ]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+          </Boundary>
+          {footer ? (
+            <View style={[footerSurface, { paddingBottom: bottomInset }]}>
+              <View style={[styles.footer, widthStyle]}>{footer}</View>
+            </View>
+          ) : null}
+        </KeyboardAvoidingView>
+      </Surface>
+    </ToneContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
+  content: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: GUTTER, paddingTop: 2 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CARD_GAP,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+  },
+  narrow: { width: '100%', maxWidth: NARROW_CONTENT_WIDTH, alignSelf: 'center' },
+});
