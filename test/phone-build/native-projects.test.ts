@@ -1,0 +1,69 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { MOBILE_DIRECTORY, runExpo } from './run-expo';
+
+const readProjectFile = (path) => readFileSync(join(MOBILE_DIRECTORY, path), 'utf8');
+const listMatches = (text, pattern) =>
+  Array.from(text.matchAll(pattern), ([, match]) => match).sort();
+const packageJson = readProjectFile('package.json');
+
+beforeAll(() => runExpo(['prebuild', '--no-install']));
+afterAll(() => {
+  // Prebuild adds run scripts to package.json.
+  writeFileSync(join(MOBILE_DIRECTORY, 'package.json'), packageJson);
+  for (const platform of ['ios', 'android'])
+    rmSync(join(MOBILE_DIRECTORY, platform), { recursive: true, force: true });
+});
+
+test('iOS has a usage description for each permission in use and no other', () => {
+  expect(
+    listMatches(
+      readProjectFile('ios/BodyHealthTracker/Info.plist'),
+      /<key>NS(\w+)UsageDescription/g,
+    ),
+  ).toEqual([
+    'BluetoothAlways',
+    'HealthShare',
+    'HealthUpdate',
+    // The development client declares this, and removes it from release builds.
+    'LocalNetwork',
+  ]);
+});
+
+test('iOS has the entitlements in use and no other', () => {
+  expect(
+    listMatches(
+      readProjectFile('ios/BodyHealthTracker/BodyHealthTracker.entitlements'),
+      /<key>(.+)<\/key>/g,
+    ),
+  ).toEqual(['com.apple.developer.healthkit']);
+});
+
+test('Android requests the permissions in use and no other', () => {
+  const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+  expect(
+    listMatches(
+      manifest,
+      /<uses-permission\S* android:name="android\.permission\.([\w.]+)"(?![^>]*"remove")/g,
+    ),
+  ).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
+    'BLUETOOTH_CONNECT',
+    'BLUETOOTH_SCAN',
+    'INTERNET',
+    'VIBRATE',
+    'health.WRITE_BODY_FAT',
+    'health.WRITE_LEAN_BODY_MASS',
+    'health.WRITE_WEIGHT',
+  ]);
+});
+
+test('Android excludes the app from backups', () => {
+  expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(
+    'android:allowBackup="false"',
+  );
+});
