@@ -5,6 +5,7 @@ import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { createDatabaseIfMissing } from './database-admin';
 import { type MailInbox, startMailInbox } from './mail-inbox';
+import { openFoodFactsRoutes } from './open-food-facts-routes';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -38,6 +39,7 @@ export async function createDevServer(
     origin: LOOPBACK_ORIGIN,
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
   });
+  await app.register(openFoodFactsRoutes, { prefix: '/dev/open-food-facts' });
   app.get('/dev/inbox', () => inbox.messages.slice(0, 50));
   app.addHook('onClose', async () => {
     await inbox.close();

@@ -8,6 +8,12 @@ import { type AppBridge, createAppBridge } from './app-bridge';
 import { createSimulatedDevices, type SimulatedDevices } from './devices/simulated-devices';
 import { createSimulatedHealth, type SimulatedHealth } from './health/simulated-health';
 import { createSimulatedSystem, type SimulatedSystem } from './system/simulated-system';
+import { createDownloadSharing } from './system/download-sharing';
+import { createSimulatedCharts, type SimulatedCharts } from './charts/simulated-charts';
+import { createSimulatedDiet, type SimulatedDiet } from './diet/simulated-diet';
+import { createSimulatedReminders, type SimulatedReminders } from './reminders/simulated-reminders';
+import { createSimulatedTransfer, type SimulatedTransfer } from './transfer/simulated-transfer';
+import { API_URL } from './api-url';
 
 /** The app's ports, and the state behind each stand-in, which the panel shows and changes. */
 interface Preview {
@@ -16,23 +22,45 @@ interface Preview {
   system: SimulatedSystem;
   devices: SimulatedDevices;
   health: SimulatedHealth;
+  transfer: SimulatedTransfer;
+  reminders: SimulatedReminders;
+  diet: SimulatedDiet;
+  charts: SimulatedCharts;
 }
 
 export function createPreview(): Preview {
   const system = createSimulatedSystem();
   const devices = createSimulatedDevices(system);
   const health = createSimulatedHealth(system);
+  const charts = createSimulatedCharts(system);
+  const diet = createSimulatedDiet(system);
+  const reminders = createSimulatedReminders(system);
+  const transfer = createSimulatedTransfer(system);
   const ports: Ports = {
-    // The browser tests serve the exported app from the API's own origin.
-    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? location.origin,
+    apiUrl: API_URL,
     clock: Date,
     database: createSqliteDialect(() => SQLite.openDatabaseAsync('records.db')),
     generateId: createIdGenerator(Crypto),
+    sharing: createDownloadSharing(),
     ...system.ports,
     ...devices.ports,
     ...health.ports,
+    ...transfer.ports,
+    ...reminders.ports,
+    ...diet.ports,
+    ...charts.ports,
   };
-  return { ports, bridge: createAppBridge(), system, devices, health };
+  return {
+    ports,
+    bridge: createAppBridge(),
+    system,
+    devices,
+    health,
+    transfer,
+    reminders,
+    diet,
+    charts,
+  };
 }
 
 export const PreviewContext = createContext<Preview | null>(null);

@@ -7,6 +7,7 @@ import { type ComponentType, createContext, use } from 'react';
 import type { StoreReader, Topic } from '../data';
 import type { Routes, RouteTarget, TabName } from '../navigation';
 import type { KindTone } from '../ui';
+import type { TrendMetric } from './trend-metric';
 
 export interface Tab {
   name: TabName;
@@ -71,6 +72,7 @@ export interface Feature {
   tab?: Tab;
   homeCards?: HomeCard[];
   timelineSources?: TimelineSource[];
+  trendMetrics?: TrendMetric[];
   settingsRows?: SettingsRow[];
   /** Renders nothing. It is mounted while an account is signed in. */
   Background?: ComponentType;

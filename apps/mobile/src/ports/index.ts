@@ -2,9 +2,14 @@ import type { Dialect } from 'kysely';
 import type { HealthPlatform } from './health';
 import type { Radio } from './radio';
 import type { Clock, Haptics, Linking, Network, Secrets } from './system';
+import type { Sharing } from './sharing';
+import type { ChartsPorts } from './charts';
+import type { DietPorts } from './diet';
+import type { RemindersPorts } from './reminders';
+import type { TransferPorts } from './transfer';
 
 /** Everything that the app needs from its device. An entry point supplies all of it. */
-export interface Ports {
+export interface Ports extends ChartsPorts, DietPorts, RemindersPorts, TransferPorts {
   apiUrl: string;
   clock: Clock;
   database: Dialect;
@@ -15,4 +20,5 @@ export interface Ports {
   network: Network;
   radio: Radio;
   secrets: Secrets;
+  sharing: Sharing;
 }

@@ -7,16 +7,24 @@ import { exerciseFeature } from '../features/exercise';
 import type { Feature } from '../features/feature';
 import { girthFeature } from '../features/girth';
 import { habitsFeature } from '../features/habits';
+import { healthFeature } from '../features/health';
 import { homeFeature } from '../features/home';
+import { insightsFeature } from '../features/insights';
 import { moodFeature } from '../features/mood';
 import { myFeature } from '../features/my';
+import { profilesFeature } from '../features/profiles';
 import { recordsFeature } from '../features/records';
+import { supportFeature } from '../features/support';
 import { syncFeature } from '../features/sync';
+import { transferFeature } from '../features/transfer';
+import { trendsFeature } from '../features/trends';
 
-/** The order sets the order of the tabs, the Home cards and the My rows. */
+/** This order sets the order of the tabs, the Home cards and the My rows. */
 export const FEATURES: Feature[] = [
   homeFeature,
   recordsFeature,
+  syncFeature,
+  profilesFeature,
   bodyFeature,
   devicesFeature,
   dietFeature,
@@ -24,8 +32,12 @@ export const FEATURES: Feature[] = [
   moodFeature,
   girthFeature,
   habitsFeature,
+  trendsFeature,
+  insightsFeature,
   discoverFeature,
-  syncFeature,
+  healthFeature,
+  transferFeature,
+  supportFeature,
   accountFeature,
   myFeature,
 ];

@@ -5,6 +5,9 @@ import { DevicesSection } from '../devices/devices-section';
 import { HealthSection } from '../health/health-section';
 import { InboxSection } from '../server/inbox-section';
 import { PermissionsSection, SystemSection } from '../system/system-sections';
+import { DietSection } from '../diet/diet-section';
+import { RemindersSection } from '../reminders/reminders-section';
+import { SampleFamilySection } from '../sample-family/sample-family-section';
 
 export const PANEL_WIDTH = 330;
 
@@ -41,10 +44,13 @@ export function PanelDrawer({ isDocked }: { isDocked: boolean }): ReactNode {
       </View>
       <ScrollView contentContainerStyle={styles.sections}>
         <InboxSection />
+        <SampleFamilySection />
         <SystemSection />
         <DevicesSection />
         <PermissionsSection />
         <HealthSection />
+        <RemindersSection />
+        <DietSection />
       </ScrollView>
     </View>
   );

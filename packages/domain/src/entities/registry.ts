@@ -3,6 +3,13 @@ import { BODY_ENTITIES } from '../body/entities';
 import { DEVICE_ENTITIES } from '../devices/entities';
 import { PROFILE_ENTITIES } from '../profiles/entities';
 import type { Day } from '../time';
+import { DIET_ENTITIES } from '../diet/entities';
+import { EXERCISE_ENTITIES } from '../exercise/entities';
+import { MOOD_ENTITIES } from '../mood/entities';
+import { HABITS_ENTITIES } from '../habits/entities';
+import { INSIGHTS_ENTITIES } from '../insights/entities';
+import { SUPPORT_ENTITIES } from '../support/entities';
+import { TRANSFER_ENTITIES } from '../transfer/entities';
 
 export interface EntityDefinition {
   /** The REST collection path. */
@@ -15,12 +22,21 @@ export interface EntityDefinition {
   timeField?: string;
   /** A string field that the phone indexes, for queries by `lookupKey`. */
   lookupField?: string;
+  /** The field that holds a photo's media id, or an array of them. */
+  mediaField?: string;
 }
 
 const ENTITIES = {
   ...PROFILE_ENTITIES,
   ...BODY_ENTITIES,
   ...DEVICE_ENTITIES,
+  ...DIET_ENTITIES,
+  ...EXERCISE_ENTITIES,
+  ...MOOD_ENTITIES,
+  ...HABITS_ENTITIES,
+  ...INSIGHTS_ENTITIES,
+  ...SUPPORT_ENTITIES,
+  ...TRANSFER_ENTITIES,
 } satisfies Record<string, EntityDefinition>;
 
 type Registry = typeof ENTITIES;

@@ -50,8 +50,8 @@ export function describeIssues(error: z.ZodError): string {
 }
 
 /** For a form field that is null while blank and must be filled in before saving. */
-export function requireValue<Output, Input>(
-  schema: z.ZodType<Output, Input>,
-): z.ZodType<Output, Input | null> {
-  return schema;
+export function requireValue<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodType<z.output<Schema>, z.input<Schema> | null> {
+  return schema as z.ZodType<z.output<Schema>, z.input<Schema>>;
 }

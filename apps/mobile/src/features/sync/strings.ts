@@ -1,3 +1,7 @@
 import { createTranslator } from '../../ui';
 
-export const t = createTranslator({ pending: '{{count}} pending' });
+export const t = createTranslator({
+  pending: '{{count}} pending',
+  firstSync: 'First sync',
+  firstSyncMessage: 'Fetching your records. You can carry on meanwhile.',
+});

@@ -1,0 +1,5 @@
+import type { ChartsPorts } from '../src/ports/charts';
+
+export function createChartsPorts(): ChartsPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DietPorts } from '../src/ports/diet';
+
+export function createDietPorts(): DietPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RemindersPorts } from '../src/ports/reminders';
+
+export function createRemindersPorts(): RemindersPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TransferPorts } from '../src/ports/transfer';
+
+export function createTransferPorts(): TransferPorts {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Representations } from '../representation';
+
+export const DIET_REPRESENTATIONS: Representations = {};

@@ -1,0 +1,3 @@
+import type { Representations } from '../representation';
+
+export const EXERCISE_REPRESENTATIONS: Representations = {};

@@ -1,0 +1,3 @@
+import type { Representations } from '../representation';
+
+export const HABITS_REPRESENTATIONS: Representations = {};

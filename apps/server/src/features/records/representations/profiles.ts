@@ -1,0 +1,3 @@
+import type { Representations } from '../representation';
+
+export const PROFILES_REPRESENTATIONS: Representations = {};

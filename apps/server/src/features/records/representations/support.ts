@@ -1,0 +1,3 @@
+import type { Representations } from '../representation';
+
+export const SUPPORT_REPRESENTATIONS: Representations = {};

@@ -1,0 +1,3 @@
+import type { SampleGenerator } from './sample-context';
+
+export const generateExerciseRecords: SampleGenerator = () => ({});

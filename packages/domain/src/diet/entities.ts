@@ -1,0 +1,1 @@
+export const DIET_ENTITIES = {} as const;

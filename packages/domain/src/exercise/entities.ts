@@ -1,0 +1,1 @@
+export const EXERCISE_ENTITIES = {} as const;

@@ -1,0 +1,1 @@
+export const HABITS_ENTITIES = {} as const;

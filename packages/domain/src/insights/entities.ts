@@ -1,0 +1,1 @@
+export const INSIGHTS_ENTITIES = {} as const;

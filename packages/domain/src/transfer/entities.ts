@@ -1,0 +1,1 @@
+export const TRANSFER_ENTITIES = {} as const;
