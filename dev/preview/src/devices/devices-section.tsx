@@ -1,56 +1,14 @@
-import { IMPEDANCE_RANGE_OHM } from '@bht/domain/body';
-import { WEIGHT_UNITS } from '@bht/domain/units';
-import { WEIGHT_RANGE_KG } from '@bht/domain/validation';
-import { Column, NumberField, Row, Segmented } from '@bht/mobile/src/ui';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { usePreview } from '../create-preview';
-import { PanelSection, PanelSwitch } from '../panel/controls';
-
-const BEHAVIORS = [
-  { value: 'normal', label: 'On' },
-  { value: 'off', label: 'Switched off' },
-  { value: 'dropping', label: 'Drops' },
-] as const;
-const OHM = { symbol: 'Ω', decimals: 0 };
+import { RopeSection } from './rope-section';
+import { ScaleSection } from './scale-section';
+import { TapeSection } from './tape-section';
 
 export function DevicesSection(): ReactNode {
-  const { bluetooth, scale } = usePreview().devices;
-  const { isOn } = useStore(bluetooth);
-  const { behavior, weightKg, impedanceOhm } = useStore(scale);
   return (
-    <PanelSection title="Simulated scale">
-      <PanelSwitch
-        label="Bluetooth on"
-        value={isOn}
-        onChange={(value) => bluetooth.setState({ isOn: value })}
-      />
-      <Segmented
-        label="Scale behavior"
-        options={BEHAVIORS}
-        value={behavior}
-        onChange={(value) => scale.setState({ behavior: value })}
-      />
-      <Row gap={8}>
-        <Column grow>
-          <NumberField
-            label="Scale weight"
-            unit={WEIGHT_UNITS.kg}
-            range={WEIGHT_RANGE_KG}
-            value={weightKg}
-            onChange={(value) => scale.setState({ weightKg: value })}
-          />
-        </Column>
-        <Column grow>
-          <NumberField
-            label="Impedance"
-            unit={OHM}
-            range={IMPEDANCE_RANGE_OHM}
-            value={impedanceOhm}
-            onChange={(value) => scale.setState({ impedanceOhm: value })}
-          />
-        </Column>
-      </Row>
-    </PanelSection>
+    <>
+      <ScaleSection />
+      <TapeSection />
+      <RopeSection />
+    </>
   );
 }

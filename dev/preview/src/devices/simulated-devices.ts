@@ -3,20 +3,31 @@ import type { StoreApi } from 'zustand';
 import { createPersistedStore } from '../persisted-store';
 import type { SimulatedSystem } from '../system/simulated-system';
 import { createSimulatedRadio } from './simulated-radio';
+import { createSimulatedRope, DEFAULT_ROPE_STATE, type RopeState } from './simulated-rope';
 import { createSimulatedScale, DEFAULT_SCALE_STATE, type ScaleState } from './simulated-scale';
+import { createSimulatedTape, DEFAULT_TAPE_STATE, type TapeState } from './simulated-tape';
 
 export interface SimulatedDevices {
   bluetooth: StoreApi<{ isOn: boolean }>;
   scale: StoreApi<ScaleState>;
+  tape: StoreApi<TapeState>;
+  rope: StoreApi<RopeState>;
   ports: Pick<Ports, 'radio'>;
 }
 
 export function createSimulatedDevices(system: SimulatedSystem): SimulatedDevices {
   const bluetooth = createPersistedStore('bluetooth', { isOn: true });
   const scale = createPersistedStore('scale', DEFAULT_SCALE_STATE);
-  const radio = createSimulatedRadio([createSimulatedScale(scale)], () => {
+  const tape = createPersistedStore('tape', DEFAULT_TAPE_STATE);
+  const rope = createPersistedStore('rope', DEFAULT_ROPE_STATE);
+  const peripherals = [
+    createSimulatedScale(scale),
+    createSimulatedTape(tape),
+    createSimulatedRope(rope),
+  ];
+  const radio = createSimulatedRadio(peripherals, () => {
     if (!system.isAllowed('Bluetooth')) return 'denied';
     return bluetooth.getState().isOn ? 'ready' : 'off';
   });
-  return { bluetooth, scale, ports: { radio } };
+  return { bluetooth, scale, tape, rope, ports: { radio } };
 }

@@ -1,21 +1,54 @@
 import type { Advertisement } from '@bht/domain/devices';
-import type { Radio, RadioFailure } from '@bht/mobile/src/ports/radio';
+import type { Radio, RadioConnection, RadioFailure } from '@bht/mobile/src/ports/radio';
 
-const ADVERTISING_INTERVAL_MS = 300;
+export const ADVERTISING_INTERVAL_MS = 300;
+
+export type PeripheralBehavior = 'normal' | 'off' | 'dropping';
 
 /** The device's side of a connection. */
 export interface PeripheralLink {
-  notify(bytes: Uint8Array): void;
+  notify(characteristic: string, bytes: Uint8Array): void;
   drop(): void;
+}
+
+export interface PeripheralSession {
+  onWrite?(characteristic: string, bytes: Uint8Array): void;
+  close(): void;
 }
 
 export interface SimulatedPeripheral {
   bleId: string;
   characteristics: string[];
-  /** Undefined while the device is switched off. */
-  getAdvertisement(): Advertisement | undefined;
-  /** Returns the function that stops its notifications. */
-  onSubscribe(link: PeripheralLink): () => void;
+  /** Undefined while the device is switched off. `reportIndex` counts from the start of the scan. */
+  getAdvertisement(reportIndex: number): Advertisement | undefined;
+  /** Absent if the device accepts no connection. */
+  onConnect?(link: PeripheralLink): PeripheralSession;
+}
+
+function openConnection(
+  peripheral: SimulatedPeripheral,
+  onDisconnect: () => void,
+): RadioConnection {
+  const listeners = new Map<string, (bytes: Uint8Array) => void>();
+  const session = peripheral.onConnect?.({
+    notify: (characteristic, bytes) => listeners.get(characteristic)?.(bytes),
+    drop() {
+      disconnect();
+      onDisconnect();
+    },
+  });
+
+  function disconnect(): void {
+    listeners.clear();
+    session?.close();
+  }
+
+  return {
+    characteristics: peripheral.characteristics,
+    subscribe: (characteristic, listener) => void listeners.set(characteristic, listener),
+    write: (characteristic, bytes) => Promise.resolve(session?.onWrite?.(characteristic, bytes)),
+    disconnect,
+  };
 }
 
 export function createSimulatedRadio(
@@ -26,27 +59,22 @@ export function createSimulatedRadio(
     requestAccess: () => Promise.resolve(getAccess()),
 
     startScan(listener) {
+      let reportIndex = 0;
       const timer = setInterval(() => {
         for (const peripheral of peripherals) {
-          const advertisement = peripheral.getAdvertisement();
+          const advertisement = peripheral.getAdvertisement(reportIndex);
           if (advertisement) listener.onAdvertisement(peripheral.bleId, advertisement);
         }
+        reportIndex += 1;
       }, ADVERTISING_INTERVAL_MS);
       return () => clearInterval(timer);
     },
 
     connect(bleId, onDisconnect) {
       const peripheral = peripherals.find((candidate) => candidate.bleId === bleId);
-      if (!peripheral)
-        return Promise.reject(new Error(`No simulated peripheral has bleId ${bleId}`));
-      const stopFunctions: (() => void)[] = [];
-      return Promise.resolve({
-        characteristics: peripheral.characteristics,
-        subscribe: (_characteristic, notify) =>
-          void stopFunctions.push(peripheral.onSubscribe({ notify, drop: onDisconnect })),
-        write: () => Promise.resolve(),
-        disconnect: () => stopFunctions.forEach((stop) => stop()),
-      });
+      return peripheral?.onConnect
+        ? Promise.resolve(openConnection(peripheral, onDisconnect))
+        : Promise.reject(new Error(`No connectable peripheral has bleId ${bleId}`));
     },
   };
 }

@@ -47,14 +47,14 @@ export function createSimulatedScale(state: StoreApi<ScaleState>): SimulatedPeri
     kind: 'scale',
     name: 'Bathroom scale',
     isOn: () => state.getState().behavior !== 'off',
-    onSubscribe(link) {
+    onConnect(link) {
       const messages = listMessages(state.getState());
       const timer = setInterval(() => {
         const message = messages.shift();
         if (message) sendJsonMessage(link, message);
         else link.drop();
       }, MESSAGE_INTERVAL_MS);
-      return () => clearInterval(timer);
+      return { close: () => clearInterval(timer) };
     },
   });
 }

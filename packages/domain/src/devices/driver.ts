@@ -66,3 +66,6 @@ export interface Driver {
   matches(advertisement: Advertisement): boolean;
   createSession(context: DriverContext): DriverSession;
 }
+
+/** `target` is a number of jumps for `countdown`, and of seconds for `timer`. */
+export type RopeGoal = { mode: 'free' } | { mode: 'countdown' | 'timer'; target: number };

@@ -1,35 +1,55 @@
-import type { DeviceKind, DeviceReading } from '@bht/domain/devices';
-import { useEffect, useEffectEvent, useState } from 'react';
+import type { DeviceKind, DeviceReading, RopeGoal } from '@bht/domain/devices';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../data';
 import { type DeviceFailure, type FoundDevice, openDeviceSession } from './device-session';
 
-/** Both are undefined while scanning. */
 export interface DeviceSessionState {
   device?: FoundDevice;
   failure?: DeviceFailure;
 }
 
+interface DeviceSession extends DeviceSessionState {
+  isConnected: boolean;
+  /** True once any attempt has reached the device. */
+  hasConnected: boolean;
+  stop: () => void;
+  retry: () => void;
+}
+
 interface DeviceSessionOptions<Kind extends DeviceKind> {
   kind: Kind;
+  /** Read at the start of each attempt. */
+  ropeGoal?: RopeGoal;
   onReading: (reading: Extract<DeviceReading, { kind: Kind }>) => void;
 }
 
-/** Holds one session open while the component is mounted. To retry, remount it with a new `key`. */
+/** Holds a session open while the component is mounted. */
 export function useDeviceSession<Kind extends DeviceKind>({
   kind,
   onReading,
-}: DeviceSessionOptions<Kind>): DeviceSessionState {
+}: DeviceSessionOptions<Kind>): DeviceSession {
   const services = useServices();
   const [state, setState] = useState<DeviceSessionState>({});
+  const [hasConnected, setHasConnected] = useState(false);
+  const [attempt, setAttempt] = useState({ isStopped: false });
   const handleReading = useEffectEvent(onReading);
-  useEffect(
-    () =>
-      openDeviceSession(services, kind, {
-        onConnect: (device) => setState({ device }),
-        onReading: (reading) => handleReading(reading as Extract<DeviceReading, { kind: Kind }>),
-        onFailure: (failure) => setState((previous) => ({ ...previous, failure })),
-      }),
-    [services, kind],
-  );
-  return state;
+  useEffect(() => {
+    if (attempt.isStopped) return undefined;
+    return openDeviceSession(services, kind, {
+      onConnect(device) {
+        setState({ device });
+        setHasConnected(true);
+      },
+      onReading: (reading) => handleReading(reading as Extract<DeviceReading, { kind: Kind }>),
+      onFailure: (failure) => setState((previous) => ({ ...previous, failure })),
+    });
+  }, [services, kind, attempt]);
+
+  const stop = useCallback(() => setAttempt({ isStopped: true }), []);
+  const retry = useCallback(() => {
+    setState({});
+    setAttempt({ isStopped: false });
+  }, []);
+  const isConnected = state.device !== undefined && !state.failure && !attempt.isStopped;
+  return { ...state, isConnected, hasConnected, stop, retry };
 }
