@@ -49,6 +49,8 @@ export interface TimelineSource {
   tone: KindTone;
   icon: LucideIcon;
   appliesToPets: boolean;
+  /** False for records that belong to something of their profile, such as a habit's checks. */
+  isMovable?: boolean;
   /** Everything that `loadEntries` reads. */
   topics: Topic[];
   loadEntries(

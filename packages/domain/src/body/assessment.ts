@@ -7,6 +7,7 @@ import {
   scaleLimits,
 } from './bands';
 import type { BodyMeasurement } from './body-record';
+import { getChildLimits } from './child-bands';
 import { type Composition, computeComposition, type MetricValue } from './composition';
 import { METRIC_KEYS, type MetricKey } from './metrics';
 
@@ -62,7 +63,8 @@ export function assessMeasurement(
   bmiStandard: Settings['bmiStandard'],
 ): AssessedMetric[] {
   const composition = computeComposition(measurement, subject);
-  const limits = getAdultLimits(subject, bmiStandard);
+  const limits =
+    subject.category === 'child' ? getChildLimits(subject) : getAdultLimits(subject, bmiStandard);
   return METRIC_KEYS.flatMap((key) => {
     const metric = composition[key];
     return metric ? { key, ...metric, band: findBand(key, composition, limits) } : [];

@@ -26,7 +26,9 @@ export type BodyRecord = z.infer<typeof bodyRecordSchema> & { id: string; day: D
 
 export type BodyMeasurement = Pick<BodyRecord, 'weightKg' | 'impedanceOhm' | 'metrics'>;
 
-type ReadingIdentity = Pick<BodyRecord, 'profileId' | 'deviceId' | 'measuredAt' | 'weightKg'>;
+type ReadingIdentity = Pick<BodyRecord, 'deviceId' | 'measuredAt' | 'weightKg'> & {
+  profileId?: string;
+};
 
 /** The weight must match too, so two people who weigh in one after another stay two readings. */
 export function isDuplicateReading(first: ReadingIdentity, second: ReadingIdentity): boolean {

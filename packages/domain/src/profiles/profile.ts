@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { daySchema } from '../time';
-import { createTextSchema, lengthCmSchema, weightKgSchema } from '../validation';
+import { createTextSchema, idSchema, lengthCmSchema, weightKgSchema } from '../validation';
 
+export const MAX_ACTIVE_PROFILES = 10;
 export const PROFILE_NAME_LENGTH = { min: 1, max: 20 };
 export const PROFILE_TYPES = ['self', 'spouse', 'child', 'pet', 'other'] as const;
 export const SEXES = ['female', 'male'] as const;
@@ -16,7 +17,10 @@ export const profileSchema = z.object({
   goalWeightKg: weightKgSchema.optional(),
   /** The goal's progress bar starts at the weight of this day. */
   goalSetOn: daySchema.optional(),
+  avatarId: idSchema.optional(),
   archived: z.boolean(),
+  /** Set by the server when it archives a profile that exceeds `MAX_ACTIVE_PROFILES`. */
+  archivedAtLimit: z.boolean().optional(),
 });
 
 export type Profile = z.infer<typeof profileSchema> & { id: string };

@@ -1,7 +1,8 @@
-import { type Day, getAgeYears } from '../time';
+import { countDaysBetween, type Day, getAgeYears } from '../time';
 import type { Profile, Sex } from './profile';
 
 const ADULT_AGE_YEARS = 18;
+const DAYS_PER_MONTH = 30.4375;
 
 export type SubjectCategory = 'adult' | 'child' | 'pet';
 
@@ -10,7 +11,16 @@ export interface Subject {
   category: SubjectCategory;
   sex?: Sex;
   ageYears?: number;
+  /** Fractional, for growth charts. */
+  ageMonths?: number;
   heightCm?: number;
+  /** The number of days between this day and the measurement of `heightCm`. */
+  heightAgeDays?: number;
+}
+
+function findHeightDay(heightsCm: Profile['heightsCm'], day: Day): Day | undefined {
+  const measuredDays = (Object.keys(heightsCm) as Day[]).sort();
+  return measuredDays.findLast((measuredDay) => measuredDay <= day) ?? measuredDays[0];
 }
 
 /** The latest height on or before `day`, or the earliest one if `day` precedes them all. */
@@ -18,8 +28,7 @@ export function getHeightCm(
   { heightsCm }: Pick<Profile, 'heightsCm'>,
   day: Day,
 ): number | undefined {
-  const measuredDays = Object.keys(heightsCm).sort();
-  const measuredOn = measuredDays.findLast((measuredDay) => measuredDay <= day) ?? measuredDays[0];
+  const measuredOn = findHeightDay(heightsCm, day);
   return measuredOn === undefined ? undefined : heightsCm[measuredOn];
 }
 
@@ -31,10 +40,13 @@ function getCategory(type: Profile['type'], ageYears: number | undefined): Subje
 
 export function getSubject(profile: Profile, day: Day): Subject {
   const ageYears = profile.birthDate && getAgeYears(profile.birthDate, day);
+  const heightDay = findHeightDay(profile.heightsCm, day);
   return {
     category: getCategory(profile.type, ageYears),
     sex: profile.sex,
     ageYears,
-    heightCm: getHeightCm(profile, day),
+    ageMonths: profile.birthDate && countDaysBetween(profile.birthDate, day) / DAYS_PER_MONTH,
+    heightCm: heightDay && profile.heightsCm[heightDay],
+    heightAgeDays: heightDay && Math.abs(countDaysBetween(heightDay, day)),
   };
 }

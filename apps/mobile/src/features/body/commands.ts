@@ -20,18 +20,28 @@ async function findDuplicate(
   return nearby.find((record) => isDuplicateReading(record, reading));
 }
 
-/** Returns the id of the new record, or of the duplicate into which `reading` was merged. */
-export async function saveReading(services: Services, reading: NewReading): Promise<string> {
-  const recordId = await services.store.write(async (writer) => {
-    const duplicate = await findDuplicate(writer, reading);
-    if (!duplicate) return writer.create('bodyRecord', { ...reading, syncedToHealth: false });
+/** Returns `reading.id`, or the id of the duplicate into which `reading` was merged. */
+export async function writeReading(
+  writer: StoreWriter,
+  reading: NewReading & { id: string },
+): Promise<string> {
+  const duplicate = await findDuplicate(writer, reading);
+  if (duplicate) {
     await writer.update('bodyRecord', duplicate.id, {
       weightKg: reading.weightKg,
       impedanceOhm: reading.impedanceOhm ?? duplicate.impedanceOhm,
       metrics: { ...duplicate.metrics, ...reading.metrics },
     });
     return duplicate.id;
-  });
+  }
+  await writer.upsert('bodyRecord', [{ ...reading, syncedToHealth: false }]);
+  return reading.id;
+}
+
+export async function saveReading(services: Services, reading: NewReading): Promise<string> {
+  const recordId = await services.store.write((writer) =>
+    writeReading(writer, { ...reading, id: services.generateId() }),
+  );
   // The reading is already saved. If the platform fails, `syncedToHealth` stays false.
   writeToHealth(services, recordId).catch(noop);
   return recordId;

@@ -2,16 +2,18 @@ import type { Feature } from '../feature';
 import { GoalCard } from './goal-card';
 import { ReadingScreen } from './reading-screen';
 import { bodyTimelineSource } from './timeline-source';
+import { UnassignedReadingsCard } from './unassigned-readings-card';
 import { WeightCard } from './weight-card';
 
 export { LatestReadingPane } from './latest-reading-pane';
 export { saveReading } from './commands';
+export { receiveLiveReading, receiveStoredReading } from './scale-readings';
 export { ScaleArtwork } from './scale-artwork';
 export { WeightEntrySheet } from './weight-entry-sheet';
 
 declare module '../../navigation' {
   interface Routes {
-    /** `isNew` adds Undo and Done, for a reading that was just taken. */
+    /** Asks whose the reading is if it has no owner yet. `isNew` adds Undo and Done, for a reading that was just taken. */
     Reading: { recordId: string; isNew?: boolean };
   }
 }
@@ -20,6 +22,7 @@ export const bodyFeature: Feature = {
   name: 'body',
   screens: { Reading: ReadingScreen },
   homeCards: [
+    { id: 'unassigned', section: 'top', appliesToPets: true, Component: UnassignedReadingsCard },
     { id: 'weight', section: 'top', appliesToPets: true, Component: WeightCard },
     { id: 'goal', section: 'top', appliesToPets: true, Component: GoalCard },
   ],

@@ -1,12 +1,14 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
-import { useCommand, useEntities, useEntity, useToday } from '../../data';
+import { useCommand, useEntities, useEntity, usePreference, useToday } from '../../data';
 import { type Routes, useNavigator } from '../../navigation';
 import { Button, EmptyState, formatTimestamp, Screen, ScreenHeader, showToast } from '../../ui';
 import { deleteReading } from './commands';
 import { ReadingDetails } from './reading-details';
+import { UNASSIGNED_READINGS } from './scale-readings';
 import { t } from './strings';
+import { WhoseReadingScreen } from './whose-reading-screen';
 
 function NewReadingActions({ recordId }: { recordId: string }): ReactNode {
   const { goBack } = useNavigator();
@@ -34,6 +36,8 @@ export function ReadingScreen({ recordId, isNew }: Routes['Reading']): ReactNode
   const today = useToday();
   const record = useEntity('bodyRecord', recordId);
   const profile = useEntities('profile').find(({ id }) => id === record?.profileId);
+  const unassigned = usePreference(UNASSIGNED_READINGS).find(({ id }) => id === recordId);
+  if (unassigned) return <WhoseReadingScreen reading={unassigned} />;
   return (
     <Screen
       header={

@@ -11,7 +11,7 @@ function SwitcherButton({
   style,
   children,
 }: {
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactNode {
   const { profile } = useSelection();
@@ -62,6 +62,16 @@ export function ProfilePill(): ReactNode {
         {profile.name}
       </Text>
       <Icon icon={ChevronDown} size={16} color="muted" />
+    </SwitcherButton>
+  );
+}
+
+/** The switcher of a pushed screen's header. */
+export function ProfileAvatarButton(): ReactNode {
+  const { profile } = useSelection();
+  return (
+    <SwitcherButton>
+      <ProfileAvatar profile={profile} />
     </SwitcherButton>
   );
 }

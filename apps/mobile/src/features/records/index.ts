@@ -3,6 +3,10 @@ import type { Feature } from '../feature';
 import { RecordsEmptyState, RecordsScreen } from './records-screen';
 import { t } from './strings';
 
+export { MoveSheet } from './move-sheet';
+export { RecordMenuButton } from './record-menu';
+export { useRecordActions } from './use-record-actions';
+
 export const recordsFeature: Feature = {
   name: 'records',
   tab: {

@@ -1,0 +1,10 @@
+import type { EntityKind } from '@bht/domain/entities';
+import { type TimelineSource, useFeatures } from '../feature';
+
+export function useTimelineSources(): TimelineSource[] {
+  return useFeatures().flatMap(({ timelineSources = [] }) => timelineSources);
+}
+
+export function useTimelineSource(kind: EntityKind): TimelineSource | undefined {
+  return useTimelineSources().find((source) => source.kind === kind);
+}

@@ -1,0 +1,49 @@
+import type { Profile } from '@bht/domain/profiles';
+import { useCommand } from '../../data';
+import { showToast } from '../../ui';
+import { deleteRecords, moveRecords, type RecordSelection, restoreRecords } from './commands';
+import { t } from './strings';
+
+export interface RecordActionTarget extends RecordSelection {
+  /** The current owner. */
+  profileId: string;
+  /** Names the records in the menu and the toast, such as "Lunch". */
+  title: string;
+  /** Called after a move or a delete. */
+  onDone?: () => void;
+}
+
+interface RecordActions {
+  deleteWithUndo: () => void;
+  moveWithUndo: (destination: Profile) => void;
+}
+
+export function useRecordActions({
+  kind,
+  recordIds,
+  profileId,
+  title,
+  onDone,
+}: RecordActionTarget): RecordActions {
+  const undoDelete = useCommand(restoreRecords);
+  const undoMove = useCommand(moveRecords);
+  const remove = useCommand(deleteRecords, {
+    onSuccess(snapshot) {
+      showToast(t('deleted', { title }), { onUndo: () => undoDelete.run(snapshot) });
+      onDone?.();
+    },
+  });
+  const move = useCommand(
+    (services, destination: Profile) =>
+      moveRecords(services, { kind, recordIds, profileId: destination.id }),
+    {
+      onSuccess(_result, { name }) {
+        showToast(t('moved', { title, name }), {
+          onUndo: () => undoMove.run({ kind, recordIds, profileId }),
+        });
+        onDone?.();
+      },
+    },
+  );
+  return { deleteWithUndo: () => remove.run({ kind, recordIds }), moveWithUndo: move.run };
+}
