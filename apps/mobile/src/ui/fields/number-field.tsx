@@ -15,7 +15,7 @@ import { Input, type InputProps } from './text-field';
 interface NumberFieldProps
   extends
     FieldProps,
-    Pick<InputProps, 'autoFocus' | 'large' | 'onSubmitEditing' | 'placeholder' | 'ref'> {
+    Pick<InputProps, 'autoFocus' | 'icon' | 'large' | 'onSubmitEditing' | 'placeholder' | 'ref'> {
   /** In stored (metric) units. Null is blank, and NaN is text that is not a number. */
   value: number | null;
   /** Called only when the user types, so reopening and saving never changes a stored value. */
@@ -25,6 +25,13 @@ interface NumberFieldProps
   range: NumberRange;
   /** Shows a message that names `range`. */
   invalid?: boolean;
+  /** Shows only the box, for use within a row. The caller shows `describeRange` if `invalid`. */
+  bare?: boolean;
+}
+
+/** The error message for a number outside `range`. */
+export function describeRange(range: NumberRange, unit: DisplayUnit): string {
+  return t('rangeError', formatRangeLimits(range, unit));
 }
 
 /** The one input for numbers. It accepts a decimal comma or point, and compound units. */
@@ -37,6 +44,7 @@ export function NumberField({
   unit,
   range,
   invalid,
+  bare,
   autoFocus,
   ref,
   ...input
@@ -52,7 +60,7 @@ export function NumberField({
   const texts = isTypedCurrent
     ? typed.texts
     : parts.map(({ text }) => (Number.isFinite(value) ? text : ''));
-  const message = error ?? (invalid ? t('rangeError', formatRangeLimits(range, unit)) : undefined);
+  const message = error ?? (invalid ? describeRange(range, unit) : undefined);
 
   function changeText(index: number, text: string): void {
     const nextTexts = texts.with(index, text);
@@ -61,25 +69,29 @@ export function NumberField({
     onChange(nextValue);
   }
 
+  const boxes = (
+    <Row gap={8}>
+      {parts.map(({ symbol }, index) => (
+        <Column key={symbol} grow>
+          <Input
+            {...input}
+            {...(index === 0 && { autoFocus, ref })}
+            selectTextOnFocus
+            inputMode="decimal"
+            label={parts.length > 1 ? `${label} (${symbol})` : label}
+            suffix={symbol}
+            invalid={message !== undefined}
+            value={texts[index] ?? ''}
+            onChange={(text) => changeText(index, text)}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+  if (bare) return boxes;
   return (
     <Field label={label} hint={hint} error={message}>
-      <Row gap={8}>
-        {parts.map(({ symbol }, index) => (
-          <Column key={symbol} grow>
-            <Input
-              {...input}
-              {...(index === 0 && { autoFocus, ref })}
-              selectTextOnFocus
-              inputMode="decimal"
-              label={parts.length > 1 ? `${label} (${symbol})` : label}
-              suffix={symbol}
-              invalid={message !== undefined}
-              value={texts[index] ?? ''}
-              onChange={(text) => changeText(index, text)}
-            />
-          </Column>
-        ))}
-      </Row>
+      {boxes}
     </Field>
   );
 }
