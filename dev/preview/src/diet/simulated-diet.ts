@@ -1,10 +1,44 @@
+import { getFoodTableUri } from '@bht/mobile/entry/food-table-asset';
+import { createBarcodeScanner } from '@bht/mobile/src/adapters/expo-barcode-scanner';
+import { createSqliteDialect } from '@bht/mobile/src/adapters/expo-sqlite-dialect';
+import { createOpenFoodFactsLookup } from '@bht/mobile/src/adapters/open-food-facts-lookup';
+import { createFoodTable } from '@bht/mobile/src/adapters/sqlite-food-table';
 import type { DietPorts } from '@bht/mobile/src/ports/diet';
+import * as SQLite from 'expo-sqlite';
+import { createStore, type StoreApi } from 'zustand';
+import { API_URL } from '../api-url';
 import type { SimulatedSystem } from '../system/simulated-system';
+import { type CameraState, createSimulatedCamera } from './simulated-camera';
 
 export interface SimulatedDiet {
   ports: DietPorts;
+  camera: StoreApi<CameraState>;
 }
 
-export const createSimulatedDiet: (system: SimulatedSystem) => SimulatedDiet = () => ({
-  ports: {},
-});
+async function fetchFoodTableBytes(): Promise<Uint8Array> {
+  const response = await fetch(await getFoodTableUri());
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export function createSimulatedDiet(system: SimulatedSystem): SimulatedDiet {
+  const camera = createStore<CameraState>(() => ({ barcodeInView: '' }));
+  // A phone has the table in its bundle, so the browser fetches it before it can go offline.
+  const tableBytes = fetchFoodTableBytes();
+  // A failure is reported by the first query, which awaits the same promise.
+  tableBytes.catch(() => undefined);
+
+  return {
+    camera,
+    ports: {
+      barcodeScanner: createBarcodeScanner(createSimulatedCamera(camera, system)),
+      foodTable: createFoodTable(
+        createSqliteDialect(async () => SQLite.deserializeDatabaseAsync(await tableBytes)),
+      ),
+      onlineFoodLookup: createOpenFoodFactsLookup({
+        baseUrl: `${API_URL}/dev/open-food-facts`,
+        userAgent: 'BodyHealthTracker/preview',
+        fetch: system.ports.network.fetch,
+      }),
+    },
+  };
+}

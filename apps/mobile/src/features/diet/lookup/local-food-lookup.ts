@@ -1,0 +1,63 @@
+import {
+  createQueryMatcher,
+  type Food,
+  indexNames,
+  listSearchQueries,
+  normalizeBarcode,
+  type SearchTerm,
+} from '@bht/domain/diet';
+import { union, unionBy } from 'es-toolkit/array';
+import type { FoodLookup, FoodTable } from '../../../ports/food-lookup';
+
+const MAX_BUNDLED_RESULT_COUNT = 60;
+
+/** Finds the user's foods and the bundled ones, without a network. */
+export class LocalFoodLookup implements FoodLookup<Food> {
+  private constructor(
+    private readonly foodTable: FoodTable,
+    private readonly personalEntries: { food: Food; words: string[] }[],
+    private readonly vocabulary: string[],
+  ) {}
+
+  /** `personalFoods` are the recent, favourite and own foods. They rank first, in the given order. */
+  static async create(foodTable: FoodTable, personalFoods: Food[]): Promise<LocalFoodLookup> {
+    const entries = personalFoods.map((food) => ({
+      food,
+      words: [...indexNames([food.name]).keys()],
+    }));
+    const personalWords = entries.flatMap(({ words }) => words);
+    return new LocalFoodLookup(
+      foodTable,
+      entries,
+      union(await foodTable.listWords(), personalWords),
+    );
+  }
+
+  /** Only the user's foods can match, because the bundled ones have no barcodes. */
+  byBarcode(code: string): Promise<Food | null> {
+    const key = normalizeBarcode(code);
+    const entry = this.personalEntries.find(
+      ({ food }) => food.barcode !== undefined && normalizeBarcode(food.barcode) === key,
+    );
+    return Promise.resolve(entry?.food ?? null);
+  }
+
+  async search(text: string): Promise<Food[]> {
+    for (const query of listSearchQueries(text, this.vocabulary)) {
+      const foods = await this.runQuery(query);
+      if (foods.length > 0) return foods;
+    }
+    return [];
+  }
+
+  private async runQuery(query: SearchTerm[]): Promise<Food[]> {
+    const bundledFoods = await this.foodTable.search(query, MAX_BUNDLED_RESULT_COUNT);
+    const matchesQuery = createQueryMatcher(query);
+    // The table also matches by alias, so "coke" finds a recent "Cola".
+    const bundledIds = new Set(bundledFoods.map(({ id }) => id));
+    const personalFoods = this.personalEntries
+      .filter(({ food, words }) => bundledIds.has(food.id) || matchesQuery(words))
+      .map(({ food }) => food);
+    return unionBy(personalFoods, bundledFoods, ({ id }) => id);
+  }
+}
