@@ -22,6 +22,16 @@ import { createDietPorts } from './entry/diet-ports';
 import { createRemindersPorts } from './entry/reminders-ports';
 import { createTransferPorts } from './entry/transfer-ports';
 import { createHealthPlatform } from './entry/health-platform';
+import * as Sentry from '@sentry/react-native';
+import * as AppleAuthentication from 'expo-apple-authentication';
+import * as ImageManipulator from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import * as Compressor from 'react-native-compressor';
+import { createAppleSignIn } from './src/adapters/expo-apple-sign-in';
+import { createPhotoFiles } from './src/adapters/expo-photo-files';
+import { createPhotoPicker } from './src/adapters/expo-photo-picker';
+import { createPhotoCompressor } from './src/adapters/photo-compressor';
+import { createSentryMonitoring } from './src/adapters/sentry-monitoring';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the server URL at build time');
@@ -33,13 +43,18 @@ registerRootComponent(
     ...createRemindersPorts(),
     ...createTransferPorts(),
     apiUrl,
+    appleSignIn: Platform.OS === 'ios' ? createAppleSignIn(AppleAuthentication) : null,
     clock: Date,
+    compressPhoto: createPhotoCompressor(Compressor, ImageManipulator, FileSystem),
     database: createSqliteDialect(() => SQLite.openDatabaseAsync('records.db')),
     generateId: createIdGenerator(Crypto),
     haptics: createHaptics(Haptics),
     health: createHealthPlatform(),
     linking: Linking,
+    monitoring: createSentryMonitoring(Sentry, process.env.EXPO_PUBLIC_SENTRY_DSN),
     network: createNetwork(NetInfo),
+    photoFiles: createPhotoFiles(FileSystem),
+    photoPicker: createPhotoPicker(ImagePicker),
     radio: createBleRadio(
       BlePlx,
       async () =>

@@ -5,6 +5,7 @@ await build({
   entryPoints: ['main.ts'],
   outdir: 'dist',
   bundle: true,
+  splitting: true,
   format: 'esm',
   platform: 'node',
   target: 'node20',

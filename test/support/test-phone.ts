@@ -13,6 +13,26 @@ function createMemorySecrets() {
   };
 }
 
+function createMemoryPhotoFiles() {
+  const files = new Map();
+  return {
+    write: async (mediaId, bytes) => void files.set(mediaId, new Blob([bytes])),
+    open: async (mediaId) => files.get(mediaId) ?? null,
+    getUri: async (mediaId) => (files.has(mediaId) ? `memory:${mediaId}` : null),
+    delete: async (mediaId) => void files.delete(mediaId),
+    clear: async () => files.clear(),
+  };
+}
+
+function createMemorySharing() {
+  const files = [];
+  return {
+    files,
+    shareFile: async (file) => void files.push(file),
+    clearFiles: () => files.splice(0),
+  };
+}
+
 /** The app's real services on an in-memory SQLite database. `ports` adds or replaces ports. */
 export async function createTestPhone(ports = {}) {
   const services = await createServices({
@@ -21,7 +41,10 @@ export async function createTestPhone(ports = {}) {
     database: new SqliteDialect({ database: new Database(':memory:') }),
     generateId: v7,
     network: { fetch: () => Promise.reject(new Error('This test phone has no server')) },
+    photoFiles: createMemoryPhotoFiles(),
     secrets: createMemorySecrets(),
+    sharing: createMemorySharing(),
+    monitoring: { reportError: console.error, recordBluetoothFailure: () => undefined },
     ...ports,
   });
   return {

@@ -1,4 +1,5 @@
 import { describeIssues } from '@bht/domain/validation';
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
@@ -18,14 +19,38 @@ const settingsSchema = z.object({
     ),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('Expected the sender address of sign-in mail').includes('@'),
+  MEDIA_DIR: z.string('Expected the directory in which to store photos'),
+  TRUSTED_PROXIES: z.string().optional(),
+  SENTRY_DSN: z.url().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+const appleSettingsSchema = z.object({
+  APPLE_CLIENT_ID: z.string(),
+  APPLE_TEAM_ID: z.string(),
+  APPLE_KEY_ID: z.string(),
+  APPLE_PRIVATE_KEY: z.string().startsWith('-----BEGIN PRIVATE KEY-----'),
+});
 
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
-  const parsed = settingsSchema.safeParse(environment);
+/** An empty variable counts as unset. */
+function parseEnvironment<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv,
+): Settings {
+  const parsed = schema.safeParse(pickBy(environment, Boolean));
   if (!parsed.success) throw new StartupError(`Invalid settings. ${describeIssues(parsed.error)}`);
   return parsed.data;
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): z.infer<typeof settingsSchema> {
+  return parseEnvironment(settingsSchema, environment);
+}
+
+/** Optional as a group: setting one of them requires all of them. */
+export function readAppleSettings(
+  environment: NodeJS.ProcessEnv,
+): z.infer<typeof appleSettingsSchema> | undefined {
+  const isConfigured = Object.keys(appleSettingsSchema.shape).some((name) => environment[name]);
+  return isConfigured ? parseEnvironment(appleSettingsSchema, environment) : undefined;
 }

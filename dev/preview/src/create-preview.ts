@@ -14,6 +14,8 @@ import { createSimulatedDiet, type SimulatedDiet } from './diet/simulated-diet';
 import { createSimulatedReminders, type SimulatedReminders } from './reminders/simulated-reminders';
 import { createSimulatedTransfer, type SimulatedTransfer } from './transfer/simulated-transfer';
 import { API_URL } from './api-url';
+import { createBrowserPhotoPorts } from './photos/browser-photos';
+import { simulatedAppleSignIn } from './server/simulated-apple-sign-in';
 
 /** The app's ports, and the state behind each stand-in, which the panel shows and changes. */
 interface Preview {
@@ -38,10 +40,13 @@ export function createPreview(): Preview {
   const transfer = createSimulatedTransfer(system);
   const ports: Ports = {
     apiUrl: API_URL,
+    appleSignIn: simulatedAppleSignIn,
     clock: Date,
     database: createSqliteDialect(() => SQLite.openDatabaseAsync('records.db')),
     generateId: createIdGenerator(Crypto),
     sharing: createDownloadSharing(),
+    monitoring: { reportError: console.error, recordBluetoothFailure: console.info },
+    ...createBrowserPhotoPorts(system),
     ...system.ports,
     ...devices.ports,
     ...health.ports,

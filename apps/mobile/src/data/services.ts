@@ -1,4 +1,5 @@
 import type { Ports } from '../ports';
+import { uploadPhotos } from './photos/upload-photos';
 import { openSession, type Session } from './session/session';
 import { openStore, type Store } from './store/store';
 import { syncRecords } from './sync/sync-records';
@@ -11,14 +12,24 @@ export interface Services extends Ports {
   store: Store;
   session: Session;
   recordSync: TaskLoop;
+  /** Separate from `recordSync`, so that a slow upload never delays records. */
+  photoUpload: TaskLoop;
 }
 
 export async function createServices(ports: Ports): Promise<Services> {
   const store = await openStore(ports);
   const session = await openSession(ports, store);
-  const recordSync = createTaskLoop(
-    () => syncRecords(store, session.getApi(), ports.clock),
-    SYNC_INTERVAL_MS,
-  );
-  return { ...ports, store, session, recordSync };
+  return {
+    ...ports,
+    store,
+    session,
+    recordSync: createTaskLoop(
+      () => syncRecords(store, session.getApi(), ports.clock),
+      SYNC_INTERVAL_MS,
+    ),
+    photoUpload: createTaskLoop(
+      () => uploadPhotos(store, session.getApi(), ports.photoFiles),
+      SYNC_INTERVAL_MS,
+    ),
+  };
 }

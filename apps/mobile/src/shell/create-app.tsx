@@ -8,7 +8,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { type Feature, FeaturesContext } from '../features/feature';
 import type { Ports } from '../ports';
-import { Boundary, ToastHost, WindowLayoutProvider } from '../ui';
+import { Boundary, ErrorListenerContext, ToastHost, WindowLayoutProvider } from '../ui';
 import { AccountGate } from './account-gate';
 import { FEATURES } from './features';
 import { createQueryClient } from './query-client';
@@ -16,7 +16,7 @@ import { ServicesProvider } from './services-provider';
 
 /** `additionalFeatures` lets an entry point add its own, as the preview does for its panel. */
 export function createApp(ports: Ports, additionalFeatures: Feature[] = []): ComponentType {
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(ports.monitoring);
   const features = [...FEATURES, ...additionalFeatures];
 
   return function App(): ReactNode {
@@ -32,11 +32,13 @@ export function createApp(ports: Ports, additionalFeatures: Feature[] = []): Com
           <FeaturesContext value={features}>
             <WindowLayoutProvider>
               <StatusBar style="auto" />
-              <Boundary>
-                <ServicesProvider ports={ports}>
-                  <AccountGate />
-                </ServicesProvider>
-              </Boundary>
+              <ErrorListenerContext value={ports.monitoring.reportError}>
+                <Boundary>
+                  <ServicesProvider ports={ports}>
+                    <AccountGate />
+                  </ServicesProvider>
+                </Boundary>
+              </ErrorListenerContext>
               <ToastHost />
             </WindowLayoutProvider>
           </FeaturesContext>

@@ -1,8 +1,17 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
-import type { Store, Topic } from '../data';
+import { focusManager, MutationCache, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { ApiError, PendingChangesError, type Store, type Topic, TransportError } from '../data';
+import type { Monitoring } from '../ports/monitoring';
 import { showFailureToast } from '../ui';
 
-export function createQueryClient(): QueryClient {
+function isExpectedError(error: Error): boolean {
+  return [ApiError, TransportError, PendingChangesError].some((type) => error instanceof type);
+}
+
+export function createQueryClient(monitoring: Monitoring): QueryClient {
+  // A query with a finite `staleTime`, such as a permission, reloads when the app returns to the foreground.
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+
   return new QueryClient({
     // The default `networkMode` pauses local queries while the phone is offline.
     defaultOptions: {
@@ -10,7 +19,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
     mutationCache: new MutationCache({
-      onError(_error, _input, _result, mutation) {
+      onError(error, _input, _result, mutation) {
+        if (!isExpectedError(error)) monitoring.reportError(error);
         if (!mutation.meta?.showsErrorInline) showFailureToast();
       },
     }),

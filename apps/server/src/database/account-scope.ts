@@ -1,3 +1,4 @@
+import { ACCOUNT_DELETED } from '@bht/domain/auth';
 import { sql, type Transaction } from 'kysely';
 import { ApiError } from '../http/api-error';
 import type { Database, Tables } from './schema';
@@ -13,6 +14,15 @@ export interface AccountScope {
 /** An `AccountScope` that holds the account's row lock, so its writes are numbered in commit order. */
 export interface LockedAccountScope extends AccountScope {
   locked: true;
+}
+
+export async function assertNotDeleted(db: Database, accountId: string): Promise<void> {
+  const deletion = await db
+    .selectFrom('account_deletions')
+    .select('account_id')
+    .where('account_id', '=', accountId)
+    .executeTakeFirst();
+  if (deletion) throw new ApiError(410, ACCOUNT_DELETED, 'The account has been deleted');
 }
 
 async function enterScope(
@@ -31,9 +41,12 @@ async function enterScope(
     .where('id', '=', accountId)
     .$if(lock, (query) => query.forNoKeyUpdate())
     .executeTakeFirst();
-  if (!account)
-    throw new ApiError(401, 'invalid_token', 'The account in the access token does not exist');
-  return { transaction, accountId, version: account.version };
+  if (account) return { transaction, accountId, version: account.version };
+
+  // The role is already set if the row was deleted while this transaction waited for its lock.
+  await sql`reset role`.execute(transaction);
+  await assertNotDeleted(transaction, accountId);
+  throw new ApiError(401, 'invalid_token', 'The account in the access token does not exist');
 }
 
 export function withAccount<Result>(

@@ -4,6 +4,9 @@ import type { Generated, Kysely } from 'kysely';
 interface AccountsTable {
   id: Generated<string>;
   email: string | null;
+  apple_subject: string | null;
+  /** Kept only to revoke it when the account is deleted. */
+  apple_refresh_token: string | null;
   /** The per-account counter that numbers record changes. */
   version: Generated<number>;
   created_at: Generated<Date>;
@@ -11,7 +14,7 @@ interface AccountsTable {
 
 interface EmailCodesTable {
   email: string;
-  purpose: 'sign-in';
+  purpose: string;
   code_hash: string;
   attempt_count: number;
   expires_at: Date;
@@ -33,6 +36,7 @@ interface RecordsTable {
   generation: number;
   profile_id: string | null;
   day: string | null;
+  media_ids: string[] | null;
   data: RecordData | null;
   stamps: Record<string, number>;
 }
@@ -43,8 +47,26 @@ interface CommitsTable {
   token: Generated<string>;
 }
 
+interface MediaTable {
+  account_id: string;
+  id: string;
+  /** When to delete the photo if nothing refers to it. Null while a record is known to. */
+  check_references_at: Date | null;
+}
+
+interface AccountDeletionsTable {
+  account_id: string;
+  requested_at: Generated<Date>;
+  completed_at: Date | null;
+  /** Cleared once it is revoked. */
+  apple_refresh_token: string | null;
+}
+
 export interface Tables {
   accounts: AccountsTable;
+  account_deletions: AccountDeletionsTable;
+  apple_nonces: { nonce: string; expires_at: Date };
+  media: MediaTable;
   email_codes: EmailCodesTable;
   sessions: SessionsTable;
   records: RecordsTable;

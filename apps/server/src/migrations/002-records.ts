@@ -12,6 +12,7 @@ export const recordsMigration: Migration = {
         generation integer not null,
         profile_id uuid,
         day text collate "C",
+        media_ids uuid[],
         -- json, not jsonb: the server only copies these values, and json is stored as text.
         data json,
         stamps json not null,
@@ -21,6 +22,7 @@ export const recordsMigration: Migration = {
       create index records_by_version on records (account_id, version) where version > 0;
       create index records_by_profile on records (account_id, profile_id, kind, day, id)
         where profile_id is not null;
+      create index records_with_media on records (account_id) where media_ids is not null;
 
       create table commits (
         account_id uuid not null,

@@ -10,16 +10,24 @@ export const signInCodeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
 
-export interface TokenPair {
-  accessToken: string;
-  refreshToken: string;
-}
+/** The error code, with status 410, on which a phone clears its data. */
+export const ACCOUNT_DELETED = 'account_deleted';
 
-export interface AccountIdentity {
-  id: string;
-  email: string | null;
-}
+export const appleCredentialSchema = z.object({
+  identityToken: z.string().max(8000),
+  authorizationCode: z.string().max(1000),
+});
 
-export interface LoginResponse extends TokenPair {
-  account: AccountIdentity;
-}
+export const tokenPairSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().max(1000),
+});
+
+export const loginResponseSchema = tokenPairSchema.extend({
+  account: z.object({ id: z.uuid(), email: z.string().nullable() }),
+});
+
+export type AppleCredential = z.infer<typeof appleCredentialSchema>;
+export type TokenPair = z.infer<typeof tokenPairSchema>;
+export type LoginResponse = z.infer<typeof loginResponseSchema>;
+export type AccountIdentity = LoginResponse['account'];

@@ -22,6 +22,7 @@ export interface IndexedValues {
   day: Day | null;
   timeMs: number | null;
   lookupKey: string | null;
+  mediaIds: string[];
 }
 
 export const getCollectionFields = memoize((kind: EntityKind): CollectionFields => {
@@ -76,11 +77,17 @@ export function getIndexedValues({ kind, data }: SyncRecord): IndexedValues {
     const value = field && data?.[field];
     return typeof value === 'string' ? value : null;
   };
+  const media = definition?.mediaField && data?.[definition.mediaField];
   const time = readString(definition?.timeField) as Timestamp | null;
   return {
     profileId: definition?.owner === 'account' ? null : readString('profileId'),
     day: time && getDay(time),
     timeMs: time && toEpochMs(time),
     lookupKey: readString(definition?.lookupField),
+    mediaIds: [media].flat().filter((id) => typeof id === 'string'),
   };
+}
+
+export function listMediaIds(records: SyncRecord[]): string[] {
+  return records.flatMap((record) => getIndexedValues(record).mediaIds);
 }

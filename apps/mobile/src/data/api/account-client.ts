@@ -1,4 +1,4 @@
-import type { TokenPair } from '@bht/domain/auth';
+import { ACCOUNT_DELETED, type TokenPair } from '@bht/domain/auth';
 import type { TokenStorage } from '../session/token-storage';
 import { ApiError, isApiError, TransportError } from './errors';
 import type { HttpClient, RequestOptions } from './http-client';
@@ -8,6 +8,8 @@ interface AccountClientOptions {
   tokenStorage: TokenStorage;
   /** Called when the server still answers 401 after a refresh. */
   onExpired: () => Promise<void>;
+  /** Called when the server reports that the account has been deleted. */
+  onDeleted: () => Promise<void>;
 }
 
 export interface AccountClient extends HttpClient {
@@ -20,6 +22,7 @@ export function createAccountClient({
   http,
   tokenStorage,
   onExpired,
+  onDeleted,
 }: AccountClientOptions): AccountClient {
   let isClosed = false;
   let pendingRefresh: Promise<TokenPair> | undefined;
@@ -75,6 +78,7 @@ export function createAccountClient({
       } catch (error) {
         assertOpen();
         if (isApiError(error, 401)) await onExpired();
+        if (isApiError(error, 410) && error.code === ACCOUNT_DELETED) await onDeleted();
         throw error;
       }
     },

@@ -11,6 +11,7 @@ export const MIGRATIONS: string[][] = [
       day text,
       time_ms integer,
       lookup_key text,
+      media_ids text,
       dirty_revision integer not null,
       rejection text,
       primary key (kind, id)
@@ -18,6 +19,9 @@ export const MIGRATIONS: string[][] = [
     'create index records_by_profile on records (kind, profile_id, day, time_ms, id) where data is not null',
     'create index records_by_lookup_key on records (kind, lookup_key, profile_id, day, time_ms, id) where lookup_key is not null',
     'create index records_outbox on records (profile_id) where dirty_revision > 0',
+    'create index records_with_media on records (media_ids) where media_ids is not null',
+    'create table photos (id text primary key, status text not null)',
+    'create index photos_by_status on photos (status)',
     'create table preferences (key text primary key, value text not null)',
   ],
 ];

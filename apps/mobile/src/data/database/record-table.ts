@@ -1,4 +1,4 @@
-import { getIndexedValues, type RecordData, type SyncRecord } from '@bht/domain/sync';
+import { getIndexedValues, listMediaIds, type RecordData, type SyncRecord } from '@bht/domain/sync';
 import { chunk } from 'es-toolkit/array';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database, RecordRow } from './schema';
@@ -47,7 +47,7 @@ async function upsertRecords(
 ): Promise<void> {
   for (const batch of chunk(records, ROWS_PER_STATEMENT)) {
     const rows = batch.map((record) => {
-      const { profileId, day, timeMs, lookupKey } = getIndexedValues(record);
+      const { profileId, day, timeMs, lookupKey, mediaIds } = getIndexedValues(record);
       return [
         record.kind,
         record.id,
@@ -58,25 +58,34 @@ async function upsertRecords(
         day,
         timeMs,
         lookupKey,
+        mediaIds.length > 0 ? mediaIds : null,
       ];
     });
     await sql`
-      insert into records (kind, id, generation, data, stamps, profile_id, day, time_ms, lookup_key, dirty_revision)
+      insert into records (kind, id, generation, data, stamps, profile_id, day, time_ms, lookup_key, media_ids, dirty_revision)
       select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
-        value ->> 5, value ->> 6, value ->> 7, value ->> 8, ${sql.lit(dirtyRevision)}
+        value ->> 5, value ->> 6, value ->> 7, value ->> 8, value ->> 9, ${sql.lit(dirtyRevision)}
       from json_each(${JSON.stringify(rows)}) where true
       on conflict (kind, id) do update set
         generation = excluded.generation, data = excluded.data, stamps = excluded.stamps,
         profile_id = excluded.profile_id, day = excluded.day, time_ms = excluded.time_ms,
-        lookup_key = excluded.lookup_key, rejection = null,
+        lookup_key = excluded.lookup_key, media_ids = excluded.media_ids, rejection = null,
         dirty_revision = dirty_revision + excluded.dirty_revision
     `.execute(db);
   }
 }
 
-/** Stores local edits and, in the same statement, adds them to the outbox. */
-export function saveLocalRecords(db: Database, records: SyncRecord[]): Promise<void> {
-  return upsertRecords(db, records, 1);
+/** Stores local edits, and adds them and their new photos to the outbox. */
+export async function saveLocalRecords(db: Database, records: SyncRecord[]): Promise<void> {
+  await upsertRecords(db, records, 1);
+  const mediaIds = listMediaIds(records);
+  if (mediaIds.length === 0) return;
+  await db
+    .updateTable('photos')
+    .set({ status: 'pending' })
+    .where('status', '=', 'draft')
+    .where('id', 'in', toSqlList(mediaIds))
+    .execute();
 }
 
 /** Stores pulled records and leaves the outbox unchanged. */

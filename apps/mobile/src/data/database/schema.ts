@@ -12,13 +12,21 @@ export interface RecordRow {
   day: Day | null;
   time_ms: number | null;
   lookup_key: string | null;
+  /** A JSON array, or null if the record refers to no photo. */
+  media_ids: string | null;
   /** The number of local edits since the last acknowledgement. Rows above 0 are the outbox. */
   dirty_revision: number;
   /** Why the server refused the current revision. */
   rejection: string | null;
 }
 
+export interface PhotoRow {
+  id: string;
+  status: 'draft' | 'pending' | 'uploaded' | 'refused';
+}
+
 export interface Tables {
+  photos: PhotoRow;
   records: RecordRow;
   preferences: { key: string; value: string };
 }

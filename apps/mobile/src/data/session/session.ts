@@ -5,6 +5,7 @@ import { type AccountClient, createAccountClient } from '../api/account-client';
 import { createHttpClient, type HttpClient } from '../api/http-client';
 import { definePreference } from '../store/preferences';
 import type { Store } from '../store/store';
+import { countPendingChanges } from '../sync/pending-changes';
 import { createTokenStorage } from './token-storage';
 
 /** The account that owns every row on this phone. */
@@ -13,47 +14,68 @@ export const ACCOUNT = definePreference<AccountIdentity | null>('account', null)
 /** The tokens were refused. Local data stays usable, and sync resumes after a new sign-in. */
 export const IS_SESSION_EXPIRED = definePreference('isSessionExpired', false);
 
+/** Signing in would discard changes that belong to the current account. */
+export class PendingChangesError extends Error {
+  override name = 'PendingChangesError';
+}
+
 export interface Session {
   /** For routes that need no account. */
   publicApi: HttpClient;
   /** The current sign-in's client. A task keeps the one it started with, which closes on sign-out. */
   getApi(): HttpClient;
   signIn(login: LoginResponse): Promise<void>;
-  /** Clears everything that the app keeps on this phone. */
+  /** Clears local data and revokes the refresh token. */
   signOut(): Promise<void>;
+  /** Clears everything that the app keeps on this phone. */
+  clearLocalData(): Promise<void>;
 }
 
-export async function openSession(
-  ports: Pick<Ports, 'apiUrl' | 'network' | 'secrets'>,
-  store: Store,
-): Promise<Session> {
+/** The id differs for one address if the server was restored to a time before the account existed. */
+function isSameOwner(first: AccountIdentity, second: AccountIdentity): boolean {
+  return first.id === second.id || (first.email !== null && first.email === second.email);
+}
+
+export async function openSession(ports: Ports, store: Store): Promise<Session> {
   const http = createHttpClient(ports);
   const tokenStorage = createTokenStorage(ports.secrets);
-  // The iOS keychain outlives an uninstall.
-  if (!(await store.getPreference(ACCOUNT))) await tokenStorage.clear();
 
   const createClient = (): AccountClient =>
     createAccountClient({
       http,
       tokenStorage,
       onExpired: () => store.write((writer) => writer.setPreference(IS_SESSION_EXPIRED, true)),
+      onDeleted: clearLocalData,
     });
   let client = createClient();
+
+  async function clearFilesAndTokens(): Promise<void> {
+    await tokenStorage.clear();
+    await ports.photoFiles.clear();
+    ports.sharing.clearFiles();
+  }
 
   async function clearLocalData(): Promise<void> {
     client.close();
     await store.clear();
-    await tokenStorage.clear();
+    await clearFilesAndTokens();
   }
+
+  // The iOS keychain outlives an uninstall, and the app can be killed part-way through a sign-out.
+  if (!(await store.getPreference(ACCOUNT))) await clearFilesAndTokens();
 
   return {
     publicApi: http,
     getApi: () => client,
+    clearLocalData,
 
     async signIn({ account, ...tokens }) {
-      client.close();
       const previousAccount = await store.getPreference(ACCOUNT);
-      if (previousAccount && previousAccount.id !== account.id) await clearLocalData();
+      if (previousAccount && !isSameOwner(previousAccount, account)) {
+        if ((await countPendingChanges(store)) > 0) throw new PendingChangesError();
+        await clearLocalData();
+      }
+      client.close();
       await tokenStorage.write(tokens);
       client = createClient();
       await store.write(async (writer) => {
@@ -65,11 +87,10 @@ export async function openSession(
     async signOut() {
       const tokens = await tokenStorage.read();
       await clearLocalData();
+      if (!tokens) return;
       // Signing out works offline. The discarded token then expires unused.
-      if (tokens)
-        http
-          .request('auth/logout', { method: 'post', json: { refreshToken: tokens.refreshToken } })
-          .catch(noop);
+      const json = { refreshToken: tokens.refreshToken };
+      http.request('auth/logout', { method: 'post', json }).catch(noop);
     },
   };
 }

@@ -20,7 +20,7 @@ import { type Preference, upsertPreference } from './preferences';
 import { createReader, type StoreReader } from './reader';
 
 /** What a commit changed. Queries declare the topics that they depend on. */
-export type Topic = EntityKind | 'outbox' | 'localEdit' | Preference<unknown>['key'];
+export type Topic = EntityKind | 'outbox' | 'photoQueue' | 'localEdit' | Preference<unknown>['key'];
 
 /** Reads and writes within one transaction. A write of an invalid entity throws a ZodError. */
 export interface StoreWriter extends StoreReader {

@@ -12,15 +12,6 @@ export interface OutboxEntry {
   revision: number;
 }
 
-export async function countPendingRecords({ db }: StoreReader): Promise<number> {
-  const { count } = await db
-    .selectFrom('records')
-    .select(db.fn.countAll<number>().as('count'))
-    .where(IS_DIRTY)
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
 export async function selectOutboxBatch({ db }: StoreReader): Promise<OutboxEntry[]> {
   const rows = await db
     .selectFrom('records')
@@ -65,7 +56,12 @@ export async function acknowledgeBatch(
   writer.markChanged('outbox');
 }
 
-export async function markAllRecordsDirty(writer: StoreWriter): Promise<void> {
+export async function requeueEverything(writer: StoreWriter): Promise<void> {
+  await writer.db
+    .updateTable('photos')
+    .set({ status: 'pending' })
+    .where('status', '=', 'uploaded')
+    .execute();
   await writer.db
     .updateTable('records')
     .set({ dirty_revision: sql`dirty_revision + 1`, rejection: null })

@@ -3,7 +3,7 @@ import type { Clock } from '../../ports/system';
 import { isApiError } from '../api/errors';
 import type { HttpClient } from '../api/http-client';
 import type { Store } from '../store/store';
-import { markAllRecordsDirty } from './outbox';
+import { requeueEverything } from './outbox';
 import { pullRecords } from './pull-records';
 import { pushRecords } from './push-records';
 import { SYNC_STATE } from './sync-state';
@@ -12,7 +12,7 @@ import { SYNC_STATE } from './sync-state';
 function resetSyncState(store: Store): Promise<void> {
   return store.write(async (writer) => {
     const state = await writer.getPreference(SYNC_STATE);
-    await markAllRecordsDirty(writer);
+    await requeueEverything(writer);
     await writer.setPreference(SYNC_STATE, { ...state, cursor: 0, checkpoint: null });
   });
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Column } from '../../ui';
+import { AppleSignInButton } from './apple-sign-in-button';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
 
@@ -15,6 +16,7 @@ export function SignInForm({ initialEmail = '' }: { initialEmail?: string }): Re
           onCodeSent={(sentTo) => setStep({ email: sentTo, isCodeSent: true })}
         />
       )}
+      {!isCodeSent && <AppleSignInButton />}
     </Column>
   );
 }

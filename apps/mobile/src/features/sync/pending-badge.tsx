@@ -1,25 +1,31 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { countPendingRecords, useServices, useStoreQuery } from '../../data';
-import { Button } from '../../ui';
+import { useNavigator } from '../../navigation';
+import { Icon, RADIUS, Row, Text, Touchable, useTheme } from '../../ui';
+import { usePendingCount } from './queries';
 import { t } from './strings';
 
 export function PendingBadge(): ReactNode {
-  const { recordSync } = useServices();
-  const count = useStoreQuery({
-    key: ['pendingCount'],
-    topics: ['outbox'],
-    load: countPendingRecords,
-  });
+  const { open } = useNavigator();
+  const { colors } = useTheme();
+  const count = usePendingCount();
   if (count === 0) return null;
   return (
-    <Button
-      compact
-      variant="tint"
-      tone="neutral"
-      icon={CloudUpload}
-      label={t('pending', { count })}
-      onPress={recordSync.trigger}
-    />
+    <Touchable onPress={() => open('Sync')} style={{ paddingVertical: 6 }}>
+      <Row
+        gap={6}
+        style={{
+          paddingHorizontal: 12,
+          paddingVertical: 8,
+          borderRadius: RADIUS.full,
+          backgroundColor: colors.sunk,
+        }}
+      >
+        <Icon icon={CloudUpload} size={16} />
+        <Text variant="smallLabel" maxFontSizeMultiplier={1.3}>
+          {t('pending', { count })}
+        </Text>
+      </Row>
+    </Touchable>
   );
 }

@@ -1,8 +1,21 @@
-import { ACCOUNT, type Topic, useServices, useTaskLoop } from '../../data';
+import { useEffect } from 'react';
+import {
+  ACCOUNT,
+  deleteUnreferencedPhotos,
+  type Topic,
+  useServices,
+  useTaskLoop,
+} from '../../data';
 
-const TRIGGER_TOPICS: Topic[] = ['localEdit', ACCOUNT.key];
+const RECORD_TRIGGERS: Topic[] = ['localEdit', ACCOUNT.key];
+const PHOTO_TRIGGERS: Topic[] = ['outbox', ACCOUNT.key];
 
 export function SyncRunner(): null {
-  useTaskLoop(useServices().recordSync, TRIGGER_TOPICS);
+  const services = useServices();
+  useTaskLoop(services.recordSync, RECORD_TRIGGERS);
+  useTaskLoop(services.photoUpload, PHOTO_TRIGGERS);
+  useEffect(() => {
+    deleteUnreferencedPhotos(services).catch(services.monitoring.reportError);
+  }, [services]);
   return null;
 }

@@ -1,12 +1,17 @@
 import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, Suspense } from 'react';
+import { createContext, type ReactNode, Suspense, use } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../buttons/button';
 import { t } from '../strings';
 import { useTheme } from '../theme/theme';
 import { EmptyState } from './empty-state';
+
+/** Receives each error that a boundary catches. */
+export const ErrorListenerContext = createContext<((error: unknown) => void) | undefined>(
+  undefined,
+);
 
 export function LoadingState(): ReactNode {
   const { colors } = useTheme();
@@ -30,6 +35,7 @@ export function Boundary({ onGoBack, children }: BoundaryProps): ReactNode {
   return (
     <ErrorBoundary
       onReset={reset}
+      onError={use(ErrorListenerContext)}
       fallbackRender={({ resetErrorBoundary }) => (
         <EmptyState icon={TriangleAlert} title={t('errorTitle')} message={t('errorBody')}>
           <Button label={t('tryAgain')} onPress={resetErrorBoundary} />

@@ -1,54 +1,67 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@bht/domain/auth';
 import { sql } from 'kysely';
-import type { Database, Tables } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
+import type { ServerContext } from '../../server-context';
 import type { SigningKeys } from './signing-keys';
 
-export const CODE_LIFETIME_MINUTES = 10;
+const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS = 5;
 
-type CodeKey = Pick<Tables['email_codes'], 'email' | 'purpose'>;
+interface CodeRequest {
+  email: string;
+  /** Also names the code in the mail. A code is valid for its own purpose only. */
+  purpose: 'sign-in' | 'account deletion';
+  clientKey: string;
+}
 
 /** Keyed, because an unkeyed hash of six digits is reversed by trying all of them. */
-function hashCode(keys: SigningKeys, { email }: CodeKey, code: string): string {
+function hashCode(keys: SigningKeys, email: string, code: string): string {
   return createHmac('sha256', keys.emailCode).update(`${email}:${code}`).digest('hex');
 }
 
-/** Returns a new code, which replaces any earlier one for `codeKey`. */
-export async function createEmailCode(
-  db: Database,
-  keys: SigningKeys,
-  codeKey: CodeKey,
-): Promise<string> {
+/** The new code replaces any earlier one for the same address and purpose. */
+export async function sendEmailCode(
+  { db, keys, mailer, rateLimiter }: ServerContext,
+  { email, purpose, clientKey }: CodeRequest,
+): Promise<void> {
+  await rateLimiter.consume('codesPerClient', clientKey);
+  await rateLimiter.consume('codesPerAddress', email);
+
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const values = {
-    code_hash: hashCode(keys, codeKey, code),
+    code_hash: hashCode(keys, email, code),
     attempt_count: 0,
     expires_at: sql<Date>`now() + make_interval(mins => ${CODE_LIFETIME_MINUTES})`,
   };
   await db
     .insertInto('email_codes')
-    .values({ ...codeKey, ...values })
+    .values({ email, purpose, ...values })
     .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(values))
     .execute();
-  return code;
+  await mailer.sendMail({
+    to: email,
+    subject: `Your Body Health Tracker ${purpose} code`,
+    text: `Your ${purpose} code is ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this message.`,
+  });
 }
 
 /** Throws a 401 unless `code` is correct. One statement, so concurrent guesses all count. */
 export async function consumeEmailCode(
-  db: Database,
-  keys: SigningKeys,
-  codeKey: CodeKey,
-  code: string,
+  { db, keys, rateLimiter }: ServerContext,
+  { email, purpose, clientKey, code }: CodeRequest & { code: string },
 ): Promise<void> {
-  const isCorrect = sql<boolean>`code_hash = ${hashCode(keys, codeKey, code)}`;
+  await rateLimiter.consume('guessesPerClient', clientKey);
+  await rateLimiter.consume('guessesPerAddress', email);
+
+  const isCorrect = sql<boolean>`code_hash = ${hashCode(keys, email, code)}`;
   const attempt = await db
     .updateTable('email_codes')
     .set({
       attempt_count: sql`case when ${isCorrect} then ${MAX_ATTEMPTS} else attempt_count + 1 end`,
     })
-    .where((expression) => expression.and(codeKey))
+    .where('email', '=', email)
+    .where('purpose', '=', purpose)
     .where('attempt_count', '<', MAX_ATTEMPTS)
     .where('expires_at', '>', sql<Date>`now()`)
     .returning(isCorrect.as('isCorrect'))

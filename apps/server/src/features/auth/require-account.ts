@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { SigningKeys } from './signing-keys';
+import type { ServerContext } from '../../server-context';
 import { verifyAccessToken } from './tokens';
 
 declare module 'fastify' {
@@ -14,9 +14,18 @@ export function getBearerToken(request: FastifyRequest): string {
 }
 
 /** Makes every route registered on `app` require an access token. */
-export function requireAccount(app: FastifyInstance, keys: SigningKeys): void {
+export function requireAccount(app: FastifyInstance, { keys, rateLimiter }: ServerContext): void {
   app.decorateRequest('accountId', '');
+  app.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
   app.addHook('onRequest', async (request) => {
     request.accountId = await verifyAccessToken(keys, getBearerToken(request));
+    await rateLimiter.consume('requestsPerAccount', request.accountId);
   });
+  // The phone's HTTP cache would otherwise keep health data after sign-out.
+  app.addHook(
+    'preHandler',
+    async (_request, reply) => void reply.header('cache-control', 'no-store'),
+  );
 }

@@ -1,55 +1,72 @@
-import { emailSchema, type LoginResponse, signInCodeSchema } from '@bht/domain/auth';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import {
+  emailSchema,
+  loginResponseSchema,
+  signInCodeSchema,
+  tokenPairSchema,
+} from '@bht/domain/auth';
 import { z } from 'zod';
-import type { Database } from '../../database/schema';
-import type { Mailer } from '../../ports/mailer';
+import { assertNotDeleted } from '../../database/account-scope';
+import { getClientKey } from '../../http/rate-limiter';
+import type { RoutePlugin } from '../../server-context';
 import { upsertAccountByEmail } from './accounts';
-import { CODE_LIFETIME_MINUTES, consumeEmailCode, createEmailCode } from './email-codes';
+import { consumeEmailCode, sendEmailCode } from './email-codes';
 import { createSession, deleteSession, rotateSession } from './sessions';
-import type { SigningKeys } from './signing-keys';
 import { signTokens, verifyRefreshToken } from './tokens';
 
-interface AuthOptions {
-  db: Database;
-  mailer: Mailer;
-  keys: SigningKeys;
-}
+const refreshBody = tokenPairSchema.pick({ refreshToken: true });
 
-const refreshBody = z.object({ refreshToken: z.string().max(1000) });
+export const authRoutes: RoutePlugin = async (app, context) => {
+  const { db, keys } = context;
 
-export const authRoutes: FastifyPluginAsyncZod<AuthOptions> = async (app, { db, mailer, keys }) => {
   app.post('/auth/signup', {
-    schema: { body: z.object({ email: emailSchema }) },
-    handler: async ({ body: { email } }, reply) => {
-      const code = await createEmailCode(db, keys, { email, purpose: 'sign-in' });
-      await mailer.sendMail({
-        to: email,
-        subject: 'Your Body Health Tracker sign-in code',
-        text: `Your sign-in code is ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this message.`,
+    schema: {
+      summary: 'Email a sign-in code to a new or known address',
+      body: z.object({ email: emailSchema }),
+      response: { 202: z.object({}) },
+    },
+    handler: async (request, reply) => {
+      await sendEmailCode(context, {
+        ...request.body,
+        purpose: 'sign-in',
+        clientKey: getClientKey(request),
       });
       return reply.code(202).send({});
     },
   });
 
   app.post('/auth/login', {
-    schema: { body: z.object({ email: emailSchema, code: signInCodeSchema }) },
-    handler: async ({ body: { email, code } }): Promise<LoginResponse> => {
-      await consumeEmailCode(db, keys, { email, purpose: 'sign-in' }, code);
-      const account = await upsertAccountByEmail(db, email);
+    schema: {
+      summary: 'Exchange an emailed code for tokens; the first login creates the account',
+      body: z.object({ email: emailSchema, code: signInCodeSchema }),
+      response: { 200: loginResponseSchema },
+    },
+    handler: async (request) => {
+      await consumeEmailCode(context, {
+        ...request.body,
+        purpose: 'sign-in',
+        clientKey: getClientKey(request),
+      });
+      const account = await upsertAccountByEmail(db, request.body.email);
       return { ...(await signTokens(keys, await createSession(db, account.id))), account };
     },
   });
 
   app.post('/auth/refresh', {
-    schema: { body: refreshBody },
+    schema: {
+      summary: 'Rotate the refresh token',
+      body: refreshBody,
+      response: { 200: tokenPairSchema },
+    },
     handler: async ({ body }) => {
       const claims = await verifyRefreshToken(keys, body.refreshToken);
+      await context.rateLimiter.consume('requestsPerAccount', claims.accountId);
+      await assertNotDeleted(db, claims.accountId);
       return signTokens(keys, await rotateSession(db, claims));
     },
   });
 
   app.post('/auth/logout', {
-    schema: { body: refreshBody },
+    schema: { summary: 'Revoke the refresh token', body: refreshBody },
     handler: async ({ body }, reply) => {
       await deleteSession(db, await verifyRefreshToken(keys, body.refreshToken));
       return reply.code(204).send();

@@ -10,6 +10,8 @@ export interface Representation<Kind extends EntityKind> {
   defaults?: Fields;
   /** Request fields that are added to the entity's schema, or replace fields of it. */
   inputShape?: z.ZodRawShape;
+  /** For an entity whose id is derived from its content. It replaces the request's id. */
+  deriveId?(fields: Fields): string;
   /** Converts validated request fields to stored fields. `current` is undefined on create. */
   prepareWrite?(
     scope: AccountScope,

@@ -38,20 +38,22 @@ export async function upsertRecords(
   await sql`
     with counter as (update accounts set version = ${lastVersion} where id = ${accountId}),
       checkpoint as (insert into commits (account_id, version) values (${accountId}, ${lastVersion}))
-    insert into records (account_id, version, kind, id, generation, profile_id, day, data, stamps)
-    select ${accountId}, ${version}::bigint + ordinal, kind, id, generation, profile_id, day, data::json, stamps::json
+    insert into records (account_id, version, kind, id, generation, profile_id, day, media_ids, data, stamps)
+    select ${accountId}, ${version}::bigint + ordinal, kind, id, generation, profile_id, day,
+      nullif(string_to_array(media_ids, ','), '{}')::uuid[], data::json, stamps::json
     from unnest(
       ${records.map(({ kind }) => kind)}::text[],
       ${records.map(({ id }) => id)}::uuid[],
       ${records.map(({ generation }) => generation)}::integer[],
       ${indexed.map(({ profileId }) => profileId)}::uuid[],
       ${indexed.map(({ day }) => day)}::text[],
+      ${indexed.map(({ mediaIds }) => mediaIds.join(','))}::text[],
       ${records.map(({ data }) => data && JSON.stringify(data))}::text[],
       ${records.map(({ stamps }) => JSON.stringify(stamps))}::text[]
-    ) with ordinality as input (kind, id, generation, profile_id, day, data, stamps, ordinal)
+    ) with ordinality as input (kind, id, generation, profile_id, day, media_ids, data, stamps, ordinal)
     on conflict (account_id, kind, id) do update set
-      (version, generation, profile_id, day, data, stamps) =
-      (excluded.version, excluded.generation, excluded.profile_id, excluded.day, excluded.data, excluded.stamps)
+      (version, generation, profile_id, day, media_ids, data, stamps) =
+      (excluded.version, excluded.generation, excluded.profile_id, excluded.day, excluded.media_ids, excluded.data, excluded.stamps)
   `.execute(scope.transaction);
   scope.version = lastVersion;
 }

@@ -4,10 +4,9 @@ import {
   type PushResponse,
   validateRecord,
 } from '@bht/domain/sync';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { withAccount, withLockedAccount } from '../../database/account-scope';
-import type { Database } from '../../database/schema';
+import type { RoutePlugin } from '../../server-context';
 import { assertKnownCheckpoint, checkpointSchema, findCheckpoint } from './checkpoints';
 import { selectPullPage } from './pull-page';
 import { writeRecords } from './write-records';
@@ -22,10 +21,10 @@ const pullQuery = z.object({
   since: z.coerce.number().int().nonnegative().default(0),
 });
 
-export const syncRoutes: FastifyPluginAsyncZod<{ db: Database }> = async (app, { db }) => {
+export const syncRoutes: RoutePlugin = async (app, { db }) => {
   app.post('/sync/push', {
     bodyLimit: MAX_PUSH_BYTES,
-    schema: { body: pushBody },
+    schema: { summary: 'Merge records from a phone; each is validated alone', body: pushBody },
     handler: ({ accountId, body }): Promise<PushResponse> => {
       const results = body.records.map(validateRecord);
       const records = results.flatMap((result) => (result.valid ? result.record : []));
@@ -41,7 +40,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ db: Database }> = async (app, {
   });
 
   app.get('/sync/pull', {
-    schema: { querystring: pullQuery },
+    schema: { summary: 'List the records changed after a version', querystring: pullQuery },
     handler: async ({ accountId, query }, reply) => {
       const page = await withAccount(db, accountId, async (scope) => {
         await assertKnownCheckpoint(scope, query.checkpoint);

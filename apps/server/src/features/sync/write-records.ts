@@ -1,12 +1,15 @@
 import {
   createCascadeTombstone,
   getIndexedValues,
+  listMediaIds,
   mergeRecords,
   serializeRecordKey,
   type SyncRecord,
 } from '@bht/domain/sync';
-import { isEqual, uniq } from 'es-toolkit';
+import { difference, isEqual, uniq } from 'es-toolkit';
 import type { LockedAccountScope } from '../../database/account-scope';
+import { scheduleReferenceCheck } from '../media/media-table';
+import { archiveProfilesOverLimit } from './profile-limit';
 import { selectProfileRecords, selectRecords, upsertRecords } from './record-table';
 
 type RecordMap = Map<string, SyncRecord>;
@@ -58,10 +61,13 @@ export async function writeRecords(
   const changed = results.filter(
     (record) => !isEqual(record, stored.get(serializeRecordKey(record))),
   );
-  await upsertRecords(scope, changed);
+  await upsertRecords(scope, await archiveProfilesOverLimit(scope, changed));
 
   const deletedProfileIds = listDeletedProfileIds(changed);
-  if (deletedProfileIds.length === 0) return;
-  const orphans = await selectProfileRecords(scope, deletedProfileIds);
+  const orphans =
+    deletedProfileIds.length > 0 ? await selectProfileRecords(scope, deletedProfileIds) : [];
   await upsertRecords(scope, orphans.map(createCascadeTombstone));
+
+  const droppedMediaIds = difference(listMediaIds(storedRecords), listMediaIds(results));
+  await scheduleReferenceCheck(scope, [...droppedMediaIds, ...listMediaIds(orphans)]);
 }

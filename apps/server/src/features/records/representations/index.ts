@@ -1,4 +1,5 @@
-import type { Representations } from '../representation';
+import type { EntityKind } from '@bht/domain/entities';
+import type { Representation, Representations } from '../representation';
 import { BODY_REPRESENTATIONS } from './body';
 import { DIET_REPRESENTATIONS } from './diet';
 import { EXERCISE_REPRESENTATIONS } from './exercise';
@@ -6,7 +7,7 @@ import { HABITS_REPRESENTATIONS } from './habits';
 import { PROFILES_REPRESENTATIONS } from './profiles';
 import { SUPPORT_REPRESENTATIONS } from './support';
 
-export const REPRESENTATIONS: Representations = {
+const REPRESENTATIONS: Representations = {
   ...PROFILES_REPRESENTATIONS,
   ...BODY_REPRESENTATIONS,
   ...DIET_REPRESENTATIONS,
@@ -14,3 +15,7 @@ export const REPRESENTATIONS: Representations = {
   ...HABITS_REPRESENTATIONS,
   ...SUPPORT_REPRESENTATIONS,
 };
+
+export function getRepresentation<Kind extends EntityKind>(kind: Kind): Representation<Kind> {
+  return REPRESENTATIONS[kind] ?? {};
+}

@@ -1,0 +1,45 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+import { useCommand } from '../../data';
+import { Button, ListRow, Notice, Sheet, Text } from '../../ui';
+import { usePendingCount } from '../sync';
+import { t } from './strings';
+
+export function SignOutRow(): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const count = usePendingCount();
+  const signOut = useCommand(({ session }) => session.signOut());
+  const closeSheet = (): void => setIsConfirming(false);
+  return (
+    <>
+      <ListRow
+        icon={LogOut}
+        tone="neutral"
+        title={t('signOut')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Sheet title={t('signOutTitle')} onClose={closeSheet}>
+          {count > 0 ? (
+            <>
+              <Notice tone="danger" icon={TriangleAlert} message={t('pendingWarning', { count })} />
+              <Button label={t('staySignedIn')} onPress={closeSheet} />
+              <Button
+                variant="tint"
+                tone="danger"
+                label={t('signOutAndDiscard', { count })}
+                onPress={signOut.run}
+              />
+            </>
+          ) : (
+            <>
+              <Text color="muted">{t('signOutMessage')}</Text>
+              <Button label={t('signOutHere')} onPress={signOut.run} />
+            </>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

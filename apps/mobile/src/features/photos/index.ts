@@ -1,0 +1,3 @@
+export { Photo } from './photo';
+export { PhotoField } from './photo-field';
+export { usePhotoUri } from './queries';

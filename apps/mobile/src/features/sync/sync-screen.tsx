@@ -1,0 +1,79 @@
+import { createTimestamp } from '@bht/domain/time';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import {
+  isApiError,
+  listPendingChanges,
+  PENDING_TOPICS,
+  requeueRefusedChanges,
+  type Services,
+  SYNC_STATE,
+  TransportError,
+  useCommand,
+  usePreference,
+  useServices,
+  useStoreQuery,
+  useToday,
+} from '../../data';
+import { Button, EmptyState, formatTimestamp, Notice, Screen, ScreenHeader } from '../../ui';
+import { RefusedList, WaitingList } from './pending-change-lists';
+import { usePendingCount } from './queries';
+import { SessionExpiredNotice } from './session-expired-notice';
+import { t } from './strings';
+
+async function retrySync({ store, recordSync }: Services): Promise<void> {
+  await store.write(requeueRefusedChanges);
+  recordSync.trigger();
+}
+
+function FailureNotice(): ReactNode {
+  const { recordSync, photoUpload } = useServices();
+  const recordError = useStore(recordSync.status).error;
+  const photoError = useStore(photoUpload.status).error;
+  const error = recordError ?? photoError;
+  if (!error || isApiError(error, 401)) return null;
+  return (
+    <Notice
+      icon={CloudOff}
+      message={t(error instanceof TransportError ? 'offline' : 'serverError')}
+    />
+  );
+}
+
+export function SyncScreen(): ReactNode {
+  const today = useToday();
+  const { isRunning } = useStore(useServices().recordSync.status);
+  const { completedAtMs } = usePreference(SYNC_STATE);
+  const hasPending = usePendingCount() > 0;
+  const changes = useStoreQuery({
+    key: ['pendingChanges'],
+    topics: PENDING_TOPICS,
+    load: listPendingChanges,
+  });
+  const retry = useCommand(retrySync);
+  const lastSynced = completedAtMs
+    ? t('lastSynced', { time: formatTimestamp(createTimestamp(completedAtMs), today) })
+    : t('neverSynced');
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('title')} subtitle={hasPending ? lastSynced : undefined} />}
+      footer={
+        <Button
+          grow
+          label={t(hasPending ? 'retry' : 'syncNow')}
+          busy={isRunning}
+          onPress={retry.run}
+        />
+      }
+    >
+      <SessionExpiredNotice />
+      <FailureNotice />
+      <WaitingList {...changes} />
+      <RefusedList {...changes} />
+      {!hasPending && <EmptyState icon={CloudCheck} title={t('upToDate')} message={lastSynced} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import type { AccountScope } from '../../database/account-scope';
+
+/** The delay lets an Undo, or a record that arrives after its photo, keep the photo. */
+const NEXT_REFERENCE_CHECK = sql<Date>`now() + interval '1 day'`;
+
+export function getMediaUrl(mediaId: string): string {
+  return `/media/${mediaId}`;
+}
+
+export async function hasMedia(
+  { transaction, accountId }: AccountScope,
+  mediaId: string,
+): Promise<boolean> {
+  const row = await transaction
+    .selectFrom('media')
+    .select('id')
+    .where('account_id', '=', accountId)
+    .where('id', '=', mediaId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function insertMedia(
+  { transaction, accountId }: AccountScope,
+  mediaId: string,
+): Promise<void> {
+  await transaction
+    .insertInto('media')
+    .values({ account_id: accountId, id: mediaId, check_references_at: NEXT_REFERENCE_CHECK })
+    .execute();
+}
+
+export async function scheduleReferenceCheck(
+  { transaction, accountId }: AccountScope,
+  mediaIds: string[],
+): Promise<void> {
+  if (mediaIds.length === 0) return;
+  await transaction
+    .updateTable('media')
+    .set({ check_references_at: NEXT_REFERENCE_CHECK })
+    .where('account_id', '=', accountId)
+    .where('id', '=', sql<string>`any(${mediaIds}::uuid[])`)
+    .execute();
+}
