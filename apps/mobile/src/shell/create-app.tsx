@@ -5,6 +5,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { type Feature, FeaturesContext } from '../features/feature';
 import type { Ports } from '../ports';
@@ -27,23 +28,25 @@ export function createApp(ports: Ports, additionalFeatures: Feature[] = []): Com
     });
     if (!areFontsLoaded && !fontError) return null;
     return (
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <FeaturesContext value={features}>
-            <WindowLayoutProvider>
-              <StatusBar style="auto" />
-              <ErrorListenerContext value={ports.monitoring.reportError}>
-                <Boundary>
-                  <ServicesProvider ports={ports}>
-                    <AccountGate />
-                  </ServicesProvider>
-                </Boundary>
-              </ErrorListenerContext>
-              <ToastHost />
-            </WindowLayoutProvider>
-          </FeaturesContext>
-        </QueryClientProvider>
-      </SafeAreaProvider>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            <FeaturesContext value={features}>
+              <WindowLayoutProvider>
+                <StatusBar style="auto" />
+                <ErrorListenerContext value={ports.monitoring.reportError}>
+                  <Boundary>
+                    <ServicesProvider ports={ports}>
+                      <AccountGate />
+                    </ServicesProvider>
+                  </Boundary>
+                </ErrorListenerContext>
+                <ToastHost />
+              </WindowLayoutProvider>
+            </FeaturesContext>
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     );
   };
 }

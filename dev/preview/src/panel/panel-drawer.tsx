@@ -8,6 +8,7 @@ import { PermissionsSection, SystemSection } from '../system/system-sections';
 import { DietSection } from '../diet/diet-section';
 import { RemindersSection } from '../reminders/reminders-section';
 import { SampleFamilySection } from '../sample-family/sample-family-section';
+import { StorageSection } from '../server/storage-section';
 
 export const PANEL_WIDTH = 330;
 
@@ -51,6 +52,7 @@ export function PanelDrawer({ isDocked }: { isDocked: boolean }): ReactNode {
         <HealthSection />
         <RemindersSection />
         <DietSection />
+        <StorageSection />
       </ScrollView>
     </View>
   );

@@ -22,6 +22,7 @@ export const MIGRATIONS: string[][] = [
     'create index records_with_media on records (media_ids) where media_ids is not null',
     'create table photos (id text primary key, status text not null)',
     'create index photos_by_status on photos (status)',
+    'create table health_exports (record_id text primary key, fingerprint text)',
     'create table preferences (key text primary key, value text not null)',
   ],
 ];

@@ -26,6 +26,8 @@ export interface PhotoRow {
 }
 
 export interface Tables {
+  /** The readings that this phone mirrors to its health platform. */
+  health_exports: { record_id: string; fingerprint: string | null };
   photos: PhotoRow;
   records: RecordRow;
   preferences: { key: string; value: string };
