@@ -9,24 +9,21 @@ import type { RoutePlugin } from '../../server-context';
 import { encodePhoto, MAX_UPLOAD_BYTES } from './encode-photo';
 import { getMediaUrl, hasMedia, insertMedia } from './media-table';
 
-async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError(
-        413,
-        'image_too_large',
-        `file: Expected at most ${MAX_UPLOAD_BYTES} bytes`,
-      );
-    }
-  }
+function rejectMalformedUpload(): never {
   throw new ApiError(
     400,
     'invalid_request',
     'file: Expected one file part in a multipart/form-data body',
   );
+}
+
+async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
+  const part = await request.file({ throwFileSizeLimit: false }).catch(rejectMalformedUpload);
+  if (!part) rejectMalformedUpload();
+  const bytes = await part.toBuffer().catch(rejectMalformedUpload);
+  if (part.file.truncated)
+    throw new ApiError(413, 'image_too_large', `file: Expected at most ${MAX_UPLOAD_BYTES} bytes`);
+  return bytes;
 }
 
 export const mediaRoutes: RoutePlugin = async (app, { db, mediaStore, rateLimiter }) => {
