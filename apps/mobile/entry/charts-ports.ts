@@ -1,5 +1,8 @@
 import type { ChartsPorts } from '../src/ports/charts';
 
 export function createChartsPorts(): ChartsPorts {
-  return {};
+  return {
+    loadChartRenderer: async () =>
+      (await import('@wuba/react-native-echarts/svgChart')).SVGRenderer,
+  };
 }

@@ -6,5 +6,5 @@ export interface SimulatedCharts {
 }
 
 export const createSimulatedCharts: (system: SimulatedSystem) => SimulatedCharts = () => ({
-  ports: {},
+  ports: { loadChartRenderer: async () => (await import('./browser-renderer')).browserRenderer },
 });

@@ -1,8 +1,7 @@
-import { countDaysBetween, type Day, getAgeYears } from '../time';
+import { countDaysBetween, type Day, getAgeYears, MEAN_DAYS_PER_MONTH } from '../time';
 import type { Profile, Sex } from './profile';
 
 const ADULT_AGE_YEARS = 18;
-const DAYS_PER_MONTH = 30.4375;
 
 export type SubjectCategory = 'adult' | 'child' | 'pet';
 
@@ -45,7 +44,7 @@ export function getSubject(profile: Profile, day: Day): Subject {
     category: getCategory(profile.type, ageYears),
     sex: profile.sex,
     ageYears,
-    ageMonths: profile.birthDate && countDaysBetween(profile.birthDate, day) / DAYS_PER_MONTH,
+    ageMonths: profile.birthDate && countDaysBetween(profile.birthDate, day) / MEAN_DAYS_PER_MONTH,
     heightCm: heightDay && profile.heightsCm[heightDay],
     heightAgeDays: heightDay && Math.abs(countDaysBetween(heightDay, day)),
   };

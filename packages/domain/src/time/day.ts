@@ -2,11 +2,18 @@ import { z } from 'zod';
 
 export const MS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
+export const MEAN_DAYS_PER_MONTH = 30.4375;
+const EARLIEST_TYPED_DAY = '1900-01-01';
 
 export const daySchema = z.iso.date().brand<'Day'>();
 
 /** A calendar date, `YYYY-MM-DD`, with no time zone. Days compare correctly as strings. */
 export type Day = z.infer<typeof daySchema>;
+
+/** For a typed date from 1900 to `today`. */
+export function createPastDaySchema(today: Day): typeof daySchema {
+  return daySchema.refine((day) => day >= EARLIEST_TYPED_DAY && day <= today);
+}
 
 /** Both ends are inclusive. */
 export interface DayRange {
@@ -32,8 +39,12 @@ export function countDaysBetween(from: Day, to: Day): number {
   return toEpochDay(to) - toEpochDay(from);
 }
 
-export function listDays({ from, to }: DayRange): Day[] {
-  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+export function countDaysIn({ from, to }: DayRange): number {
+  return countDaysBetween(from, to) + 1;
+}
+
+export function listDays(range: DayRange): Day[] {
+  return Array.from({ length: countDaysIn(range) }, (_, index) => addDays(range.from, index));
 }
 
 /** The range of `dayCount` days that ends on `to`. */
@@ -50,6 +61,17 @@ export function getIsoWeekday(day: Day): number {
 export function getWeekRange(day: Day): DayRange {
   const from = addDays(day, 1 - getIsoWeekday(day));
   return { from, to: addDays(from, DAYS_PER_WEEK - 1) };
+}
+
+/** Months since January of year 0. */
+export function getMonthIndex(day: Day): number {
+  return Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
+}
+
+export function getMonthRange(monthIndex: number): DayRange {
+  const getFirstDay = (index: number): Day =>
+    fromEpochDay(Date.UTC(Math.floor(index / 12), index % 12) / MS_PER_DAY);
+  return { from: getFirstDay(monthIndex), to: addDays(getFirstDay(monthIndex + 1), -1) };
 }
 
 /** Completed years between `birthDate` and `day`. */

@@ -65,6 +65,15 @@ export function splitQuantity(value: number, unit: DisplayUnit): QuantityPart[] 
   ];
 }
 
+/** A signed difference, without stones or feet. One that rounds to zero has no sign. */
+export function splitDifference(difference: number, unit: DisplayUnit): QuantityPart[] {
+  const magnitude = toDisplayValue(Math.abs(difference), unit);
+  const sign = difference < 0 ? '−' : '+';
+  return [
+    { text: (magnitude > 0 ? sign : '') + magnitude.toFixed(unit.decimals), symbol: unit.symbol },
+  ];
+}
+
 export function formatQuantity(value: number, unit: DisplayUnit): string {
   return splitQuantity(value, unit)
     .map(({ text, symbol }) => `${text} ${symbol}`.trim())

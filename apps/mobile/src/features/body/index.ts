@@ -2,12 +2,13 @@ import type { Feature } from '../feature';
 import { GoalCard } from './goal-card';
 import { ReadingScreen } from './reading-screen';
 import { bodyTimelineSource } from './timeline-source';
+import { bodyTrendMetrics } from './trend-metrics';
 import { UnassignedReadingsCard } from './unassigned-readings-card';
 import { WeightCard } from './weight-card';
 
 export { LatestReadingPane } from './latest-reading-pane';
 export { saveReading } from './commands';
-export { receiveLiveReading, receiveStoredReading } from './scale-readings';
+export { receiveLiveReading, receiveStoredReading, UNASSIGNED_READINGS } from './scale-readings';
 export { ScaleArtwork } from './scale-artwork';
 export { WeightEntrySheet } from './weight-entry-sheet';
 
@@ -26,5 +27,6 @@ export const bodyFeature: Feature = {
     { id: 'weight', section: 'top', appliesToPets: true, Component: WeightCard },
     { id: 'goal', section: 'top', appliesToPets: true, Component: GoalCard },
   ],
+  trendMetrics: bodyTrendMetrics,
   timelineSources: [bodyTimelineSource],
 };

@@ -22,6 +22,7 @@ export const t = createTranslator({
   discardReading: 'Nobody here: discard it',
   unassignedCount_one: 'A reading is waiting for its owner',
   unassignedCount_other: '{{count}} readings are waiting for their owners',
+  seeTrend: 'See trend',
   notMe: 'Not me',
   missingTitle: 'This reading is gone',
   missingMessage: 'It was deleted on this phone or another one.',

@@ -1,4 +1,5 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Plus from 'lucide-react-native/icons/plus';
 import Weight from 'lucide-react-native/icons/weight';
 import { type ReactNode, useState } from 'react';
@@ -73,6 +74,13 @@ export function WeightCard({ profile, day }: HomeCardProps): ReactNode {
                   ? formatTime(record.measuredAt)
                   : formatRelativeDay(record.day, today)
               }
+            />
+            <IconButton
+              icon={ChartSpline}
+              label={t('seeTrend')}
+              fill="tint"
+              size={32}
+              onPress={() => open('Trend')}
             />
             <IconButton
               icon={Bluetooth}

@@ -7,5 +7,6 @@ export { ProfileAvatarButton, ProfileHeaderButton, ProfilePill } from './profile
 export { ProfileRow } from './profile-row';
 export { useActiveProfiles, useUnits } from './queries';
 export { SelectionProvider, useSelection } from './selection';
+export { useSetting } from './use-setting';
 
 export const profilesFeature: Feature = { name: 'profiles' };

@@ -1,0 +1,74 @@
+import { clamp } from 'es-toolkit/math';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { ChartPan } from './chart-data';
+import { type ChartLayout, TICK_LABELS_HEIGHT } from './chart-layout';
+
+const HOLD_DELAY_MS = 250;
+const DRAG_THRESHOLD = 8;
+
+interface GestureSurfaceProps {
+  layout: ChartLayout;
+  pan: ChartPan | undefined;
+  /** Receives the position of a tap or a held finger, and undefined when a drag starts. */
+  onPoint: (pixelX: number | undefined) => void;
+  children: ReactNode;
+}
+
+/** A drag translates `children` without rendering them again, so its cost is the same for any data. */
+export function GestureSurface({ layout, pan, onPoint, children }: GestureSurfaceProps): ReactNode {
+  const { width, height, pixelsPerUnit, drawnRange } = layout;
+  const [shift, setShift] = useState(0);
+  const [shiftOrigin, setShiftOrigin] = useState(drawnRange.min);
+  // The translation stays after a drag until the new viewport has been drawn.
+  if (shiftOrigin !== drawnRange.min) {
+    setShiftOrigin(drawnRange.min);
+    setShift(0);
+  }
+
+  function toShift(translationX: number): number {
+    const { min, max } = pan?.limits ?? { min: 0, max: 0 };
+    return clamp(-clamp(translationX, -width, width) / pixelsPerUnit, min, max);
+  }
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(pan !== undefined)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
+    .onStart(() => onPoint(undefined))
+    .onUpdate(({ translationX }) => setShift(toShift(translationX)))
+    .onEnd(({ translationX }) => {
+      const wholeShift = Math.round(toShift(translationX));
+      setShift(wholeShift);
+      if (wholeShift !== 0) pan?.onShift(wholeShift);
+    });
+  const scrub = Gesture.Pan()
+    .runOnJS(true)
+    .activateAfterLongPress(HOLD_DELAY_MS)
+    .onStart(({ x }) => onPoint(x))
+    .onUpdate(({ x }) => onPoint(x));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(({ x }) => onPoint(x));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(drag, scrub, tap)} touchAction="pan-y">
+      <View
+        collapsable={false}
+        style={[styles.window, { width, height: height + TICK_LABELS_HEIGHT }]}
+      >
+        <View style={[styles.content, { transform: [{ translateX: -shift * pixelsPerUnit }] }]}>
+          {children}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { overflow: 'hidden' },
+  content: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,68 @@
+import { groupBy } from 'es-toolkit/array';
+import { meanBy, range as listIntegers } from 'es-toolkit/math';
+import {
+  addDays,
+  countDaysBetween,
+  type Day,
+  type DayRange,
+  DAYS_PER_WEEK,
+  getMonthIndex,
+  getMonthRange,
+  getTrailingRange,
+} from '../time';
+import type { TrendPoint, TrendSample } from './sample';
+import { toAxisRange } from './viewport';
+
+export const TREND_PERIODS = ['day', 'week', 'month'] as const;
+
+export type TrendPeriod = (typeof TREND_PERIODS)[number];
+
+/** Nominal lengths. A month's bucket is the calendar month. */
+export const PERIOD_DAY_COUNTS: Record<TrendPeriod, number> = {
+  day: 1,
+  week: DAYS_PER_WEEK,
+  month: 30,
+};
+
+function getBucketIndex(day: Day, period: TrendPeriod, latestDay: Day): number {
+  if (period === 'month') return getMonthIndex(day);
+  return Math.ceil(countDaysBetween(latestDay, day) / PERIOD_DAY_COUNTS[period]);
+}
+
+function getBucketRange(index: number, period: TrendPeriod, latestDay: Day): DayRange {
+  if (period === 'month') return getMonthRange(index);
+  const dayCount = PERIOD_DAY_COUNTS[period];
+  return getTrailingRange(addDays(latestDay, index * dayCount), dayCount);
+}
+
+/**
+ * One point for each period between the first and last of the ascending `samples`. Weeks are counted
+ * back from `latestDay`, so they do not depend on which part of the history is loaded.
+ */
+export function averageSamples(
+  samples: TrendSample[],
+  period: TrendPeriod,
+  latestDay: Day,
+): TrendPoint[] {
+  const [first] = samples;
+  const last = samples.at(-1);
+  if (!first || !last) return [];
+
+  const getIndex = ({ day }: TrendSample): number => getBucketIndex(day, period, latestDay);
+  const buckets = groupBy(samples, getIndex);
+  return listIntegers(getIndex(first), getIndex(last) + 1).map((index) => {
+    const bucket = buckets[index] ?? [];
+    const range = getBucketRange(index, period, latestDay);
+    // The latest month is incomplete; its midpoint would lie beyond the latest record.
+    const { min, max } = toAxisRange({
+      from: range.from,
+      to: range.to < latestDay ? range.to : latestDay,
+    });
+    return {
+      x: (min + max) / 2,
+      value: bucket.length > 0 ? meanBy(bucket, ({ value }) => value) : null,
+      range,
+      sampleCount: bucket.length,
+    };
+  });
+}
