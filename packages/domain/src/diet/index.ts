@@ -1,3 +1,4 @@
+export * from './amount';
 export * from './barcode';
 export * from './diet-target';
 export * from './food';

@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit/math';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues, omitBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { createNumberSchema } from '../validation';
 import {
@@ -70,5 +70,15 @@ export function toManualFoodEntry(facts: Partial<FoodFacts>): ManualFoodEntry {
     carbsG: facts.carbsPer100g ?? null,
     proteinG: facts.proteinPer100g ?? null,
     fatG: facts.fatPer100g ?? null,
+  };
+}
+
+/** Fills `entry` with the known `facts`. Typed nutrients are kept only if they are per 100 g too. */
+export function applyFoodFacts(entry: ManualFoodEntry, facts: Partial<FoodFacts>): ManualFoodEntry {
+  const { name, servingG, basis } = entry;
+  const kept = basis === 'per100g' ? entry : { ...toManualFoodEntry({ name }), servingG };
+  return {
+    ...kept,
+    ...omitBy(toManualFoodEntry(facts), (value) => value === null || value === ''),
   };
 }

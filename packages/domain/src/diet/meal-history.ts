@@ -1,7 +1,8 @@
 import { groupBy, orderBy, unionBy, uniq } from 'es-toolkit/array';
 import { meanBy } from 'es-toolkit/math';
+import type { Amount } from './amount';
 import type { Meal, MealSlot } from './meal';
-import { type Amount, sumItems } from './meal-item';
+import { sumItems } from './meal-item';
 
 // A meal counts half as much as one that is 35 meals, about ten days, more recent.
 const RECENCY_DECAY = 0.98;
@@ -16,7 +17,7 @@ function rankFoodsByUse(meals: Meal[], isCounted: (meal: Meal) => boolean): Usua
   const usageById = new Map<string, UsualFood & { score: number }>();
   for (const [index, meal] of meals.entries()) {
     if (!isCounted(meal)) continue;
-    for (const { foodId, grams, serving } of meal.items.toReversed()) {
+    for (const { foodId, grams, serving } of meal.items) {
       if (foodId === undefined || grams === undefined) continue;
       const usage = usageById.get(foodId) ?? { foodId, amount: { grams, serving }, score: 0 };
       usageById.set(foodId, { ...usage, score: usage.score + RECENCY_DECAY ** index });

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../validation';
-import { type Food, foodNameSchema, listServings, servingSchema } from './food';
+import { type Food, foodNameSchema, servingSchema } from './food';
 import { type Nutrients, nutrientsSchema, scaleNutrients, sumNutrients } from './nutrients';
 
-const DEFAULT_AMOUNT_G = 100;
 // Above the limit for a typed amount, because a shared portion can be larger than the original.
 const MAX_STORED_AMOUNT_G = 20_000;
 
@@ -20,13 +19,6 @@ export const mealItemSchema = z.object({
 });
 
 export type MealItem = z.infer<typeof mealItemSchema>;
-
-export type Amount = Pick<MealItem, 'serving'> & { grams: number };
-
-export function getDefaultAmount(food: Food): Amount {
-  const [serving] = listServings(food);
-  return { grams: serving?.grams ?? DEFAULT_AMOUNT_G, serving };
-}
 
 /** The fields that an item copies from its food. */
 export function copyFoodFields(food: Food): Pick<MealItem, 'foodId' | 'name' | 'nutrients'> {

@@ -37,6 +37,8 @@ export function hasMealContent({ items, photoPath }: Pick<Meal, 'items' | 'photo
   return items.length > 0 || photoPath !== undefined;
 }
 
-export function sumMeals(meals: Meal[]): Nutrients {
-  return sumItems(meals.flatMap(({ items }) => items));
+/** Undefined if `meals` hold no items: what a photo alone stands for is unknown, and not zero. */
+export function sumMeals(meals: Meal[]): Nutrients | undefined {
+  const items = meals.flatMap((meal) => meal.items);
+  return items.length > 0 ? sumItems(items) : undefined;
 }

@@ -3,6 +3,7 @@ import type { Feature } from '../feature';
 import { RecordsEmptyState, RecordsScreen } from './records-screen';
 import { t } from './strings';
 
+export { deleteRecords, restoreRecords } from './commands';
 export { MoveSheet } from './move-sheet';
 export { RecordMenuButton } from './record-menu';
 export { useRecordActions } from './use-record-actions';

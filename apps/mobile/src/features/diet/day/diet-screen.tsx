@@ -1,0 +1,93 @@
+import Calendar from 'lucide-react-native/icons/calendar-days';
+import Camera from 'lucide-react-native/icons/camera';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { type ReactNode, startTransition, useState } from 'react';
+import { useNavigator } from '../../../navigation';
+import {
+  Button,
+  CalendarSheet,
+  Column,
+  EmptyState,
+  formatFullDay,
+  HEIGHT,
+  IconButton,
+  Row,
+  Screen,
+  ScreenHeader,
+  Segmented,
+} from '../../../ui';
+import { ProfileAvatarButton, useSelection } from '../../profiles';
+import { joinCaption } from '../format-diet';
+import { t } from '../strings';
+import { WeekView } from '../week/week-view';
+import { DayView } from './day-view';
+import { PhotoMealSheet } from './photo-meal-sheet';
+
+const VIEWS = ['day', 'week'] as const;
+const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: t(value) }));
+
+export function DietScreen(): ReactNode {
+  const { open } = useNavigator();
+  const { profile, day, today, selectDay } = useSelection();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('day');
+  const [sheet, setSheet] = useState<'calendar' | 'photo'>();
+  const closeSheet = (): void => setSheet(undefined);
+  const selectView = (nextView: typeof view): void => startTransition(() => setView(nextView));
+
+  const header = (
+    <ScreenHeader
+      title={t('title')}
+      subtitle={joinCaption(profile.name, formatFullDay(day, today))}
+      actions={<ProfileAvatarButton />}
+    />
+  );
+  if (profile.type === 'pet') {
+    return (
+      <Screen tone="diet" header={header}>
+        <EmptyState icon={PawPrint} title={t('petTitle')} message={t('petMessage')} />
+      </Screen>
+    );
+  }
+
+  const owner = { profileId: profile.id, day };
+  const footer = (
+    <>
+      <IconButton
+        icon={ScanBarcode}
+        fill="tint"
+        size={HEIGHT.button}
+        label={t('scanBarcode')}
+        onPress={() => open('AddFood', { ...owner, startsWithScanner: true })}
+      />
+      <IconButton
+        icon={Camera}
+        fill="tint"
+        size={HEIGHT.button}
+        label={t('addPhotoMeal')}
+        onPress={() => setSheet('photo')}
+      />
+      <Button grow icon={Plus} label={t('addFood')} onPress={() => open('AddFood', owner)} />
+    </>
+  );
+  return (
+    <Screen tone="diet" header={header} footer={footer}>
+      <Row gap={8}>
+        <Column grow>
+          <Segmented label={t('view')} options={VIEW_OPTIONS} value={view} onChange={selectView} />
+        </Column>
+        <IconButton icon={Calendar} label={t('pickDay')} onPress={() => setSheet('calendar')} />
+      </Row>
+      {view === 'day' ? (
+        <DayView profile={profile} day={day} />
+      ) : (
+        <WeekView onDayOpened={() => selectView('day')} />
+      )}
+      {sheet === 'calendar' && (
+        <CalendarSheet value={day} today={today} onSelect={selectDay} onClose={closeSheet} />
+      )}
+      {sheet === 'photo' && <PhotoMealSheet {...owner} onClose={closeSheet} />}
+    </Screen>
+  );
+}

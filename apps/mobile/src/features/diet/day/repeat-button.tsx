@@ -1,0 +1,43 @@
+import { type MealItem, sumItems } from '@bht/domain/diet';
+import Repeat from 'lucide-react-native/icons/repeat-2';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, RADIUS, Text, Touchable, useTheme } from '../../../ui';
+import { formatItemNames, formatKcal } from '../format-diet';
+
+interface RepeatButtonProps {
+  label: string;
+  items: MealItem[];
+  onPress: () => void;
+}
+
+export function RepeatButton({ label, items, onPress }: RepeatButtonProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable style={[styles.button, { backgroundColor: colors.tint }]} onPress={onPress}>
+      <Icon icon={Repeat} color="strong" />
+      <Column grow>
+        <Text variant="label" color="strong">
+          {label}
+        </Text>
+        <Text variant="caption" color="strong" numberOfLines={1}>
+          {formatItemNames(items)}
+        </Text>
+      </Column>
+      <Text variant="label" color="strong">
+        {formatKcal(sumItems(items).kcal)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginBottom: 4,
+    padding: 12,
+    borderRadius: RADIUS.tile,
+  },
+});

@@ -1,0 +1,32 @@
+import { type Food, type FoodFacts, getBarcodeFoodId } from '@bht/domain/diet';
+import type { Services } from '../../../data';
+
+interface FoodDraft {
+  /** Set when editing. */
+  id?: string;
+  facts: FoodFacts;
+  source: Food['source'];
+}
+
+export function saveFood({ store, generateId }: Services, draft: FoodDraft): Promise<Food> {
+  const { facts, source } = draft;
+  const id = draft.id ?? (facts.barcode ? getBarcodeFoodId(facts.barcode) : generateId());
+  return store.write(async (writer) => {
+    const stored = await writer.find('food', id);
+    const food = { ...facts, id, source, favorite: stored?.favorite ?? false };
+    await writer.upsert('food', [food]);
+    return food;
+  });
+}
+
+/** A bundled food gets a record under its own id, so two phones that mark it write the same one. */
+export function setFavorite(
+  { store }: Services,
+  { food, favorite }: { food: Food; favorite: boolean },
+): Promise<void> {
+  return store.write((writer) =>
+    food.source === 'database'
+      ? writer.upsert('food', [{ ...food, favorite }])
+      : writer.update('food', food.id, { favorite }),
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  applyFoodFacts,
+  type Food,
+  FOOD_NAME_LENGTH,
+  type FoodFacts,
+  manualFoodSchema,
+  toManualFoodEntry,
+} from '@bht/domain/diet';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useCommand } from '../../../data';
+import type { OnlineProduct } from '../../../ports/food-lookup';
+import { Button, Notice, Sheet, TextField, useFormField } from '../../../ui';
+import { DiscardSheet } from '../../../ui/feedback/discard-guard';
+import { t } from '../strings';
+import { saveFood } from './commands';
+import { NutrientFields } from './nutrient-fields';
+import { OnlineLookup } from './online-lookup';
+import { useDeleteWithUndo } from './use-delete-with-undo';
+
+/** A food to edit, or what is known of a new one. */
+export type FoodFormSubject = Food | Partial<Pick<FoodFacts, 'name' | 'barcode'>>;
+
+interface FoodFormSheetProps {
+  subject: FoodFormSubject;
+  onSaved: (food: Food) => void;
+  onDeleted: (foodId: string) => void;
+  onClose: () => void;
+}
+
+export function FoodFormSheet({
+  subject,
+  onSaved,
+  onDeleted,
+  onClose,
+}: FoodFormSheetProps): ReactNode {
+  const editedFood = 'id' in subject ? subject : undefined;
+  const [incompleteProduct, setIncompleteProduct] = useState<OnlineProduct>();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const barcode = subject.barcode ?? incompleteProduct?.barcode;
+  const { control, formState, getValues, handleSubmit, reset } = useForm({
+    resolver: zodResolver(manualFoodSchema),
+    defaultValues: toManualFoodEntry(subject),
+  });
+  const name = useFormField(control, 'name', t('nameError', FOOD_NAME_LENGTH));
+  const save = useCommand(saveFood, { onSuccess: onSaved });
+  const deleteFood = useDeleteWithUndo('food', onDeleted);
+
+  const submitForm = (): void =>
+    void handleSubmit((facts) =>
+      save.run({
+        id: editedFood?.id,
+        facts: { ...facts, barcode },
+        source: editedFood?.source ?? 'manual',
+      }),
+    )();
+
+  function acceptProduct(product: OnlineProduct): void {
+    const facts = manualFoodSchema.safeParse(toManualFoodEntry(product)).data;
+    if (facts) {
+      save.run({ facts: { ...facts, barcode: product.barcode }, source: 'openFoodFacts' });
+    } else {
+      setIncompleteProduct(product);
+      reset(applyFoodFacts(getValues(), product), { keepDefaultValues: true });
+    }
+  }
+
+  return (
+    <Sheet
+      title={t(editedFood ? 'editFood' : 'newFood')}
+      subtitle={barcode && t('barcodeSubtitle', { barcode })}
+      tone="diet"
+      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      footer={
+        <>
+          {editedFood && (
+            <Button
+              variant="tint"
+              tone="danger"
+              label={t('delete')}
+              onPress={() => deleteFood(editedFood)}
+            />
+          )}
+          <Button grow label={t('saveFood')} onPress={submitForm} />
+        </>
+      }
+    >
+      <TextField {...name} label={t('name')} hint={editedFood && t('editFoodHint')} />
+      {!editedFood && (
+        <OnlineLookup barcode={subject.barcode} name={name.value.trim()} onSelect={acceptProduct} />
+      )}
+      {incompleteProduct && <Notice message={t('onlineIncomplete')} />}
+      <NutrientFields control={control} />
+      {isConfirmingDiscard && (
+        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
+    </Sheet>
+  );
+}

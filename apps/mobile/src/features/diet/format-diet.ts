@@ -1,0 +1,45 @@
+import type { Amount, Meal, MealItem, Nutrients } from '@bht/domain/diet';
+import { type DisplayUnit, formatQuantity } from '@bht/domain/units';
+import { compact } from 'es-toolkit/array';
+import { round } from 'es-toolkit/math';
+import { t } from './strings';
+
+export const KCAL_UNIT: DisplayUnit = { symbol: 'kcal', decimals: 0 };
+/** Nutrients are in grams on every label, whatever unit the food is weighed in. */
+export const MACRO_UNIT: DisplayUnit = { symbol: 'g', decimals: 0 };
+export const CARBS_UNIT: DisplayUnit = { symbol: t('carbsUnit'), decimals: 0 };
+
+export function joinCaption(...parts: (string | false | undefined)[]): string {
+  return compact(parts).join(' · ');
+}
+
+export function formatKcal(kcal: number): string {
+  return formatQuantity(kcal, KCAL_UNIT);
+}
+
+/** Undefined if the carbs are unknown. */
+export function formatCarbs({ carbsG }: Nutrients): string | undefined {
+  return carbsG === undefined ? undefined : formatQuantity(carbsG, CARBS_UNIT);
+}
+
+/** "150 g", "1 medium · 118 g" or "2 × medium · 236 g". */
+export function formatAmount({ grams, serving }: Amount, unit: DisplayUnit): string {
+  const weight = formatQuantity(grams, unit);
+  if (!serving) return weight;
+  const count = round(grams / serving.grams, 2);
+  const name = serving.name ?? t('oneServing');
+  return joinCaption(count === 1 ? name : `${count} × ${name.replace(/^1 /, '')}`, weight);
+}
+
+/** Lists `items` in one line. Names contain commas, so a comma cannot separate them. */
+export function formatItemNames(items: MealItem[]): string {
+  return joinCaption(...items.map(({ name }) => name));
+}
+
+/** "Greek yogurt + 2 more". */
+export function summarizeMeal({ items: [first, ...others] }: Meal): string {
+  if (!first) return t('photoOnly');
+  return others.length > 0
+    ? t('moreItems', { name: first.name, count: others.length })
+    : first.name;
+}

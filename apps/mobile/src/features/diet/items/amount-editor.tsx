@@ -1,0 +1,100 @@
+import { type Amount, AMOUNT_RANGE_G, type Serving, stepAmount } from '@bht/domain/diet';
+import type { DisplayUnit } from '@bht/domain/units';
+import { isInRange } from '@bht/domain/validation';
+import { round } from 'es-toolkit/math';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  ChipGroup,
+  Column,
+  describeRange,
+  ErrorText,
+  IconButton,
+  NumberField,
+  Row,
+} from '../../../ui';
+import { t } from '../strings';
+import { useFoodUnit } from './use-food-unit';
+
+const COUNT_UNIT: DisplayUnit = { symbol: '×', decimals: 1 };
+
+interface AmountEditorProps {
+  /** `grams` is NaN while the typed amount is blank or not a number. */
+  amount: Amount;
+  servings: Serving[];
+  onChange: (amount: Amount) => void;
+}
+
+/** Shows servings and weight side by side, so that either can be typed without switching units. */
+export function AmountEditor({ amount, servings, onChange }: AmountEditorProps): ReactNode {
+  const unit = useFoodUnit();
+  const [serving, setServing] = useState(amount.serving ?? servings[0]);
+  const field = {
+    bare: true,
+    range: AMOUNT_RANGE_G,
+    invalid: !isInRange(amount.grams, AMOUNT_RANGE_G),
+  };
+
+  function selectServing(nextServing: Serving): void {
+    setServing(nextServing);
+    onChange({ grams: nextServing.grams, serving: nextServing });
+  }
+
+  const weightField = (
+    <NumberField
+      {...field}
+      label={t('amount')}
+      unit={unit}
+      value={amount.grams}
+      onChange={(grams) => onChange({ grams: grams ?? NaN })}
+    />
+  );
+  const countField = serving && (
+    <NumberField
+      {...field}
+      label={t('servings')}
+      unit={COUNT_UNIT}
+      value={round(amount.grams / serving.grams, 4)}
+      onChange={(count) => onChange({ grams: (count ?? NaN) * serving.grams, serving })}
+    />
+  );
+
+  return (
+    <Column gap={4}>
+      <Row wrap gap={6}>
+        <Row style={styles.stepper}>
+          <IconButton
+            icon={Minus}
+            size={36}
+            label={t('smallerAmount')}
+            onPress={() => onChange(stepAmount(amount, -1))}
+          />
+          <Column grow>{countField ?? weightField}</Column>
+          <IconButton
+            icon={Plus}
+            size={36}
+            label={t('largerAmount')}
+            onPress={() => onChange(stepAmount(amount, 1))}
+          />
+        </Row>
+        {countField && <Column style={styles.weight}>{weightField}</Column>}
+      </Row>
+      <ErrorText message={field.invalid ? describeRange(AMOUNT_RANGE_G, unit) : undefined} />
+      {servings.length > 1 && (
+        <ChipGroup
+          label={t('servingSize')}
+          options={servings.map((value) => ({ value, label: value.name ?? t('oneServing') }))}
+          value={servings.find(({ name }) => name === serving?.name)}
+          onChange={selectServing}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexGrow: 2, flexBasis: 176 },
+  weight: { flexGrow: 1, flexBasis: 96 },
+});

@@ -1,0 +1,21 @@
+import type { MyMeal } from '@bht/domain/diet';
+import { sortBy } from 'es-toolkit/array';
+import { useStoreQuery } from '../../../data';
+import { refreshItems } from '../foods/load-foods';
+
+/** By name, with each food's current nutrients. */
+export function useMyMeals(): MyMeal[] {
+  return useStoreQuery({
+    key: ['myMeals'],
+    topics: ['myMeal', 'food'],
+    async load(store) {
+      const myMeals = sortBy(await store.list('myMeal'), [({ name }) => name.toLowerCase()]);
+      return Promise.all(
+        myMeals.map(async (myMeal) => ({
+          ...myMeal,
+          items: await refreshItems(store, myMeal.items),
+        })),
+      );
+    },
+  });
+}

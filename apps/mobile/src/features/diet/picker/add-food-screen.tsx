@@ -1,0 +1,108 @@
+import { getCurrentSlot, type MealSlot, type MealTime, suggestMealTime } from '@bht/domain/diet';
+import type { Timestamp } from '@bht/domain/time';
+import Clock from 'lucide-react-native/icons/clock';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, startTransition, useState } from 'react';
+import { useEntity, useServices, useToday } from '../../../data';
+import type { Routes } from '../../../navigation';
+import { formatTimestamp, IconButton, Screen, ScreenHeader } from '../../../ui';
+import { useDiscardGuard } from '../../../ui/feedback/discard-guard';
+import { joinCaption } from '../format-diet';
+import type { Portion } from '../meals/log-commands';
+import { MealTimeSheet } from '../meals/meal-time-sheet';
+import { useRecentMeals } from '../meals/queries';
+import { ShareSheet, useOtherPeople } from '../meals/share-sheet';
+import { useLogItems } from '../meals/use-log-items';
+import { t } from '../strings';
+import { FoodPicker } from './food-picker';
+import { PickerFooter } from './picker-footer';
+import { useFoodSelection } from './use-food-selection';
+
+export function AddFoodScreen({
+  profileId,
+  day,
+  startsWithScanner,
+  ...initial
+}: Routes['AddFood']): ReactNode {
+  const { clock } = useServices();
+  const today = useToday();
+  const profile = useEntity('profile', profileId);
+  const otherPeople = useOtherPeople(profileId);
+  const recentMeals = useRecentMeals(profileId, day);
+  const suggestTime = (slot: MealSlot): Timestamp =>
+    suggestMealTime(recentMeals, { day, slot, nowMs: clock.now() }).eatenAt;
+  const [time, setTime] = useState((): MealTime => {
+    const slot = initial.slot ?? getCurrentSlot(clock.now());
+    return { slot, eatenAt: initial.eatenAt ?? suggestTime(slot) };
+  });
+  const [sheet, setSheet] = useState<'time' | 'share'>();
+  const closeSheet = (): void => setSheet(undefined);
+
+  const selection = useFoodSelection();
+  const { discardPrompt, closeScreen } = useDiscardGuard(selection.items.length > 0);
+  const log = useLogItems(closeScreen);
+  const logSelection = (otherPortions: Portion[] = []): void =>
+    log.run({
+      time,
+      items: selection.items,
+      portions: [{ profileId, factor: 1 }, ...otherPortions],
+    });
+
+  const title = t(`addTo.${time.slot}`);
+  return (
+    <Screen
+      tone="diet"
+      header={
+        <ScreenHeader
+          dismiss="close"
+          title={title}
+          subtitle={joinCaption(profile?.name, formatTimestamp(time.eatenAt, today))}
+          actions={
+            <IconButton
+              icon={Clock}
+              label={t('changeMealAndTime')}
+              onPress={() => setSheet('time')}
+            />
+          }
+        />
+      }
+      footer={
+        <PickerFooter selection={selection} submitLabel={title} onSubmit={logSelection}>
+          {otherPeople.length > 0 && (
+            <IconButton
+              icon={Users}
+              fill="tint"
+              label={t('alsoFor')}
+              disabled={!selection.canSubmit}
+              onPress={() => setSheet('share')}
+            />
+          )}
+        </PickerFooter>
+      }
+    >
+      <FoodPicker
+        profileId={profileId}
+        slot={time.slot}
+        selection={selection}
+        startsWithScanner={startsWithScanner}
+      />
+      {sheet === 'time' && (
+        <MealTimeSheet
+          value={time}
+          suggestTime={suggestTime}
+          onChange={(value) => startTransition(() => setTime(value))}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'share' && (
+        <ShareSheet
+          people={otherPeople}
+          items={selection.items}
+          onShare={logSelection}
+          onClose={closeSheet}
+        />
+      )}
+      {discardPrompt}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { type Food, getItemTotals, isValidItem } from '@bht/domain/diet';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { ListRow } from '../../../ui';
+import { formatAmount, joinCaption } from '../format-diet';
+import { FoodEmoji } from '../items/food-emoji';
+import { KcalStat } from '../kcal-stat';
+import { t } from '../strings';
+import { PickButton } from './pick-button';
+import { PickedFoodPanel } from './picked-food-panel';
+import { usePicker } from './picker-context';
+import { toMealItem } from './use-food-selection';
+
+export function FoodRow({ food, isPinned }: { food: Food; isPinned: boolean }): ReactNode {
+  const { foods, selection, unit } = usePicker();
+  const picked = selection.pickedById[food.id];
+  const candidate = { food, isPinned, amount: picked?.amount ?? foods.getUsualAmount(food) };
+  const item = toMealItem(candidate);
+  const isValid = isValidItem(item);
+  // `food` can be a snapshot from when it was picked.
+  const isFavorite = foods.favorites.some(({ id }) => id === food.id);
+  // A pinned favourite has two rows, of which only the one last pressed expands.
+  const isExpanded = picked?.isPinned === isPinned && selection.expandedFoodId === food.id;
+
+  function pickFood(): void {
+    // The search keyboard would cover the amount. Refocusing selects the text for the next search.
+    Keyboard.dismiss();
+    selection.pickFood(candidate);
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<FoodEmoji emoji={food.emoji} />}
+        title={food.name}
+        caption={joinCaption(
+          isFavorite && '★',
+          isValid && formatAmount(candidate.amount, unit),
+          food.source === 'openFoodFacts' && t('openFoodFacts'),
+        )}
+        value={<KcalStat kcal={isValid ? getItemTotals(item).kcal : undefined} />}
+        onPress={pickFood}
+        action={
+          <PickButton
+            name={food.name}
+            isPicked={picked !== undefined}
+            onPress={picked ? () => selection.unpickFood(food.id) : pickFood}
+          />
+        }
+      />
+      {isExpanded && <PickedFoodPanel key={food.id} picked={candidate} isFavorite={isFavorite} />}
+    </>
+  );
+}

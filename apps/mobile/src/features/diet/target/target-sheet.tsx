@@ -1,0 +1,50 @@
+import { DAILY_TARGET_RANGE_KCAL, dietTargetSchema } from '@bht/domain/diet';
+import type { Profile } from '@bht/domain/profiles';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useCommand } from '../../../data';
+import { Button, NumberField, Sheet, useFormField } from '../../../ui';
+import { KCAL_UNIT } from '../format-diet';
+import { t } from '../strings';
+import { saveTarget } from './commands';
+
+const formSchema = z.object({ dailyKcal: dietTargetSchema.shape.dailyKcal.unwrap().nullable() });
+
+interface TargetSheetProps {
+  profile: Profile;
+  targetKcal: number | undefined;
+  onClose: () => void;
+}
+
+export function TargetSheet({ profile, targetKcal, onClose }: TargetSheetProps): ReactNode {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { dailyKcal: targetKcal ?? null },
+  });
+  const dailyKcal = useFormField(control, 'dailyKcal');
+  const save = useCommand(saveTarget, { onSuccess: onClose });
+  const submitForm = (): void =>
+    void handleSubmit((values) => save.run({ ...values, profileId: profile.id }))();
+  return (
+    <Sheet
+      tone="diet"
+      title={t('setTarget')}
+      subtitle={profile.name}
+      onClose={onClose}
+      footer={<Button grow label={t('save')} onPress={submitForm} />}
+    >
+      <NumberField
+        {...dailyKcal}
+        large
+        autoFocus
+        label={t('target')}
+        hint={t('targetHint')}
+        unit={KCAL_UNIT}
+        range={DAILY_TARGET_RANGE_KCAL}
+        onSubmitEditing={submitForm}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { averageNutrients } from '@bht/domain/diet';
+import { addDays, type Day, DAYS_PER_WEEK, getTrailingRange } from '@bht/domain/time';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Wheat from 'lucide-react-native/icons/wheat';
+import type { ReactNode } from 'react';
+import { useStoreQuery } from '../../../data';
+import { useNavigator } from '../../../navigation';
+import {
+  Card,
+  Divider,
+  formatShortDay,
+  IconButton,
+  ListCard,
+  ListRow,
+  Row,
+  Text,
+} from '../../../ui';
+import { useSelection } from '../../profiles';
+import { MacroRow } from '../items/macro-row';
+import { KcalStat } from '../kcal-stat';
+import { loadDailyTotals } from '../meals/daily-totals';
+import { t } from '../strings';
+import { useTargetKcal } from '../target/queries';
+import { CARBS_METRIC, KCAL_METRIC } from '../trend-metrics';
+import { FillingMeals } from './filling-meals';
+import { WeekBars } from './week-bars';
+
+/** The seven days that end on the selected day. */
+export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNode {
+  const { open } = useNavigator();
+  const { profile, day, today, selectDay } = useSelection();
+  const range = getTrailingRange(day, DAYS_PER_WEEK);
+  const targetKcal = useTargetKcal(profile, day);
+  const dailyTotals = useStoreQuery({
+    key: ['dailyTotals', profile.id, range],
+    topics: ['meal'],
+    load: (store) => loadDailyTotals(store, profile.id, range),
+  });
+  const average = dailyTotals.length > 0 ? averageNutrients(dailyTotals) : undefined;
+
+  function openDay(pickedDay: Day): void {
+    selectDay(pickedDay);
+    onDayOpened();
+  }
+
+  return (
+    <>
+      <Card role="group" aria-label={t('week')}>
+        <Text variant="caption" color="muted">
+          {average ? t('loggedDays', { count: dailyTotals.length }) : t('emptyWeek')}
+        </Text>
+        <KcalStat variant="display" kcal={average?.kcal} />
+        {average && <MacroRow nutrients={average} />}
+        <WeekBars
+          range={range}
+          dailyTotals={dailyTotals}
+          targetKcal={targetKcal}
+          onSelect={openDay}
+        />
+        <Divider />
+        <Row>
+          <IconButton
+            icon={ChevronLeft}
+            fill="tint"
+            size={32}
+            label={t('previousWeek')}
+            onPress={() => selectDay(addDays(day, -DAYS_PER_WEEK))}
+          />
+          <Text grow variant="label" align="center">
+            {formatShortDay(range.from, today)} – {formatShortDay(range.to, today)}
+          </Text>
+          <IconButton
+            icon={ChevronRight}
+            fill="tint"
+            size={32}
+            label={t('nextWeek')}
+            disabled={day === today}
+            onPress={() => selectDay(addDays(day, DAYS_PER_WEEK))}
+          />
+        </Row>
+      </Card>
+      <ListCard>
+        <ListRow
+          icon={ChartColumn}
+          title={t('kcalTrend')}
+          onPress={() => open('Trend', { metricId: KCAL_METRIC.id })}
+        />
+        <ListRow
+          icon={Wheat}
+          title={t('carbsTrend')}
+          onPress={() => open('Trend', { metricId: CARBS_METRIC.id })}
+        />
+      </ListCard>
+      <FillingMeals profileId={profile.id} day={day} />
+    </>
+  );
+}
