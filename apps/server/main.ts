@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { createAppleIdentity } from './src/adapters/apple-identity';
 import { createDirectoryMediaStore } from './src/adapters/directory-media-store';
 import { createSmtpMailer } from './src/adapters/smtp-mailer';
@@ -35,6 +36,8 @@ async function startServer(): Promise<void> {
     db: await openDatabase(settings.DATABASE_URL),
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     mediaStore: createDirectoryMediaStore(settings.MEDIA_DIR),
+    // Relative to dist/main.js.
+    articleDirectory: fileURLToPath(new URL('../articles', import.meta.url)),
     jwtSecret: settings.JWT_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
     logStream: process.stdout,

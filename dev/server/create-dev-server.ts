@@ -37,6 +37,7 @@ export async function createDevServer(
     }),
     mediaStore: createDirectoryMediaStore('.data/media'),
     appleIdentity: createAppleIdentity(appleServer.settings),
+    articleDirectory: 'apps/server/articles',
     jwtSecret: 'for-development-only',
     logStream: { write: (line) => line.includes('"err":') && process.stderr.write(line) },
     ...overrides,

@@ -5,6 +5,7 @@ import { createServer } from 'node:net';
 import { exitOnStartupError, StartupError } from '@bht/server/src/startup-error';
 import { createDevServer } from './create-dev-server';
 import { API_PORT, APP_PORT, DATABASE_URL, LOOPBACK_HOST } from './environment';
+import { publishSampleShop } from './sample-shop/publish-sample-shop';
 
 async function assertPortIsFree(port: number, settingName: string): Promise<void> {
   for (const host of [LOOPBACK_HOST, 'localhost']) {
@@ -25,7 +26,8 @@ async function runDevelopmentServers(): Promise<void> {
     );
   await assertPortIsFree(API_PORT, 'PORT');
   await assertPortIsFree(APP_PORT, 'APP_PORT');
-  const { app } = await createDevServer(DATABASE_URL);
+  const { app, ports } = await createDevServer(DATABASE_URL);
+  await publishSampleShop(ports.db);
   const apiUrl = await app.listen({ host: LOOPBACK_HOST, port: API_PORT });
 
   const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');

@@ -2,15 +2,7 @@ import compress from '@fastify/compress';
 import fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Database } from './database/schema';
-import { appleRoutes } from './features/auth/apple-routes';
-import { requireAccount } from './features/auth/require-account';
-import { authRoutes } from './features/auth/routes';
 import { createSigningKeys } from './features/auth/signing-keys';
-import { deletionPageRoutes } from './features/deletion/page-routes';
-import { deletionRoutes } from './features/deletion/routes';
-import { mediaRoutes } from './features/media/routes';
-import { recordRoutes } from './features/records/routes';
-import { syncRoutes } from './features/sync/routes';
 import { registerErrorHandlers } from './http/error-handler';
 import { createLoggerOptions, type LogStream } from './http/logger-options';
 import { rejectDeepNesting } from './http/nesting-limit';
@@ -23,6 +15,8 @@ import type { ErrorReporter } from './ports/error-reporter';
 import type { Mailer } from './ports/mailer';
 import type { MediaStore } from './ports/media-store';
 import type { ServerContext } from './server-context';
+import { loadCatalogs } from './features/catalog/catalogs';
+import { apiRoutes } from './routes';
 
 const REQUEST_TIMEOUT_MS = 180_000;
 
@@ -33,6 +27,8 @@ export interface ServerPorts {
   mediaStore: MediaStore;
   appleIdentity?: AppleIdentity;
   errorReporter?: ErrorReporter;
+  /** Holds the Markdown articles and covers with which a new server starts. */
+  articleDirectory: string;
   jwtSecret: string;
   logStream: LogStream;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is believed. */
@@ -58,6 +54,7 @@ export async function createServer(
 
   const context: ServerContext = {
     ...ports,
+    catalogs: await loadCatalogs(ports.articleDirectory),
     keys: await createSigningKeys(ports.jwtSecret),
     rateLimiter: createRateLimiter(ports.db, ports.rateLimits),
     jobQueue: createJobQueue(ports.db).on('error', reportError),
@@ -78,16 +75,6 @@ export async function createServer(
   await registerOpenApi(app);
   await app.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'] });
 
-  app.get('/health', async () => {
-    await ports.db.selectNoFrom((expression) => expression.lit(1).as('ok')).execute();
-    return { status: 'ok' };
-  });
-  for (const routes of [authRoutes, appleRoutes, deletionPageRoutes])
-    await app.register(routes, context);
-  await app.register(async (accountApi) => {
-    requireAccount(accountApi, context);
-    for (const routes of [syncRoutes, recordRoutes, mediaRoutes, deletionRoutes])
-      await accountApi.register(routes, context);
-  });
+  await app.register(apiRoutes, context);
   return app;
 }

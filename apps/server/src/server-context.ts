@@ -6,6 +6,7 @@ import type { RateLimiter } from './http/rate-limiter';
 import type { AppleIdentity } from './ports/apple-identity';
 import type { Mailer } from './ports/mailer';
 import type { MediaStore } from './ports/media-store';
+import type { ServedCatalog } from './features/catalog/catalogs';
 
 /** What routes and jobs are given. */
 export interface ServerContext {
@@ -13,6 +14,8 @@ export interface ServerContext {
   mailer: Mailer;
   mediaStore: MediaStore;
   appleIdentity?: AppleIdentity;
+  articleDirectory: string;
+  catalogs: ServedCatalog[];
   keys: SigningKeys;
   rateLimiter: RateLimiter;
   jobQueue: PgBoss;

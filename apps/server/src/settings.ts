@@ -3,6 +3,9 @@ import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
+/** For development, tests and the staff command. The production server has no default. */
+export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/body_health';
+
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 10;
 const SECRET_ERROR = `Expected at least ${MIN_SECRET_LENGTH} random characters, such as the output of "openssl rand -hex 32"`;

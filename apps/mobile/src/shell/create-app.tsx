@@ -17,7 +17,7 @@ import { ServicesProvider } from './services-provider';
 
 /** `additionalFeatures` lets an entry point add its own, as the preview does for its panel. */
 export function createApp(ports: Ports, additionalFeatures: Feature[] = []): ComponentType {
-  const queryClient = createQueryClient(ports.monitoring);
+  const queryClient = createQueryClient(ports);
   const features = [...FEATURES, ...additionalFeatures];
 
   return function App(): ReactNode {

@@ -1,16 +1,17 @@
-import { focusManager, MutationCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { ApiError, PendingChangesError, type Store, type Topic, TransportError } from '../data';
-import type { Monitoring } from '../ports/monitoring';
+import type { Ports } from '../ports';
 import { showFailureToast } from '../ui';
 
 function isExpectedError(error: Error): boolean {
   return [ApiError, TransportError, PendingChangesError].some((type) => error instanceof type);
 }
 
-export function createQueryClient(monitoring: Monitoring): QueryClient {
+export function createQueryClient({ monitoring, network }: Ports): QueryClient {
   // A query with a finite `staleTime`, such as a permission, reloads when the app returns to the foreground.
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  network.subscribe((isOnline) => onlineManager.setOnline(isOnline));
 
   return new QueryClient({
     // The default `networkMode` pauses local queries while the phone is offline.

@@ -1,3 +1,4 @@
+import type { CatalogItem } from '@bht/domain/catalog';
 import type { RecordData } from '@bht/domain/sync';
 import type { Generated, Kysely } from 'kysely';
 
@@ -62,6 +63,14 @@ interface AccountDeletionsTable {
   apple_refresh_token: string | null;
 }
 
+interface CatalogItemsTable {
+  catalog: string;
+  id: string;
+  /** Null if withdrawn. */
+  item: CatalogItem | null;
+  created_at: Generated<Date>;
+}
+
 export interface Tables {
   accounts: AccountsTable;
   account_deletions: AccountDeletionsTable;
@@ -71,6 +80,10 @@ export interface Tables {
   sessions: SessionsTable;
   records: RecordsTable;
   commits: CommitsTable;
+  staff_tokens: { name: string; token_hash: string; created_at: Date };
+  catalog_items: CatalogItemsTable;
+  catalog_images: { file_name: string; bytes: Buffer };
+  inquiry_replies: { account_id: string; inquiry_id: string; reply: string; replied_at_ms: number };
 }
 
 export type Database = Kysely<Tables>;

@@ -1,1 +1,11 @@
-export const SUPPORT_ENTITIES = {} as const;
+import { inquirySchema } from './inquiry';
+
+export const SUPPORT_ENTITIES = {
+  inquiry: {
+    path: 'inquiries',
+    owner: 'account',
+    schema: inquirySchema,
+    timeField: 'createdAt',
+    mediaField: 'photoIds',
+  },
+} as const;

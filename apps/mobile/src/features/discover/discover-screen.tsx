@@ -1,17 +1,32 @@
-import Compass from 'lucide-react-native/icons/compass';
-import type { ReactNode } from 'react';
-import { EmptyState, Screen, TabHeader } from '../../ui';
-import { ProfilePill } from '../profiles';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { type ReactNode, useState } from 'react';
+import { Column, EmptyState, Screen, Segmented, TabHeader } from '../../ui';
+import { ArticleFeed } from './article-feed';
+import { ShopGrid } from './shop-grid';
 import { t } from './strings';
 
-export function DiscoverEmptyState(): ReactNode {
-  return <EmptyState icon={Compass} title={t('emptyTitle')} message={t('emptyMessage')} />;
-}
+const SECTIONS = [
+  { value: 'articles', label: t('articles') },
+  { value: 'shop', label: t('shop') },
+];
 
 export function DiscoverScreen(): ReactNode {
+  const [section, setSection] = useState('articles');
   return (
-    <Screen header={<TabHeader title={t('title')} actions={<ProfilePill />} />}>
-      <DiscoverEmptyState />
+    <Screen
+      scroll={false}
+      header={
+        <Column gap={4}>
+          <TabHeader title={t('title')} />
+          <Segmented label={t('title')} options={SECTIONS} value={section} onChange={setSection} />
+        </Column>
+      }
+    >
+      {section === 'articles' ? <ArticleFeed /> : <ShopGrid />}
     </Screen>
   );
+}
+
+export function DiscoverDefaultDetail(): ReactNode {
+  return <EmptyState icon={BookOpen} title={t('detailTitle')} message={t('detailMessage')} />;
 }

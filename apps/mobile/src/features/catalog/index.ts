@@ -1,0 +1,1 @@
+export { type CatalogState, useCatalog } from './use-catalog';

@@ -1,0 +1,18 @@
+import { type Catalog, CONTENT_CATALOG, SHOP_CATALOG } from '@bht/domain/catalog';
+import { readBundledArticles } from './bundled-articles';
+
+export interface ServedCatalog extends Catalog {
+  /** Whether staff can publish to it. */
+  isEditable: boolean;
+}
+
+export async function loadCatalogs(articleDirectory: string): Promise<ServedCatalog[]> {
+  return [
+    {
+      ...CONTENT_CATALOG,
+      isEditable: true,
+      bundledItems: await readBundledArticles(articleDirectory),
+    },
+    { ...SHOP_CATALOG, isEditable: true },
+  ];
+}

@@ -1,0 +1,62 @@
+import { afterAll, expect, test } from 'vitest';
+import { createApiClient } from '../../../../../test/support/api-client';
+import { uploadTestPhoto } from '../../../../../test/support/images';
+import { startTestServer } from '../../../../../test/support/test-server';
+import { createStaffToken } from '../auth/staff-tokens';
+
+const server = await startTestServer();
+const staff = createApiClient(server.url, await createStaffToken(server.db, 'support'));
+afterAll(() => server.stop());
+
+async function createInquiry(fields) {
+  const api = await server.signIn();
+  const { body: inquiry } = await api.post('/inquiries', {
+    category: 'device',
+    text: 'It blinks.',
+    ...fields,
+  });
+  return { api, inquiry, staffPath: `/staff/inquiries/${inquiry.accountId}/${inquiry.id}` };
+}
+
+test('a user cannot write the status or the reply', async () => {
+  const { inquiry } = await createInquiry({ status: 'answered', reply: 'Invented' });
+  expect([inquiry.status, inquiry.reply]).toEqual(['open', undefined]);
+});
+
+test('a reply marks the inquiry as answered', async () => {
+  const { api, inquiry, staffPath } = await createInquiry();
+  await staff.put(`${staffPath}/reply`, { reply: 'New batteries.' });
+  expect((await api.get(`/inquiries/${inquiry.id}`)).body).toMatchObject({
+    status: 'answered',
+    reply: 'New batteries.',
+  });
+});
+
+test('polling returns only the replies after the cursor', async () => {
+  const { api, staffPath } = await createInquiry();
+  await staff.put(`${staffPath}/reply`, { reply: 'First' });
+  const { cursor } = (await api.get('/inquiries/updates')).body;
+  expect((await api.get(`/inquiries/updates?after=${cursor}`)).body.replies).toEqual([]);
+  await staff.put(`${staffPath}/reply`, { reply: 'Corrected' });
+  expect((await api.get(`/inquiries/updates?after=${cursor}`)).body.replies).toMatchObject([
+    { reply: 'Corrected' },
+  ]);
+});
+
+test('another account receives no reply', async () => {
+  const { staffPath } = await createInquiry();
+  await staff.put(`${staffPath}/reply`, { reply: 'Private' });
+  expect((await (await server.signIn()).get('/inquiries/updates')).body.replies).toEqual([]);
+});
+
+test('staff cannot open a photo that is not attached to the inquiry', async () => {
+  const { api, staffPath } = await createInquiry();
+  expect((await staff.get(`${staffPath}/photos/${await uploadTestPhoto(api)}`)).status).toBe(404);
+});
+
+test.each(['/body-records', '/sync/pull', '/media/00000000-0000-7000-8000-000000000000'])(
+  'a staff token does not open %s',
+  async (path) => {
+    expect((await staff.get(path)).status).toBe(401);
+  },
+);
