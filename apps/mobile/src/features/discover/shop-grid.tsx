@@ -25,7 +25,7 @@ export function ShopGrid(): ReactNode {
           <CatalogImage
             imageUrl={item.imageUrl}
             fallbackIcon={ShoppingBag}
-            style={{ aspectRatio: 1.15 }}
+            style={{ aspectRatio: 1 }}
           />
           <Column gap={2} style={{ paddingHorizontal: 4, paddingBottom: 4 }}>
             <Text variant="label">{item.name}</Text>
