@@ -40,6 +40,8 @@ export interface TimelineEntry {
   caption?: string;
   value: QuantityPart[];
   target: RouteTarget;
+  /** The form that edits the records, if `target` is not that. */
+  editTarget?: RouteTarget;
 }
 
 /** One record kind in the Records timeline, its filter chips and the week strip's dots. */

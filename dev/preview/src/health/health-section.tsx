@@ -1,19 +1,34 @@
-import { Text } from '@bht/mobile/src/ui';
+import { Button, Text } from '@bht/mobile/src/ui';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { usePreview } from '../create-preview';
 import { PanelSection } from '../panel/controls';
 
+const LISTED_WEIGH_IN_COUNT = 5;
+
 export function HealthSection(): ReactNode {
-  const { weighIns } = useStore(usePreview().health.state);
+  const { state, addForeignWeighIns } = usePreview().health;
+  const { weighIns, foreignWeighIns } = useStore(state);
   return (
     <PanelSection title="Health platform">
-      {weighIns.length === 0 && <Text color="muted">It holds nothing.</Text>}
-      {weighIns.map(({ recordId, measuredAtMs, values }) => (
+      <Text color="muted">{`Readings: ${weighIns.length} from this app, ${foreignWeighIns.length} from another.`}</Text>
+      {weighIns.slice(0, LISTED_WEIGH_IN_COUNT).map(({ recordId, measuredAtMs, values }) => (
         <Text key={recordId} variant="caption">
           {new Date(measuredAtMs).toLocaleString()}: {values.weightKg} kg
         </Text>
       ))}
+      <Button
+        compact
+        variant="tint"
+        label="Another app adds a reading"
+        onPress={() => addForeignWeighIns(1)}
+      />
+      <Button
+        compact
+        variant="tint"
+        label="Another app adds two years"
+        onPress={() => addForeignWeighIns(104)}
+      />
     </PanelSection>
   );
 }

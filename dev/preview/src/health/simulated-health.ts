@@ -1,31 +1,85 @@
+import { MS_PER_DAY } from '@bht/domain/time';
 import type { Ports } from '@bht/mobile/src/ports';
-import type { HealthWeighIn } from '@bht/mobile/src/ports/health';
+import {
+  HEALTH_VALUE_KEYS,
+  type HealthPage,
+  type HealthValueKey,
+  type HealthWeighIn,
+} from '@bht/mobile/src/ports/health';
 import type { StoreApi } from 'zustand';
 import { createPersistedStore } from '../persisted-store';
 import type { SimulatedSystem } from '../system/simulated-system';
 
+const PAGE_SIZE = 25;
+
+interface HealthState {
+  /** Written by this app, newest first. */
+  weighIns: HealthWeighIn[];
+  /** Written by other apps, in order of arrival. */
+  foreignWeighIns: Pick<HealthWeighIn, 'measuredAtMs' | 'values'>[];
+}
+
 export interface SimulatedHealth {
-  state: StoreApi<{ weighIns: HealthWeighIn[] }>;
+  state: StoreApi<HealthState>;
   ports: Pick<Ports, 'health'>;
+  /** Adds weekly readings from another app, the last of them now. */
+  addForeignWeighIns: (count: number) => void;
+}
+
+function readPage({ foreignWeighIns }: HealthState, key: HealthValueKey, cursor = '0'): HealthPage {
+  const start = Number(cursor);
+  const end = Math.min(start + PAGE_SIZE, foreignWeighIns.length);
+  return {
+    samples: foreignWeighIns
+      .slice(start, end)
+      .flatMap(({ measuredAtMs, values: { [key]: value } }) =>
+        value === undefined ? [] : { id: `${measuredAtMs}:${key}`, measuredAtMs, value },
+      ),
+    cursor: String(end),
+    hasMore: end < foreignWeighIns.length,
+  };
 }
 
 export function createSimulatedHealth(system: SimulatedSystem): SimulatedHealth {
-  const state: SimulatedHealth['state'] = createPersistedStore<{ weighIns: HealthWeighIn[] }>(
-    'health',
-    { weighIns: [] },
-  );
-  const listOthers = (recordId: string): HealthWeighIn[] =>
-    state.getState().weighIns.filter((weighIn) => weighIn.recordId !== recordId);
+  const state = createPersistedStore<HealthState>('health', { weighIns: [], foreignWeighIns: [] });
+
+  function writeWeighIns(written: HealthWeighIn[]): void {
+    const writtenIds = new Set(written.map(({ recordId }) => recordId));
+    state.setState(({ weighIns }) => ({
+      weighIns: [...written, ...weighIns.filter(({ recordId }) => !writtenIds.has(recordId))],
+    }));
+  }
+
+  // A write replaces the whole weigh-in here, so only the deletion of its weight has an effect.
+  function deleteValues(deletedId: string, keys: HealthValueKey[]): void {
+    if (!keys.includes('weightKg')) return;
+    state.setState(({ weighIns }) => ({
+      weighIns: weighIns.filter(({ recordId }) => recordId !== deletedId),
+    }));
+  }
+
   return {
     state,
+    addForeignWeighIns(count) {
+      const added = Array.from({ length: count }, (_, weeksAgo) => ({
+        measuredAtMs: Date.now() - weeksAgo * 7 * MS_PER_DAY,
+        values: { weightKg: 68 + Math.sin(weeksAgo / 6), bodyFatPct: 27 + Math.sin(weeksAgo / 6) },
+      }));
+      state.setState(({ foreignWeighIns }) => ({
+        foreignWeighIns: [...foreignWeighIns, ...added],
+      }));
+    },
     ports: {
       health: {
         name: 'Health',
-        requestWriteAccess: () => Promise.resolve(system.isAllowed('Health')),
-        writeWeighIn: (weighIn) =>
-          Promise.resolve(state.setState({ weighIns: [weighIn, ...listOthers(weighIn.recordId)] })),
-        deleteWeighIn: (recordId) =>
-          Promise.resolve(state.setState({ weighIns: listOthers(recordId) })),
+        isAvailable: () => Promise.resolve(true),
+        requestAccess: (access) =>
+          Promise.resolve(system.state.setState({ lastAction: `Asked to ${access} health data` })),
+        listAllowedKeys: () =>
+          Promise.resolve(system.isAllowed('Health') ? [...HEALTH_VALUE_KEYS] : []),
+        writeWeighIns: (weighIns) => Promise.resolve(writeWeighIns(weighIns)),
+        deleteValues: (recordId, keys) => Promise.resolve(deleteValues(recordId, keys)),
+        readPage: (key, cursor) => Promise.resolve(readPage(state.getState(), key, cursor)),
       },
     },
   };

@@ -1,5 +1,5 @@
 import type { Subject } from '../profiles';
-import type { Girths } from './measure-record';
+import { type Girths, type MeasureRecord, mergeGirths } from './measure-record';
 
 // WHO 2008, in hundredths.
 const HIGH_FROM_PCT = { male: 90, female: 85 };
@@ -10,6 +10,15 @@ export interface AbdominalRate {
   text: string;
   /** Absent for a child, and when sex is unknown. */
   band?: { level: 'normal' | 'high'; high: number };
+}
+
+/** The waist or hip of `record`, completed from those `records` that share its profile and day. */
+export function getRateGirths(record: MeasureRecord, records: MeasureRecord[]): Girths {
+  if (!record.parts.waist && !record.parts.hip) return {};
+  const sameDay = records.filter(
+    ({ profileId, day }) => profileId === record.profileId && day === record.day,
+  );
+  return mergeGirths([...sameDay, record]);
 }
 
 export function computeAbdominalRate({ waist, hip }: Girths): number | undefined {

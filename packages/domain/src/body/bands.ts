@@ -17,7 +17,7 @@ export interface Band extends BandLimits {
 
 export type LimitsByMetric = Partial<Record<MetricKey, BandLimits>>;
 
-const BMI_LIMITS = { who: { low: 18.5, high: 25 }, asiaPacific: { low: 18.5, high: 23 } };
+export const BMI_LIMITS = { who: { low: 18.5, high: 25 }, asiaPacific: { low: 18.5, high: 23 } };
 
 // Gallagher 2000.
 const BODY_FAT_LIMITS = [

@@ -6,6 +6,7 @@ export * from './body-record';
 export * from './composition';
 export * from './entities';
 export * from './held-weight';
+export * from './import-matching';
 export * from './large-jump';
 export * from './measure-record';
 export * from './metrics';

@@ -50,6 +50,12 @@ export type Metrics = Partial<Record<MetricKey, number>>;
 
 export const METRIC_KEYS = Object.keys(METRICS) as MetricKey[];
 
+/** A typed mass cannot exceed the body's weight, which is null while its field is blank. */
+export function getTypedMetricRange(key: MetricKey, weightKg: number | null): NumberRange {
+  const { unit, range } = METRICS[key];
+  return unit === 'kg' && weightKg ? { ...range, max: Math.min(range.max, weightKg) } : range;
+}
+
 export const metricsSchema = z.object(
   mapValues(METRICS, ({ range }) => createNumberSchema(range).optional()),
 );

@@ -25,3 +25,10 @@ export const profileSchema = z.object({
 
 export type Profile = z.infer<typeof profileSchema> & { id: string };
 export type Sex = (typeof SEXES)[number];
+
+/** Ignores case, surrounding spaces and the curly apostrophe that iOS types for a straight one. */
+export function isSameName(first: string, second: string): boolean {
+  const normalizeName = (name: string): string =>
+    name.normalize('NFKC').trim().toLowerCase().replaceAll('’', "'");
+  return normalizeName(first) === normalizeName(second);
+}

@@ -1,8 +1,7 @@
 import { type BodyRecord, isDuplicateReading } from '@bht/domain/body';
 import { addDays, getDay, getLocalDay } from '@bht/domain/time';
-import { noop } from 'es-toolkit/function';
 import type { Services, StoreWriter } from '../../data';
-import { deleteFromHealth, writeToHealth } from '../health';
+import { trackHealthExports } from '../../data/database/health-export-table';
 
 type NewReading = Omit<BodyRecord, 'id' | 'day' | 'syncedToHealth'>;
 
@@ -35,23 +34,23 @@ export async function writeReading(
     return duplicate.id;
   }
   await writer.upsert('bodyRecord', [{ ...reading, syncedToHealth: false }]);
+  await trackHealthExports(writer.db, [reading.id]);
   return reading.id;
 }
 
-export async function saveReading(services: Services, reading: NewReading): Promise<string> {
-  const recordId = await services.store.write((writer) =>
-    writeReading(writer, { ...reading, id: services.generateId() }),
-  );
-  // The reading is already saved. If the platform fails, `syncedToHealth` stays false.
-  writeToHealth(services, recordId).catch(noop);
-  return recordId;
+export function saveReading({ store, generateId }: Services, reading: NewReading): Promise<string> {
+  return store.write((writer) => writeReading(writer, { ...reading, id: generateId() }));
 }
 
-export async function deleteReading(services: Services, recordId: string): Promise<void> {
-  const record = await services.store.find('bodyRecord', recordId);
-  if (!record) return;
-  await deleteFromHealth(services, record);
-  await services.store.write((writer) => writer.delete('bodyRecord', [recordId]));
+export function updateReading(
+  { store }: Services,
+  { id, ...changes }: Partial<BodyRecord> & { id: string },
+): Promise<void> {
+  return store.write((writer) => writer.update('bodyRecord', id, changes));
+}
+
+export function deleteReading({ store }: Services, recordId: string): Promise<void> {
+  return store.write((writer) => writer.delete('bodyRecord', [recordId]));
 }
 
 export function saveGoalWeight(

@@ -1,67 +1,58 @@
 import { type AssessedMetric, hasStandard } from '@bht/domain/body';
-import type { DisplayUnits } from '@bht/domain/profiles';
-import { splitQuantity, toDisplayValue } from '@bht/domain/units';
 import { partition } from 'es-toolkit/array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
-import { BandBar, BandTag, Button, Column, ListCard, Row, Stat, Tag, Text } from '../../ui';
-import { getMetricLabel, getMetricUnit } from './metric-display';
+import { Button, Card, CARD_GAP, ListCard, Row, Text, Touchable, useWindowLayout } from '../../ui';
+import { useUnits } from '../profiles';
+import { MetricRow } from './metric-row';
+import { MetricSheet, type MetricSheetProps } from './metric-sheet';
 import { t } from './strings';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-function MetricRow({ metric, units }: { metric: AssessedMetric; units: DisplayUnits }): ReactNode {
-  const { key, value, origin, band } = metric;
-  const unit = getMetricUnit(key, units);
-  return (
-    <Column
-      role="group"
-      aria-label={getMetricLabel(key)}
-      gap={6}
-      style={{ paddingTop: 12, paddingBottom: band ? 8 : 12 }}
-    >
-      <Row gap={8}>
-        <Row grow wrap gap={6}>
-          <Text variant="row">{getMetricLabel(key)}</Text>
-          {origin === 'estimated' && <Tag dashed label={t('estimated')} />}
-        </Row>
-        <Stat variant="heading" parts={splitQuantity(value, unit)} />
-        {hasStandard(key) && <BandTag level={band?.level} />}
-      </Row>
-      {band && (
-        <BandBar
-          value={value}
-          band={band}
-          formatLimit={(limit) => String(toDisplayValue(limit, unit))}
-        />
-      )}
-    </Column>
-  );
-}
-
 export function MetricList({
   metrics,
-  units,
-}: {
-  metrics: AssessedMetric[];
-  units: DisplayUnits;
-}): ReactNode {
+  record,
+  profile,
+}: { metrics: AssessedMetric[] } & Pick<MetricSheetProps, 'record' | 'profile'>): ReactNode {
+  const { isTwoPane } = useWindowLayout();
+  const units = useUnits(profile);
   const [isExpanded, setIsExpanded] = useState(false);
+  const [explained, setExplained] = useState<AssessedMetric>();
   const visibleMetrics = isExpanded ? metrics : metrics.slice(0, COLLAPSED_ROW_COUNT);
   const [withStandard, withoutStandard] = partition(visibleMetrics, ({ key }) => hasStandard(key));
-  const renderRow = (metric: AssessedMetric): ReactNode => (
-    <MetricRow key={metric.key} metric={metric} units={units} />
-  );
+
+  function renderGroup(group: AssessedMetric[]): ReactNode {
+    const Item = isTwoPane ? Card : Touchable;
+    const items = group.map((metric) => (
+      <Item
+        key={metric.key}
+        accessibilityHint={t('explainHint')}
+        onPress={() => setExplained(metric)}
+        style={isTwoPane && { flexGrow: 1, flexBasis: 280, paddingVertical: 4 }}
+      >
+        <MetricRow metric={metric} source={record.source} units={units} />
+      </Item>
+    ));
+    return isTwoPane ? (
+      <Row wrap gap={CARD_GAP} align="stretch">
+        {items}
+      </Row>
+    ) : (
+      <ListCard>{items}</ListCard>
+    );
+  }
+
   return (
     <>
-      {withStandard.length > 0 && <ListCard>{withStandard.map(renderRow)}</ListCard>}
+      {withStandard.length > 0 && renderGroup(withStandard)}
       {withoutStandard.length > 0 && (
         <>
           <Text role="heading" variant="label" color="muted" style={{ paddingLeft: 4 }}>
             {t('withoutStandard')}
           </Text>
-          <ListCard>{withoutStandard.map(renderRow)}</ListCard>
+          {renderGroup(withoutStandard)}
         </>
       )}
       {metrics.length > COLLAPSED_ROW_COUNT && (
@@ -71,6 +62,14 @@ export function MetricList({
           icon={isExpanded ? ChevronUp : ChevronDown}
           label={isExpanded ? t('showFewer') : t('showAll', { count: metrics.length })}
           onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {explained && (
+        <MetricSheet
+          metric={explained}
+          record={record}
+          profile={profile}
+          onClose={() => setExplained(undefined)}
         />
       )}
     </>

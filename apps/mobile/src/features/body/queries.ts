@@ -12,11 +12,15 @@ export function useLatestReading(profileId: string, day: Day): BodyRecord | null
   });
 }
 
-export function usePreviousReading({ id, profileId, day }: BodyRecord): BodyRecord | null {
+/** Keyed by id alone, so that moving the reading does not suspend its screen. */
+export function usePreviousReading(id: string): BodyRecord | null {
   return useStoreQuery({
-    key: ['previousReading', id, profileId, day],
+    key: ['previousReading', id],
     topics: ['bodyRecord'],
     load: async (store) => {
+      const reading = await store.find('bodyRecord', id);
+      if (!reading) return null;
+      const { profileId, day } = reading;
       const sameDay = await store.list('bodyRecord', { profileId, from: day, to: day });
       const index = sameDay.findIndex((record) => record.id === id);
       return (

@@ -1,58 +1,69 @@
-import type { BodyRecord } from '@bht/domain/body';
-import { type DisplayUnits, getSubject, type Profile, type Subject } from '@bht/domain/profiles';
-import { formatQuantity, splitQuantity } from '@bht/domain/units';
+import { type BodyRecord, hasStaleHeight } from '@bht/domain/body';
+import { getSubject, type Profile, type Subject } from '@bht/domain/profiles';
+import { formatQuantity } from '@bht/domain/units';
 import type { ReactNode } from 'react';
-import { Column, HERO_COLORS, HeroCard, RADIUS, Row, Stat, Text } from '../../ui';
-import { ProfileAvatar, useUnits } from '../profiles';
+import { useNavigator } from '../../navigation';
+import { Boundary, Button, Notice, Text, useWindowLayout } from '../../ui';
+import { useUnits } from '../profiles';
+import { TrendExplorer } from '../trends';
+import { GrowthCard } from './growth-card';
 import { MetricList } from './metric-list';
-import { useAssessment, usePreviousReading } from './queries';
+import { useAssessment } from './queries';
+import { ReadingHero } from './reading-hero';
 import { t } from './strings';
-import { WeightChange } from './weight-change';
 
-interface ReadingDetailsProps {
-  record: BodyRecord;
-  profile: Profile;
-}
-
-function describeBands(
-  { category, sex, ageYears, heightCm }: Subject,
-  units: DisplayUnits,
-): string {
-  if (category !== 'adult') return t(`${category}Note`);
-  if (!sex || ageYears === undefined || !heightCm) return t('incompleteProfileNote');
-  return t(`bandsFor.${sex}`, {
-    age: ageYears,
-    height: formatQuantity(heightCm, { ...units.height, decimals: 0 }),
-  });
-}
-
-function ReadingHero({ record, profile }: ReadingDetailsProps): ReactNode {
-  const units = useUnits(profile);
-  const previous = usePreviousReading(record);
+function Footnote({ text }: { text: string }): ReactNode {
   return (
-    <HeroCard gap={12} style={{ padding: 12 }}>
-      <Column align="center" style={{ paddingTop: 4 }}>
-        <Stat variant="display" parts={splitQuantity(record.weightKg, units.weight)} />
-        {previous && <WeightChange from={previous} to={record} unit={units.mass} />}
-      </Column>
-      <Row
-        gap={8}
-        style={{ padding: 10, borderRadius: RADIUS.tile, backgroundColor: HERO_COLORS.tint }}
-      >
-        <ProfileAvatar profile={profile} size={32} />
-        <Column grow>
-          <Text variant="label">{t('savedFor', { name: profile.name })}</Text>
-          <Text variant="caption" color="muted">
-            {record.syncedToHealth ? t('sentToHealth') : t(`source.${record.source}`)}
-          </Text>
-        </Column>
-      </Row>
-    </HeroCard>
+    <Text variant="caption" color="muted" align="center">
+      {text}
+    </Text>
   );
 }
 
-export function ReadingDetails({ record, profile }: ReadingDetailsProps): ReactNode {
+/** Says whose standards the bands are, or what the profile lacks for them. */
+function BandsNote({ profile, subject }: { profile: Profile; subject: Subject }): ReactNode {
+  const { open } = useNavigator();
   const units = useUnits(profile);
+  const { category, sex, ageYears, heightCm } = subject;
+  const renderNotice = (message: string, route: 'EditProfile' | 'Heights'): ReactNode => (
+    <Notice
+      message={message}
+      action={
+        <Button
+          compact
+          variant="plain"
+          label={t('add')}
+          onPress={() => open(route, { profileId: profile.id })}
+        />
+      }
+    />
+  );
+
+  if (category === 'pet') return <Footnote text={t('petNote')} />;
+  if (!sex || ageYears === undefined)
+    return renderNotice(t('incompleteProfileNote'), 'EditProfile');
+  if (!heightCm) return renderNotice(t('missingHeightNote'), 'Heights');
+  if (hasStaleHeight(subject)) return renderNotice(t('staleHeightNote'), 'Heights');
+  if (category === 'child') return <Footnote text={t('childNote')} />;
+  return (
+    <Footnote
+      text={t(`bandsFor.${sex}`, {
+        age: ageYears,
+        height: formatQuantity(heightCm, { ...units.height, decimals: 0 }),
+      })}
+    />
+  );
+}
+
+export function ReadingDetails({
+  record,
+  profile,
+}: {
+  record: BodyRecord;
+  profile: Profile;
+}): ReactNode {
+  const { isTwoPane } = useWindowLayout();
+  const subject = getSubject(profile, record.day);
   const metrics = useAssessment(record, profile);
   const hasEstimatedComposition = metrics.some(
     ({ key, origin }) => origin === 'estimated' && key !== 'bmrKcal',
@@ -60,11 +71,19 @@ export function ReadingDetails({ record, profile }: ReadingDetailsProps): ReactN
   return (
     <>
       <ReadingHero record={record} profile={profile} />
-      <MetricList metrics={metrics} units={units} />
-      <Text variant="caption" color="muted" align="center">
-        {describeBands(getSubject(profile, record.day), units)}{' '}
-        {hasEstimatedComposition && t('estimateNote')}
-      </Text>
+      <MetricList metrics={metrics} record={record} profile={profile} />
+      <GrowthCard
+        profile={profile}
+        day={record.day}
+        bmi={metrics.find(({ key }) => key === 'bmi')?.value}
+      />
+      <BandsNote profile={profile} subject={subject} />
+      {hasEstimatedComposition && <Footnote text={t('estimateNote')} />}
+      {isTwoPane && (
+        <Boundary>
+          <TrendExplorer profile={profile} />
+        </Boundary>
+      )}
     </>
   );
 }

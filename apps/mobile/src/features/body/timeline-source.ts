@@ -22,6 +22,7 @@ export const bodyTimelineSource: TimelineSource = {
         devices.find(({ id }) => id === record.deviceId)?.name ?? t(`source.${record.source}`),
       value: splitQuantity(record.weightKg, units.weight),
       target: ['Reading', { recordId: record.id }],
+      editTarget: ['EditReading', { recordId: record.id }],
     }));
   },
 };

@@ -1,28 +1,23 @@
-import type { Profile } from '@bht/domain/profiles';
+import { getSubject, type Profile } from '@bht/domain/profiles';
 import { createTimestampOnDay, type Day, timestampSchema } from '@bht/domain/time';
-import { formatQuantity } from '@bht/domain/units';
-import { requireValue, WEIGHT_RANGE_KG, weightKgSchema } from '@bht/domain/validation';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { WEIGHT_RANGE_KG } from '@bht/domain/validation';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { useCommand, useServices } from '../../data';
-import { Button, NumberField, Sheet, showToast, TimestampField, useFormField } from '../../ui';
+import { useServices } from '../../data';
+import { useNavigator } from '../../navigation';
+import { Button, NumberField, Row, Sheet, TimestampField, useFormField } from '../../ui';
 import { useUnits } from '../profiles';
-import { deleteReading, saveReading } from './commands';
+import { InArmsFields } from './in-arms-fields';
 import { useLatestReading } from './queries';
+import { useReadingForm } from './reading-form';
 import { t } from './strings';
-
-const formSchema = z.object({
-  weightKg: requireValue(weightKgSchema),
-  measuredAt: requireValue(timestampSchema),
-});
+import { useReadingSubmit } from './use-reading-submit';
 
 interface WeightEntrySheetProps {
   profile: Profile;
   day: Day;
   onClose: () => void;
+  /** Called when the entry is saved, or continues on the full form. */
   onSaved?: () => void;
   /** Offers the scale as an alternative to typing. */
   onUseScale?: () => void;
@@ -36,32 +31,33 @@ export function WeightEntrySheet({
   onUseScale,
 }: WeightEntrySheetProps): ReactNode {
   const { clock } = useServices();
+  const { open } = useNavigator();
   const units = useUnits(profile);
   const [openedAt] = useState(() => createTimestampOnDay(day, clock.now()));
-  const lastWeightKg = useLatestReading(profile.id, day)?.weightKg ?? null;
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { weightKg: lastWeightKg, measuredAt: openedAt },
+  const [isInArms, setIsInArms] = useState(false);
+  const { control, handleSubmit } = useReadingForm({
+    measuredAt: openedAt,
+    weightKg: useLatestReading(profile.id, day)?.weightKg,
   });
   const weight = useFormField(control, 'weightKg');
   const measuredAt = useFormField(control, 'measuredAt');
+  const { submit, jumpPrompt } = useReadingSubmit({ profile, onSaved: finishEntry });
+  const submitForm = (): void => void handleSubmit((values) => submit(values))();
+  const offersInArms = !isInArms && getSubject(profile, day).category !== 'adult';
 
-  const undo = useCommand(deleteReading);
-  const save = useCommand(saveReading, {
-    onSuccess(recordId, { weightKg }) {
-      const message = t('weightSaved', {
-        weight: formatQuantity(weightKg, units.weight),
-        name: profile.name,
-      });
-      showToast(message, { onUndo: () => undo.run(recordId) });
-      onClose();
-      onSaved?.();
-    },
-  });
-  const submitForm = (): void =>
-    void handleSubmit((values) =>
-      save.run({ ...values, profileId: profile.id, source: 'manual', metrics: {} }),
-    )();
+  function finishEntry(): void {
+    onClose();
+    onSaved?.();
+  }
+
+  function openFullForm(): void {
+    finishEntry();
+    const draft = {
+      weightKg: weight.value || undefined,
+      measuredAt: timestampSchema.parse(measuredAt.value ?? openedAt),
+    };
+    open('AddReading', { profileId: profile.id, draft });
+  }
 
   return (
     <Sheet
@@ -81,6 +77,7 @@ export function WeightEntrySheet({
           }}
         />
       )}
+      {isInArms && <InArmsFields name={profile.name} onChange={weight.onChange} />}
       <NumberField
         {...weight}
         large
@@ -96,6 +93,20 @@ export function WeightEntrySheet({
         clock={clock}
         onChange={measuredAt.onChange}
       />
+      <Row wrap justify="center">
+        {offersInArms && (
+          <Button
+            compact
+            variant="plain"
+            label={t('typeInArms')}
+            onPress={() => setIsInArms(true)}
+          />
+        )}
+        {profile.type !== 'pet' && (
+          <Button compact variant="plain" label={t('moreValues')} onPress={openFullForm} />
+        )}
+      </Row>
+      {jumpPrompt}
     </Sheet>
   );
 }

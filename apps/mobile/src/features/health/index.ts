@@ -1,6 +1,23 @@
+import type { NoParams } from '../../navigation';
 import type { Feature } from '../feature';
+import { HealthSettingsRow, LinkPromptCard } from './health-rows';
+import { HealthRunner } from './health-runner';
+import { HealthScreen } from './health-screen';
 
-export { deleteFromHealth, writeToHealth } from './health-export';
 export { linkHealthProfile } from './health-link';
 
-export const healthFeature: Feature = { name: 'health' };
+declare module '../../navigation' {
+  interface Routes {
+    Health: NoParams;
+  }
+}
+
+export const healthFeature: Feature = {
+  name: 'health',
+  screens: { Health: HealthScreen },
+  homeCards: [
+    { id: 'healthLink', section: 'bottom', appliesToPets: false, Component: LinkPromptCard },
+  ],
+  settingsRows: [{ id: 'health', section: 'data', Component: HealthSettingsRow }],
+  Background: HealthRunner,
+};

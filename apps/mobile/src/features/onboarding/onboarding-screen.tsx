@@ -2,10 +2,9 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { SYNC_STATE, useCommand, useServices, useStoreQuery } from '../../data';
-import { Button, Column, EmptyState, Screen, Text } from '../../ui';
-import { ProfileFormScreen } from '../profiles';
-import { createFirstProfile } from './create-first-profile';
+import { SYNC_STATE, useServices, useStoreQuery } from '../../data';
+import { Button, EmptyState, Screen } from '../../ui';
+import { FirstProfileScreen } from './first-profile-screen';
 import { t } from './strings';
 
 function FirstPullScreen(): ReactNode {
@@ -30,7 +29,6 @@ function FirstPullScreen(): ReactNode {
 
 /** Waits for the first pull, so that a second phone does not create a second "first" profile. */
 export function OnboardingScreen(): ReactNode {
-  const create = useCommand(createFirstProfile);
   const isAccountEmpty = useStoreQuery({
     key: ['isAccountEmpty'],
     topics: [SYNC_STATE.key, 'profile'],
@@ -38,21 +36,5 @@ export function OnboardingScreen(): ReactNode {
       (await store.getPreference(SYNC_STATE)).completedAtMs !== null &&
       (await store.list('profile')).every(({ archived }) => archived),
   });
-  if (!isAccountEmpty) return <FirstPullScreen />;
-  return (
-    <ProfileFormScreen
-      offersUnits
-      initialType="self"
-      submitLabel={t('create')}
-      onSubmit={create.run}
-      header={
-        <Column gap={2} style={{ paddingHorizontal: 4 }}>
-          <Text role="heading" variant="title">
-            {t('title')}
-          </Text>
-          <Text color="muted">{t('introduction')}</Text>
-        </Column>
-      }
-    />
-  );
+  return isAccountEmpty ? <FirstProfileScreen /> : <FirstPullScreen />;
 }

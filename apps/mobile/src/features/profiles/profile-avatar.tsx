@@ -1,7 +1,9 @@
 import type { Profile } from '@bht/domain/profiles';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui';
+import { usePhotoUri } from '../photos';
 
 export function ProfileAvatar({ profile, size }: { profile: Profile; size?: number }): ReactNode {
-  return <Avatar name={profile.name} size={size} />;
+  const photoUri = usePhotoUri(profile.avatarId);
+  return <Avatar name={profile.name} photoUri={photoUri} size={size} />;
 }

@@ -1,23 +1,34 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Icon, ListCard, ListRow, Sheet } from '../../ui';
-import { ProfileAvatar } from './profile-avatar';
+import { useNavigator } from '../../navigation';
+import { Button, Icon, ListCard, Sheet } from '../../ui';
+import { AddProfileButton } from './profile-limit';
+import { ProfileRow } from './profile-row';
 import { useActiveProfiles } from './queries';
 import { useSelection } from './selection';
 import { t } from './strings';
 
 export function ProfileSwitcherSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { open } = useNavigator();
   const selection = useSelection();
   const profiles = useActiveProfiles();
+
+  function openScreen(name: 'AddProfile' | 'Profiles'): void {
+    onClose();
+    open(name);
+  }
+
   return (
-    <Sheet title={t('switchProfile')} onClose={onClose}>
+    <Sheet
+      title={t('switchProfile')}
+      onClose={onClose}
+      footer={<AddProfileButton onPress={() => openScreen('AddProfile')} />}
+    >
       <ListCard>
         {profiles.map((profile) => (
-          <ListRow
+          <ProfileRow
             key={profile.id}
-            leading={<ProfileAvatar profile={profile} size={40} />}
-            title={profile.name}
-            caption={t(`type.${profile.type}`)}
+            profile={profile}
             value={profile.id === selection.profile.id && <Icon icon={Check} color="strong" />}
             onPress={() => {
               selection.selectProfile(profile.id);
@@ -26,6 +37,12 @@ export function ProfileSwitcherSheet({ onClose }: { onClose: () => void }): Reac
           />
         ))}
       </ListCard>
+      <Button
+        compact
+        variant="plain"
+        label={t('manageProfiles')}
+        onPress={() => openScreen('Profiles')}
+      />
     </Sheet>
   );
 }

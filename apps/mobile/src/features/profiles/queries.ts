@@ -1,5 +1,6 @@
+import type { Entity, EntityKind } from '@bht/domain/entities';
 import { type DisplayUnits, getDisplayUnits, getSubject, type Profile } from '@bht/domain/profiles';
-import { useEntities, useSettings, useToday } from '../../data';
+import { useEntities, useEntity, useSettings, useToday } from '../../data';
 
 /** In order of creation. */
 export function useActiveProfiles(): Profile[] {
@@ -9,4 +10,16 @@ export function useActiveProfiles(): Profile[] {
 export function useUnits(profile: Profile): DisplayUnits {
   const today = useToday();
   return getDisplayUnits(useSettings(), getSubject(profile, today));
+}
+
+/** A record with the profile that it belongs to. Null if either is deleted. */
+export function useOwnedRecord<Kind extends EntityKind>(
+  kind: Kind,
+  id: string,
+): { record: Entity<Kind>; profile: Profile } | null {
+  const record = useEntity(kind, id);
+  const profiles = useEntities('profile');
+  if (!record || !('profileId' in record)) return null;
+  const profile = profiles.find((candidate) => candidate.id === record.profileId);
+  return profile ? { record, profile } : null;
 }

@@ -1,6 +1,7 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import type { Feature } from '../feature';
-import { RecordsEmptyState, RecordsScreen } from './records-screen';
+import { TrendPane } from '../trends';
+import { RecordsScreen } from './records-screen';
 import { t } from './strings';
 
 export { deleteRecords, restoreRecords } from './commands';
@@ -15,6 +16,6 @@ export const recordsFeature: Feature = {
     label: t('title'),
     icon: NotebookText,
     Screen: RecordsScreen,
-    DefaultDetail: RecordsEmptyState,
+    DefaultDetail: TrendPane,
   },
 };

@@ -11,7 +11,7 @@ export const t = createTranslator({
   filter: 'Kind of record',
   all: 'All',
   pickDay: 'Go to a day',
-  trends: 'Trends',
+  loadEarlier: 'Load earlier records',
   upTo: '{{day}} and earlier',
   backToToday: 'Back to today',
   optionsFor: 'Options for {{title}}',

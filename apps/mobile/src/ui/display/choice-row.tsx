@@ -11,7 +11,7 @@ interface ChoiceRowProps<Value> {
   icon: LucideIcon;
   title: string;
   options: readonly { value: Value; label: string; caption?: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 

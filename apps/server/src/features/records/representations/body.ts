@@ -1,3 +1,26 @@
+import { computeAbdominalRate, getRateGirths } from '@bht/domain/body';
+import { z } from 'zod';
 import type { Representations } from '../representation';
+import { selectEntities } from '../select-entities';
 
-export const BODY_REPRESENTATIONS: Representations = {};
+export const BODY_REPRESENTATIONS: Representations = {
+  bodyRecord: {
+    defaults: { source: 'manual', syncedToHealth: false },
+    listReferences: ({ deviceId }) =>
+      deviceId ? [{ field: 'deviceId', kind: 'device', id: deviceId }] : [],
+  },
+  measureRecord: {
+    derivedShape: { abdominalRate: z.number().optional() },
+    async deriveFields(scope, records) {
+      if (records.length === 0) return [];
+      const days = records.map(({ day }) => day).sort();
+      const sameDays = await selectEntities(scope, 'measureRecord', {
+        from: days[0],
+        to: days.at(-1),
+      });
+      return records.map((record) => ({
+        abdominalRate: computeAbdominalRate(getRateGirths(record, sameDays)),
+      }));
+    },
+  },
+};

@@ -1,0 +1,52 @@
+import type { BodyRecord } from '@bht/domain/body';
+import type { Profile } from '@bht/domain/profiles';
+import { splitQuantity } from '@bht/domain/units';
+import { type ReactNode, useState } from 'react';
+import { Button, Column, HERO_COLORS, HeroCard, RADIUS, Row, Stat, Text } from '../../ui';
+import { ProfileAvatar, useUnits } from '../profiles';
+import { MoveSheet } from '../records';
+import { usePreviousReading } from './queries';
+import { t } from './strings';
+import { WeightChange } from './weight-change';
+
+export function ReadingHero({
+  record,
+  profile,
+}: {
+  record: BodyRecord;
+  profile: Profile;
+}): ReactNode {
+  const units = useUnits(profile);
+  const previous = usePreviousReading(record.id);
+  const [isMoving, setIsMoving] = useState(false);
+  return (
+    <HeroCard gap={12} style={{ padding: 12 }}>
+      <Column align="center" style={{ paddingTop: 4 }}>
+        <Stat variant="display" parts={splitQuantity(record.weightKg, units.weight)} />
+        {previous && <WeightChange from={previous} to={record} unit={units.mass} />}
+      </Column>
+      <Row
+        gap={8}
+        style={{ padding: 8, borderRadius: RADIUS.tile, backgroundColor: HERO_COLORS.tint }}
+      >
+        <ProfileAvatar profile={profile} size={32} />
+        <Column grow>
+          <Text variant="label">{t('savedFor', { name: profile.name })}</Text>
+          <Text variant="caption" color="muted">
+            {record.syncedToHealth ? t('sentToHealth') : t(`source.${record.source}`)}
+          </Text>
+        </Column>
+        <Button compact label={t('notMe')} onPress={() => setIsMoving(true)} />
+      </Row>
+      {isMoving && (
+        <MoveSheet
+          kind="bodyRecord"
+          recordIds={[record.id]}
+          profileId={profile.id}
+          title={t('reading')}
+          onClose={() => setIsMoving(false)}
+        />
+      )}
+    </HeroCard>
+  );
+}

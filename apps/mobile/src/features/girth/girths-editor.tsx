@@ -1,0 +1,143 @@
+import type { MeasureRecord } from '@bht/domain/body';
+import { getSubject, type Profile } from '@bht/domain/profiles';
+import { createTimestampOnDay, type Day, getDay, type Timestamp } from '@bht/domain/time';
+import { LENGTH_RANGE_CM } from '@bht/domain/validation';
+import { isEqual } from 'es-toolkit/predicate';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useEntity, useServices, useToday } from '../../data';
+import type { Routes } from '../../navigation';
+import { Button, formatFullDay, NumberField, Screen, ScreenHeader, TimestampField } from '../../ui';
+import { DeletedScreen } from '../../ui/feedback/deleted-screen';
+import { useDiscardGuard } from '../../ui/feedback/discard-guard';
+import { useOwnedRecord, useUnits } from '../profiles';
+import { RecordMenuButton } from '../records';
+import { PartPicker } from './part-picker';
+import { useDayGirths } from './queries';
+import { RateCard } from './rate-card';
+import { t } from './strings';
+import { TapeStatus } from './tape-status';
+import { useGirthsDraft } from './use-girths-draft';
+import { useGirthsSubmit } from './use-girths-submit';
+
+function GirthsEditor({
+  profile,
+  initialDay,
+  record,
+}: {
+  profile: Profile;
+  initialDay: Day;
+  record?: MeasureRecord;
+}): ReactNode {
+  const { clock } = useServices();
+  const today = useToday();
+  const { girth: unit } = useUnits(profile);
+  const [initial] = useState(
+    () => record ?? { parts: {}, measuredAt: createTimestampOnDay(initialDay, clock.now()) },
+  );
+  const [measuredAt, setMeasuredAt] = useState<Timestamp | null>(initial.measuredAt);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const draft = useGirthsDraft(profile, initial.parts);
+  const { selected, nextPart, girths, invalidParts } = draft;
+  // Deferred, so that loading another day's girths does not replace the form with a spinner.
+  const day = useDeferredValue(getDay(measuredAt ?? initial.measuredAt));
+  const otherGirths = useDayGirths(profile.id, day, record?.id);
+  const { discardPrompt, closeScreen } = useDiscardGuard(
+    measuredAt !== initial.measuredAt || !isEqual(girths, initial.parts),
+  );
+  const { submit, jumpPrompt } = useGirthsSubmit({ profile, record, onSaved: closeScreen });
+  const isEmpty = Object.keys(girths).length === 0;
+
+  function submitForm(): void {
+    const [invalidPart] = invalidParts;
+    setShowsErrors(true);
+    if (invalidPart) draft.selectPart(invalidPart);
+    else if (measuredAt && !isEmpty) submit({ measuredAt, parts: girths });
+  }
+
+  return (
+    <Screen
+      tone="girth"
+      header={
+        <ScreenHeader
+          dismiss="close"
+          title={t(record ? 'edit' : 'tapeMeasure')}
+          subtitle={`${profile.name} · ${formatFullDay(day, today)}`}
+          actions={
+            record && (
+              <RecordMenuButton
+                kind="measureRecord"
+                recordIds={[record.id]}
+                profileId={profile.id}
+                title={t('title')}
+                onDone={closeScreen}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <>
+          {nextPart && (
+            <Button
+              variant="tint"
+              label={t('nextPart', { part: t(`part.${nextPart}`) })}
+              onPress={() => draft.selectPart(nextPart)}
+            />
+          )}
+          <Button grow label={t('save')} onPress={submitForm} />
+        </>
+      }
+    >
+      <NumberField
+        large
+        label={t(`part.${selected}`)}
+        hint={t(profile.type === 'pet' ? 'petHint' : `hint.${selected}`)}
+        unit={unit}
+        range={LENGTH_RANGE_CM}
+        value={girths[selected] ?? null}
+        invalid={showsErrors && invalidParts.includes(selected)}
+        error={showsErrors && isEmpty ? t('nothingEntered') : undefined}
+        onChange={draft.typeGirth}
+        onSubmitEditing={() => draft.selectPart(nextPart ?? selected)}
+      />
+      <PartPicker
+        parts={draft.parts}
+        girths={girths}
+        unit={unit}
+        selected={selected}
+        onSelect={draft.selectPart}
+      />
+      <RateCard
+        girths={{ ...otherGirths, ...draft.validGirths }}
+        subject={getSubject(profile, day)}
+      />
+      {!record && <TapeStatus part={selected} unit={unit} onCapture={draft.captureGirth} />}
+      <TimestampField
+        label={t('when')}
+        initialValue={initial.measuredAt}
+        clock={clock}
+        onChange={setMeasuredAt}
+      />
+      {discardPrompt}
+      {jumpPrompt}
+    </Screen>
+  );
+}
+
+export function TapeMeasureScreen({ profileId, day }: Routes['TapeMeasure']): ReactNode {
+  const profile = useEntity('profile', profileId);
+  return profile ? (
+    <GirthsEditor profile={profile} initialDay={day} />
+  ) : (
+    <DeletedScreen title={t('tapeMeasure')} />
+  );
+}
+
+export function EditGirthsScreen({ recordId }: Routes['EditGirths']): ReactNode {
+  const owned = useOwnedRecord('measureRecord', recordId);
+  return owned ? (
+    <GirthsEditor {...owned} initialDay={owned.record.day} />
+  ) : (
+    <DeletedScreen title={t('title')} />
+  );
+}

@@ -1,0 +1,69 @@
+import { isLargeJump, type MeasureRecord } from '@bht/domain/body';
+import type { Profile } from '@bht/domain/profiles';
+import { getDay } from '@bht/domain/time';
+import { formatQuantity } from '@bht/domain/units';
+import { type StoreReader, useCommand, useToday } from '../../data';
+import { formatShortDay, showToast } from '../../ui';
+import { type JumpConfirmation, useJumpConfirmation } from '../body';
+import { useUnits } from '../profiles';
+import { loadLatestGirths } from './latest-girths';
+import { t } from './strings';
+
+type TypedGirths = Pick<MeasureRecord, 'measuredAt' | 'parts'>;
+
+interface GirthsSubmitOptions {
+  profile: Profile;
+  /** The record being edited. Without it a new one is added. */
+  record?: MeasureRecord;
+  onSaved: () => void;
+}
+
+/** Saves the girths with Undo, after asking about any large jump. */
+export function useGirthsSubmit({
+  profile,
+  record,
+  onSaved,
+}: GirthsSubmitOptions): JumpConfirmation<TypedGirths> {
+  const today = useToday();
+  const { girth: unit } = useUnits(profile);
+  const undo = useCommand(({ store }, id: string) =>
+    store.write((writer) =>
+      record ? writer.update('measureRecord', id, record) : writer.delete('measureRecord', [id]),
+    ),
+  );
+  const save = useCommand(
+    ({ store }, values: TypedGirths) =>
+      store.write(async (writer) => {
+        if (!record) return writer.create('measureRecord', { ...values, profileId: profile.id });
+        await writer.update('measureRecord', record.id, values);
+        return record.id;
+      }),
+    {
+      onSuccess(id) {
+        showToast(t('saved', { name: profile.name }), { onUndo: () => undo.run(id) });
+        onSaved();
+      },
+    },
+  );
+
+  async function describeJumps(
+    store: StoreReader,
+    { measuredAt, parts }: TypedGirths,
+  ): Promise<string | undefined> {
+    const day = getDay(measuredAt);
+    const latest = await loadLatestGirths(store, { profileId: profile.id, to: day });
+    const sentences = latest.flatMap((previous) => {
+      const value = parts[previous.part];
+      if (value === undefined || !isLargeJump('girthCm', previous, { day, value })) return [];
+      return t('jump', {
+        part: t(`part.${previous.part}`),
+        previous: formatQuantity(previous.value, unit),
+        day: formatShortDay(previous.day, today),
+        current: formatQuantity(value, unit),
+      });
+    });
+    return sentences.length > 0 ? sentences.join(' ') : undefined;
+  }
+
+  return useJumpConfirmation(describeJumps, save.run);
+}

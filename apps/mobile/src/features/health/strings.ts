@@ -1,0 +1,32 @@
+import { createTranslator } from '../../ui';
+
+export const t = createTranslator({
+  rowCaption: 'Import and export readings',
+  promptTitle: 'Whose phone is this?',
+  promptCaption: 'Link one person to {{platform}}.',
+  dismissPrompt: 'Link nobody',
+  introduction:
+    '{{platform}} belongs to this phone’s owner, so one person is linked to it. Nobody else’s readings go there.',
+  unavailableTitle: '{{platform}} is not available',
+  unavailableMessage: 'Install or update it if this device supports it, then come back.',
+  linkedPerson: 'Linked person',
+  nobody: 'Nobody',
+  write: 'Write new readings',
+  writeCaption: 'Edits and deletions follow. Estimates are not sent.',
+  exportEarlier: 'Export earlier readings',
+  exportEarlierCaption: 'Sends those that are not there yet',
+  exportPending_one: '{{count}} reading left to send',
+  exportPending_other: '{{count}} readings left to send',
+  exportDone: 'Every reading has been sent',
+  import: 'Import body composition',
+  importCaption: 'All history now, then whatever is new each time you open the app',
+  importProgress: 'Importing: {{sampleCount}} values read, {{count}} new',
+  importDone_one: 'Up to date: {{count}} reading imported',
+  importDone_other: 'Up to date: {{count}} readings imported',
+  importEmpty: 'Nothing found. Check this app’s access in {{platform}}.',
+  importAgain: 'Check all history again',
+  importAgainCaption: 'Use this after allowing more access. Nothing doubles.',
+  denied: 'Access to weight is not allowed. Allow it for this app in {{platform}}.',
+  failed: '{{platform}} stopped answering. Nothing is lost, and we will try again.',
+  tryNow: 'Try now',
+});

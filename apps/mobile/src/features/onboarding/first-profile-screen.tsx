@@ -1,0 +1,40 @@
+import type { UnitSettings } from '@bht/domain/profiles';
+import { type ReactNode, useState } from 'react';
+import { useCommand, useSettings } from '../../data';
+import { Button, Column, Screen, Text } from '../../ui';
+import { ProfileFields, UnitPicker, useProfileForm } from '../profiles';
+import { createFirstProfile } from './create-first-profile';
+import { t } from './strings';
+
+export function FirstProfileScreen(): ReactNode {
+  const settings = useSettings();
+  const [unitSettings, setUnitSettings] = useState<Partial<UnitSettings>>({});
+  const { control, handleSubmit } = useProfileForm({ type: 'self' });
+  const create = useCommand(createFirstProfile);
+  const submitForm = handleSubmit((values) => create.run({ values, unitSettings }));
+  return (
+    <Screen
+      narrow
+      header={
+        <Column gap={2} style={{ paddingHorizontal: 4 }}>
+          <Text role="heading" variant="title">
+            {t('title')}
+          </Text>
+          <Text color="muted">{t('introduction')}</Text>
+        </Column>
+      }
+      footer={<Button grow label={t('create')} onPress={() => void submitForm()} />}
+    >
+      <ProfileFields
+        control={control}
+        unitOverrides={unitSettings}
+        unitPicker={
+          <UnitPicker
+            value={{ ...settings, ...unitSettings }}
+            onChange={(patch) => setUnitSettings({ ...unitSettings, ...patch })}
+          />
+        }
+      />
+    </Screen>
+  );
+}

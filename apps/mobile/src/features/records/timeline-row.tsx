@@ -1,0 +1,125 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListPaneContext, useNavigator } from '../../navigation';
+import {
+  Column,
+  formatFullDay,
+  formatTime,
+  IconBadge,
+  RADIUS,
+  Stat,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../ui';
+import { useSelection } from '../profiles';
+import { t } from './strings';
+import type { TimelineItem } from './timeline-page';
+import { useTimelineSource } from './timeline-sources';
+
+interface TimelineRowProps {
+  item: TimelineItem;
+  onOpenMenu: (item: TimelineItem) => void;
+}
+
+function EntryButton({ item, onOpenMenu }: TimelineRowProps): ReactNode {
+  const { open } = useNavigator();
+  const source = useTimelineSource(item.kind);
+  const { colors } = useTheme(source?.tone);
+  const detailRoute = use(ListPaneContext)?.detailRoute;
+  const isShown = isEqual([detailRoute?.name, detailRoute?.params], item.target);
+  const [clockText, meridiem] = item.timestamp ? formatTime(item.timestamp).split(' ') : [];
+  return (
+    <Touchable
+      onPress={() => open(...item.target)}
+      onLongPress={() => onOpenMenu(item)}
+      accessibilityActions={[{ name: 'longpress', label: t('optionsFor', { title: item.title }) }]}
+      onAccessibilityAction={() => onOpenMenu(item)}
+      style={[styles.button, isShown && { backgroundColor: colors.tint }]}
+    >
+      <Column align="flex-end" style={styles.time}>
+        <Text variant="smallLabel">{clockText}</Text>
+        <Text variant="micro" color="muted">
+          {meridiem}
+        </Text>
+      </Column>
+      <Column align="center" style={styles.rail}>
+        <View style={[styles.railLine, !item.isFirstOfDay && { backgroundColor: colors.line }]} />
+        {source && (
+          <IconBadge
+            icon={source.icon}
+            tone={source.tone}
+            size={34}
+            shape="circle"
+            fill={isShown ? 'strong' : 'tint'}
+          />
+        )}
+        <View style={[styles.railLine, !item.isLastOfDay && { backgroundColor: colors.line }]} />
+      </Column>
+      <Column grow style={styles.text}>
+        <Text variant="label" numberOfLines={2}>
+          {item.title}
+        </Text>
+        {item.caption ? (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {item.caption}
+          </Text>
+        ) : null}
+      </Column>
+      <Stat variant="row" parts={item.value} />
+    </Touchable>
+  );
+}
+
+/** One slice of its day's card, so that the list can recycle single rows. */
+export function TimelineRow({ item, onOpenMenu }: TimelineRowProps): ReactNode {
+  const { colors } = useTheme();
+  const { today } = useSelection();
+  return (
+    <>
+      {item.isFirstOfDay && (
+        <Text role="heading" variant="row" style={styles.heading}>
+          {formatFullDay(item.day, today)}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.slice,
+          { backgroundColor: colors.card },
+          item.isFirstOfDay && styles.firstSlice,
+          item.isLastOfDay && styles.lastSlice,
+        ]}
+      >
+        <EntryButton item={item} onOpenMenu={onOpenMenu} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 12, paddingBottom: 8, paddingLeft: 4 },
+  slice: { paddingHorizontal: 6 },
+  firstSlice: {
+    paddingTop: 6,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastSlice: {
+    paddingBottom: 6,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 56,
+    paddingRight: 10,
+    borderRadius: RADIUS.tile,
+  },
+  time: { minWidth: 40 },
+  rail: { alignSelf: 'stretch' },
+  railLine: { flex: 1, width: 1 },
+  text: { paddingVertical: 8 },
+});
