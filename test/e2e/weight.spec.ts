@@ -1,3 +1,4 @@
+import { SETTINGS_ID } from '@bht/domain/profiles';
 import { buildBodyRecord } from '../support/entities';
 import { expect, test } from './support/fixtures';
 
@@ -40,4 +41,38 @@ test('a weight saved offline survives a restart and syncs on reconnect', async (
   await phone.setPanelSwitch('Airplane mode', false);
   await expect(phone.findText('1 pending')).toBeHidden();
   expect(await account.listRecords('bodyRecord')).toMatchObject([{ weightKg: 70 }]);
+});
+
+test('a weight takes three actions, and a large jump is confirmed first', async ({ openHome }) => {
+  const phone = await openHome();
+  await enterWeight(phone, '80');
+  await expect(phone.findByRole('group', 'Weight')).toContainText('80.0 kg');
+  expect(phone.actionCount).toBe(3);
+
+  await phone.tap('Add weight');
+  await phone.type('Weight', '25');
+  await phone.tap('Save');
+  await expect(phone.findText(/weighed 80.0 kg .* you entered 25.0 kg/)).toBeVisible();
+  await phone.tap('Save anyway');
+  await expect(phone.findByRole('group', 'Weight')).toContainText('25.0 kg');
+});
+
+test('editing a reading in pounds leaves its stored weight unchanged', async ({
+  openHome,
+  account,
+}) => {
+  await account.seedRecords(async (writer) => {
+    await writer.upsert('settings', [{ id: SETTINGS_ID, weightUnit: 'lb' }]);
+    await writer.create('bodyRecord', buildBodyRecord(account.profileId, { weightKg: 68.5 }));
+  });
+  const phone = await openHome();
+  await phone.tap(/^151.0 lb/);
+  await phone.tap('Edit');
+  await phone.type('Body fat', '34');
+  await phone.tap('Save');
+
+  await expect(phone.findByRole('group', 'Body fat')).toContainText(/typed in.*34.0 %.*High/);
+  await expect
+    .poll(() => account.listRecords('bodyRecord'))
+    .toMatchObject([{ weightKg: 68.5, metrics: { bodyFatPct: 34 } }]);
 });

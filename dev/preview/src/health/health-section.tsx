@@ -5,6 +5,7 @@ import { usePreview } from '../create-preview';
 import { PanelSection } from '../panel/controls';
 
 const LISTED_WEIGH_IN_COUNT = 5;
+const PAST_WEEKS = Array.from({ length: 104 }, (_, index) => index + 1);
 
 export function HealthSection(): ReactNode {
   const { state, addForeignWeighIns } = usePreview().health;
@@ -21,13 +22,13 @@ export function HealthSection(): ReactNode {
         compact
         variant="tint"
         label="Another app adds a reading"
-        onPress={() => addForeignWeighIns(1)}
+        onPress={() => addForeignWeighIns([0])}
       />
       <Button
         compact
         variant="tint"
         label="Another app adds two years"
-        onPress={() => addForeignWeighIns(104)}
+        onPress={() => addForeignWeighIns(PAST_WEEKS)}
       />
     </PanelSection>
   );

@@ -22,8 +22,8 @@ interface HealthState {
 export interface SimulatedHealth {
   state: StoreApi<HealthState>;
   ports: Pick<Ports, 'health'>;
-  /** Adds weekly readings from another app, the last of them now. */
-  addForeignWeighIns: (count: number) => void;
+  /** Adds a reading from another app for each of `agesWeeks`. */
+  addForeignWeighIns: (agesWeeks: number[]) => void;
 }
 
 function readPage({ foreignWeighIns }: HealthState, key: HealthValueKey, cursor = '0'): HealthPage {
@@ -60,8 +60,8 @@ export function createSimulatedHealth(system: SimulatedSystem): SimulatedHealth 
 
   return {
     state,
-    addForeignWeighIns(count) {
-      const added = Array.from({ length: count }, (_, weeksAgo) => ({
+    addForeignWeighIns(agesWeeks) {
+      const added = agesWeeks.map((weeksAgo) => ({
         measuredAtMs: Date.now() - weeksAgo * 7 * MS_PER_DAY,
         values: { weightKg: 68 + Math.sin(weeksAgo / 6), bodyFatPct: 27 + Math.sin(weeksAgo / 6) },
       }));

@@ -1,8 +1,9 @@
-import { type BodyRecord, isDuplicateReading } from '@bht/domain/body';
+import { type BodyMeasurement, type BodyRecord, isDuplicateReading } from '@bht/domain/body';
 import { addDays, getDay, getLocalDay } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../data';
 import { trackHealthExports } from '../../data/database/health-export-table';
 
+export type TypedReading = BodyMeasurement & Pick<BodyRecord, 'measuredAt'>;
 type NewReading = Omit<BodyRecord, 'id' | 'day' | 'syncedToHealth'>;
 
 async function findDuplicate(
@@ -42,11 +43,17 @@ export function saveReading({ store, generateId }: Services, reading: NewReading
   return store.write((writer) => writeReading(writer, { ...reading, id: generateId() }));
 }
 
+/** Returns the reading as it was, with which a second call undoes the edit. */
 export function updateReading(
   { store }: Services,
-  { id, ...changes }: Partial<BodyRecord> & { id: string },
-): Promise<void> {
-  return store.write((writer) => writer.update('bodyRecord', id, changes));
+  { id, measuredAt, weightKg, impedanceOhm, metrics }: TypedReading & { id: string },
+): Promise<BodyRecord> {
+  return store.write(async (writer) => {
+    const previous = await writer.find('bodyRecord', id);
+    if (!previous) throw new Error('The edited bodyRecord does not exist');
+    await writer.update('bodyRecord', id, { measuredAt, weightKg, impedanceOhm, metrics });
+    return previous;
+  });
 }
 
 export function deleteReading({ store }: Services, recordId: string): Promise<void> {

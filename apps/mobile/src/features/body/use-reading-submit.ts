@@ -1,15 +1,13 @@
-import { type BodyMeasurement, type BodyRecord, isLargeJump } from '@bht/domain/body';
+import { type BodyRecord, isLargeJump } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { getDay } from '@bht/domain/time';
 import { formatQuantity } from '@bht/domain/units';
 import { type StoreReader, useCommand, useToday } from '../../data';
 import { formatShortDay, showToast } from '../../ui';
 import { useUnits } from '../profiles';
-import { deleteReading, saveReading, updateReading } from './commands';
+import { deleteReading, saveReading, type TypedReading, updateReading } from './commands';
 import { type JumpConfirmation, useJumpConfirmation } from './jump-confirmation';
 import { t } from './strings';
-
-type TypedReading = BodyMeasurement & Pick<BodyRecord, 'measuredAt'>;
 
 interface ReadingSubmitOptions {
   profile: Profile;
@@ -29,28 +27,19 @@ export function useReadingSubmit({
   const formatWeight = ({ weightKg }: { weightKg: number }): string =>
     formatQuantity(weightKg, units.weight);
 
-  const undo = useCommand((services, recordId: string) =>
-    // An absent impedance must be named, or the one that the edit added would stay.
-    record
-      ? updateReading(services, { impedanceOhm: undefined, ...record })
-      : deleteReading(services, recordId),
-  );
-  const save = useCommand(
-    async (services, reading: TypedReading) => {
-      if (!record)
-        return saveReading(services, { ...reading, profileId: profile.id, source: 'manual' });
-      await updateReading(services, { ...reading, id: record.id });
-      return record.id;
-    },
-    {
-      onSuccess(recordId, reading) {
-        showToast(t('weightSaved', { weight: formatWeight(reading), name: profile.name }), {
-          onUndo: () => undo.run(recordId),
-        });
-        onSaved();
-      },
-    },
-  );
+  function announceSave(reading: TypedReading, onUndo: () => void): void {
+    showToast(t('weightSaved', { weight: formatWeight(reading), name: profile.name }), { onUndo });
+    onSaved();
+  }
+
+  const undoAdd = useCommand(deleteReading);
+  const undoEdit = useCommand(updateReading);
+  const add = useCommand(saveReading, {
+    onSuccess: (id, reading) => announceSave(reading, () => undoAdd.run(id)),
+  });
+  const edit = useCommand(updateReading, {
+    onSuccess: (previous, reading) => announceSave(reading, () => undoEdit.run(previous)),
+  });
 
   async function describeJump(
     store: StoreReader,
@@ -82,5 +71,9 @@ export function useReadingSubmit({
     });
   }
 
-  return useJumpConfirmation(describeJump, save.run);
+  return useJumpConfirmation(describeJump, (reading) =>
+    record
+      ? edit.run({ ...reading, id: record.id })
+      : add.run({ ...reading, profileId: profile.id, source: 'manual' }),
+  );
 }

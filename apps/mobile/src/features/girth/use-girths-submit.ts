@@ -6,10 +6,9 @@ import { type StoreReader, useCommand, useToday } from '../../data';
 import { formatShortDay, showToast } from '../../ui';
 import { type JumpConfirmation, useJumpConfirmation } from '../body';
 import { useUnits } from '../profiles';
+import { addGirths, deleteGirths, type TypedGirths, updateGirths } from './commands';
 import { loadLatestGirths } from './latest-girths';
 import { t } from './strings';
-
-type TypedGirths = Pick<MeasureRecord, 'measuredAt' | 'parts'>;
 
 interface GirthsSubmitOptions {
   profile: Profile;
@@ -26,25 +25,18 @@ export function useGirthsSubmit({
 }: GirthsSubmitOptions): JumpConfirmation<TypedGirths> {
   const today = useToday();
   const { girth: unit } = useUnits(profile);
-  const undo = useCommand(({ store }, id: string) =>
-    store.write((writer) =>
-      record ? writer.update('measureRecord', id, record) : writer.delete('measureRecord', [id]),
-    ),
-  );
-  const save = useCommand(
-    ({ store }, values: TypedGirths) =>
-      store.write(async (writer) => {
-        if (!record) return writer.create('measureRecord', { ...values, profileId: profile.id });
-        await writer.update('measureRecord', record.id, values);
-        return record.id;
-      }),
-    {
-      onSuccess(id) {
-        showToast(t('saved', { name: profile.name }), { onUndo: () => undo.run(id) });
-        onSaved();
-      },
-    },
-  );
+
+  function announceSave(onUndo: () => void): void {
+    showToast(t('saved', { name: profile.name }), { onUndo });
+    onSaved();
+  }
+
+  const undoAdd = useCommand(deleteGirths);
+  const undoEdit = useCommand(updateGirths);
+  const add = useCommand(addGirths, { onSuccess: (id) => announceSave(() => undoAdd.run(id)) });
+  const edit = useCommand(updateGirths, {
+    onSuccess: (previous) => announceSave(() => undoEdit.run(previous)),
+  });
 
   async function describeJumps(
     store: StoreReader,
@@ -65,5 +57,7 @@ export function useGirthsSubmit({
     return sentences.length > 0 ? sentences.join(' ') : undefined;
   }
 
-  return useJumpConfirmation(describeJumps, save.run);
+  return useJumpConfirmation(describeJumps, (girths) =>
+    record ? edit.run({ ...girths, id: record.id }) : add.run({ ...girths, profileId: profile.id }),
+  );
 }

@@ -34,13 +34,14 @@ export function useRecordActions({
     },
   });
   const move = useCommand(
-    (services, destination: Profile) =>
-      moveRecords(services, { kind, recordIds, profileId: destination.id }),
+    async (services, destination: Profile) => {
+      const origin = { kind, recordIds, profileId };
+      await moveRecords(services, { ...origin, profileId: destination.id });
+      return origin;
+    },
     {
-      onSuccess(_result, { name }) {
-        showToast(t('moved', { title, name }), {
-          onUndo: () => undoMove.run({ kind, recordIds, profileId }),
-        });
+      onSuccess(origin, { name }) {
+        showToast(t('moved', { title, name }), { onUndo: () => undoMove.run(origin) });
         onDone?.();
       },
     },

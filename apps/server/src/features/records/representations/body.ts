@@ -9,6 +9,11 @@ export const BODY_REPRESENTATIONS: Representations = {
     listReferences: ({ deviceId }) =>
       deviceId ? [{ field: 'deviceId', kind: 'device', id: deviceId }] : [],
   },
+  // A Bluetooth id means something on one phone only, so it is accepted and not stored.
+  device: {
+    inputShape: { bleId: z.string().max(100).optional() },
+    prepareWrite: async (_scope, { bleId: _bleId, ...fields }) => fields,
+  },
   measureRecord: {
     derivedShape: { abdominalRate: z.number().optional() },
     async deriveFields(scope, records) {
