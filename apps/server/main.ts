@@ -6,8 +6,9 @@ import { createServer } from './src/create-server';
 import { openDatabase } from './src/database/open-database';
 import type { AppleIdentity } from './src/ports/apple-identity';
 import type { ErrorReporter } from './src/ports/error-reporter';
-import { readAppleSettings, readSettings } from './src/settings';
-import { exitOnStartupError } from './src/startup-error';
+import { readAppleSettings, readSettings, type Settings } from './src/settings';
+import { exitOnStartupError, StartupError } from './src/startup-error';
+import type { MediaStore } from './src/ports/media-store';
 
 function createOptionalAppleIdentity(): AppleIdentity | undefined {
   const apple = readAppleSettings(process.env);
@@ -21,7 +22,22 @@ function createOptionalAppleIdentity(): AppleIdentity | undefined {
   });
 }
 
-// Imported on demand, so that a server without Sentry does not hold its SDK in memory.
+// The S3 and Sentry adapters are imported on demand, so that an unused SDK takes no memory.
+async function loadMediaStore({
+  S3_BUCKET,
+  S3_ENDPOINT,
+  MEDIA_DIR,
+}: Settings): Promise<MediaStore> {
+  if (S3_BUCKET) {
+    const { createS3MediaStore } = await import('./src/adapters/s3-media-store');
+    return createS3MediaStore({ bucket: S3_BUCKET, endpoint: S3_ENDPOINT });
+  }
+  if (MEDIA_DIR) return createDirectoryMediaStore(MEDIA_DIR);
+  throw new StartupError(
+    'Invalid settings. MEDIA_DIR: Expected a directory for photos, unless S3_BUCKET is set',
+  );
+}
+
 async function loadErrorReporter(dsn: string | undefined): Promise<ErrorReporter | undefined> {
   if (!dsn) return undefined;
   const { createSentryReporter } = await import('./src/adapters/sentry-reporter');
@@ -33,9 +49,9 @@ async function startServer(): Promise<void> {
   const server = await createServer({
     appleIdentity: createOptionalAppleIdentity(),
     errorReporter: await loadErrorReporter(settings.SENTRY_DSN),
+    mediaStore: await loadMediaStore(settings),
     db: await openDatabase(settings.DATABASE_URL),
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
-    mediaStore: createDirectoryMediaStore(settings.MEDIA_DIR),
     // Relative to dist/main.js.
     articleDirectory: fileURLToPath(new URL('../articles', import.meta.url)),
     jwtSecret: settings.JWT_SECRET,

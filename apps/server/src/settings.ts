@@ -22,7 +22,9 @@ const settingsSchema = z.object({
     ),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('Expected the sender address of sign-in mail').includes('@'),
-  MEDIA_DIR: z.string('Expected the directory in which to store photos'),
+  MEDIA_DIR: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url().optional(),
   TRUSTED_PROXIES: z.string().optional(),
   SENTRY_DSN: z.url().optional(),
   HOST: z.string().default('127.0.0.1'),
@@ -37,16 +39,18 @@ const appleSettingsSchema = z.object({
 });
 
 /** An empty variable counts as unset. */
-function parseEnvironment<Settings>(
-  schema: z.ZodType<Settings>,
+function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
   environment: NodeJS.ProcessEnv,
-): Settings {
+): Values {
   const parsed = schema.safeParse(pickBy(environment, Boolean));
   if (!parsed.success) throw new StartupError(`Invalid settings. ${describeIssues(parsed.error)}`);
   return parsed.data;
 }
 
-export function readSettings(environment: NodeJS.ProcessEnv): z.infer<typeof settingsSchema> {
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   return parseEnvironment(settingsSchema, environment);
 }
 

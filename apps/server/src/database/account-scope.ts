@@ -2,6 +2,7 @@ import { ACCOUNT_DELETED } from '@bht/domain/auth';
 import { sql, type Transaction } from 'kysely';
 import { ApiError } from '../http/api-error';
 import type { Database, Tables } from './schema';
+import type { SyncRecord } from '@bht/domain/sync';
 
 /** A transaction in which row-level security exposes only the rows of `accountId`. */
 export interface AccountScope {
@@ -9,6 +10,8 @@ export interface AccountScope {
   accountId: string;
   /** The account's version counter. */
   version: number;
+  /** The records that this transaction has read or written, by key. Null marks a missing one. */
+  recordCache: Map<string, SyncRecord | null>;
 }
 
 /** An `AccountScope` that holds the account's row lock, so its writes are numbered in commit order. */
@@ -41,7 +44,7 @@ async function enterScope(
     .where('id', '=', accountId)
     .$if(lock, (query) => query.forNoKeyUpdate())
     .executeTakeFirst();
-  if (account) return { transaction, accountId, version: account.version };
+  if (account) return { transaction, accountId, version: account.version, recordCache: new Map() };
 
   // The role is already set if the row was deleted while this transaction waited for its lock.
   await sql`reset role`.execute(transaction);

@@ -11,5 +11,5 @@ export function toJobConnection(db: Database): PgBoss.Db {
 }
 
 export function createJobQueue(db: Database): PgBoss {
-  return new PgBoss({ db: toJobConnection(db) });
+  return new PgBoss({ db: toJobConnection(db), maintenanceIntervalSeconds: 30 });
 }

@@ -7,7 +7,7 @@ import { CLEANUP_QUEUE, WIPE_ACCOUNT_QUEUE } from './job-queue';
 const HOURLY = '17 * * * *';
 
 // A job whose server crashed expires and is retried. Doubling from 1 s, 20 retries span three weeks.
-const RETRY_OPTIONS = { expireInSeconds: 600, retryLimit: 20, retryDelay: 1, retryBackoff: true };
+const RETRY_OPTIONS = { expireInSeconds: 120, retryLimit: 20, retryDelay: 1, retryBackoff: true };
 
 export async function startWorkers(context: ServerContext): Promise<void> {
   const { jobQueue } = context;

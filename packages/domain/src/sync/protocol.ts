@@ -12,10 +12,14 @@ export type Checkpoint = string;
 
 export interface PushRequest {
   checkpoint: Checkpoint | null;
+  /** The version up to which the phone has pulled. */
+  cursor: number;
   records: SyncRecord[];
 }
 
 export interface PushResponse {
+  /** Advanced past this push if pulling it would return only what the phone sent. */
+  cursor: number;
   checkpoint: Checkpoint | null;
   /** `index` is the record's index in the request. */
   rejections: { index: number; reason: string }[];

@@ -15,6 +15,8 @@ interface AccountClientOptions {
 export interface AccountClient extends HttpClient {
   /** Makes every pending and later request reject, so that no data crosses into another account. */
   close(): void;
+  /** Throws a TransportError after `close`. */
+  assertOpen(): void;
 }
 
 /** An HTTP client for one sign-in. A 401 gets one shared token refresh and one retry. */
@@ -82,6 +84,7 @@ export function createAccountClient({
         throw error;
       }
     },
+    assertOpen,
     close() {
       isClosed = true;
     },

@@ -23,7 +23,7 @@ export interface Session {
   /** For routes that need no account. */
   publicApi: HttpClient;
   /** The current sign-in's client. A task keeps the one it started with, which closes on sign-out. */
-  getApi(): HttpClient;
+  getApi(): AccountClient;
   signIn(login: LoginResponse): Promise<void>;
   /** Clears local data and revokes the refresh token. */
   signOut(): Promise<void>;

@@ -6,7 +6,7 @@ import {
   type SyncRecord,
 } from '@bht/domain/sync';
 import type { Clock } from '../../ports/system';
-import type { HttpClient } from '../api/http-client';
+import type { AccountClient } from '../api/account-client';
 import {
   IS_DIRTY,
   parseRecordRow,
@@ -16,7 +16,7 @@ import {
 } from '../database/record-table';
 import type { Store } from '../store/store';
 import type { StoreWriter } from '../store/writer';
-import { SYNC_STATE } from './sync-state';
+import { SYNC_STATE, type SyncState } from './sync-state';
 
 /** The server's version already includes every acknowledged edit, so only dirty rows need a merge. */
 async function applyRemoteRecords(writer: StoreWriter, remoteRecords: SyncRecord[]): Promise<void> {
@@ -39,24 +39,43 @@ async function applyRemoteRecords(writer: StoreWriter, remoteRecords: SyncRecord
   if (dirtyRows.length > 0) writer.markChanged('outbox');
 }
 
-/** Returns whether the page was the last one. */
-async function pullPage(store: Store, api: HttpClient, clock: Clock): Promise<boolean> {
-  const state = await store.getPreference(SYNC_STATE);
-  const { records, ...position } = await api.request<PullResponse>('sync/pull', {
-    searchParams: { since: state.cursor, checkpoint: state.checkpoint ?? undefined },
+function requestPage(
+  api: AccountClient,
+  { cursor, checkpoint }: Pick<SyncState, 'cursor' | 'checkpoint'>,
+): Promise<PullResponse> {
+  return api.request('sync/pull', {
+    searchParams: { since: cursor, checkpoint: checkpoint ?? undefined },
   });
-  const isLastPage = position.cursor >= position.latestVersion;
-  await store.write(async (writer) => {
+}
+
+function isLastPage({ cursor, latestVersion }: PullResponse): boolean {
+  return cursor >= latestVersion;
+}
+
+function savePage(
+  store: Store,
+  api: AccountClient,
+  page: PullResponse,
+  clock: Clock,
+): Promise<void> {
+  const { records, ...position } = page;
+  return store.write(async (writer) => {
+    // The user may have signed out since the page arrived.
+    api.assertOpen();
+    const { completedAtMs } = await writer.getPreference(SYNC_STATE);
     await applyRemoteRecords(writer, records);
     await writer.setPreference(SYNC_STATE, {
       ...position,
-      completedAtMs: isLastPage ? clock.now() : state.completedAtMs,
+      completedAtMs: isLastPage(page) ? clock.now() : completedAtMs,
     });
   });
-  return isLastPage;
 }
 
-export async function pullRecords(store: Store, api: HttpClient, clock: Clock): Promise<void> {
-  let isComplete = false;
-  while (!isComplete) isComplete = await pullPage(store, api, clock);
+export async function pullRecords(store: Store, api: AccountClient, clock: Clock): Promise<void> {
+  let page = await requestPage(api, await store.getPreference(SYNC_STATE));
+  while (!isLastPage(page)) {
+    // The next page downloads while this one is saved.
+    [page] = await Promise.all([requestPage(api, page), savePage(store, api, page, clock)]);
+  }
+  await savePage(store, api, page, clock);
 }

@@ -9,16 +9,17 @@ async function pushBatch(store: Store, api: HttpClient, batch: OutboxEntry[]): P
   const state = await store.getPreference(SYNC_STATE);
   const request: PushRequest = {
     checkpoint: state.checkpoint,
+    cursor: state.cursor,
     records: batch.map(({ record }) => record),
   };
-  const { checkpoint, rejections } = await api.request<PushResponse>('sync/push', {
+  const { checkpoint, cursor, rejections } = await api.request<PushResponse>('sync/push', {
     method: 'post',
     headers: { 'content-type': 'application/json', 'content-encoding': 'gzip' },
     body: gzipSync(strToU8(JSON.stringify(request)), { level: 3 }),
   });
   await store.write(async (writer) => {
     await acknowledgeBatch(writer, batch, rejections);
-    await writer.setPreference(SYNC_STATE, { ...state, checkpoint });
+    await writer.setPreference(SYNC_STATE, { ...state, checkpoint, cursor });
   });
 }
 

@@ -1,7 +1,7 @@
 import { UNKNOWN_CHECKPOINT } from '@bht/domain/sync';
 import type { Clock } from '../../ports/system';
 import { isApiError } from '../api/errors';
-import type { HttpClient } from '../api/http-client';
+import type { AccountClient } from '../api/account-client';
 import type { Store } from '../store/store';
 import { requeueEverything } from './outbox';
 import { pullRecords } from './pull-records';
@@ -18,7 +18,7 @@ function resetSyncState(store: Store): Promise<void> {
 }
 
 /** One full exchange with the server. Calls must not overlap. */
-export async function syncRecords(store: Store, api: HttpClient, clock: Clock): Promise<void> {
+export async function syncRecords(store: Store, api: AccountClient, clock: Clock): Promise<void> {
   async function exchangeRecords(): Promise<void> {
     await pushRecords(store, api);
     await pullRecords(store, api, clock);

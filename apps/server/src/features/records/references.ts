@@ -5,7 +5,7 @@ import type { AccountScope } from '../../database/account-scope';
 import { ApiError } from '../../http/api-error';
 import { hasMedia } from '../media/media-table';
 import { getRepresentation } from './representations';
-import { selectEntities } from './select-entities';
+import { selectRecords } from '../sync/record-table';
 
 interface Reference {
   field: string;
@@ -40,7 +40,7 @@ export async function assertReferencesExist(
     const exists =
       reference.kind === 'photo'
         ? await hasMedia(scope, reference.id)
-        : (await selectEntities(scope, reference.kind, { ids: [reference.id] })).length > 0;
+        : (await selectRecords(scope, [reference])).some(({ data }) => data);
     if (!exists)
       throw new ApiError(
         404,

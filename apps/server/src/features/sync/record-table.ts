@@ -1,8 +1,13 @@
-import { getIndexedValues, type RecordKey, type SyncRecord } from '@bht/domain/sync';
+import {
+  getIndexedValues,
+  type RecordKey,
+  serializeRecordKey,
+  type SyncRecord,
+} from '@bht/domain/sync';
 import { sql } from 'kysely';
 import type { AccountScope, LockedAccountScope } from '../../database/account-scope';
 
-export async function selectRecords(scope: AccountScope, keys: RecordKey[]): Promise<SyncRecord[]> {
+async function queryRecords(scope: AccountScope, keys: RecordKey[]): Promise<SyncRecord[]> {
   // The lateral join forces one primary-key lookup per key, whatever the table statistics say.
   const { rows } = await sql<SyncRecord>`
     select record.* from unnest(${keys.map(({ kind }) => kind)}::text[], ${keys.map(({ id }) => id)}::uuid[]) as key (kind, id),
@@ -14,6 +19,16 @@ export async function selectRecords(scope: AccountScope, keys: RecordKey[]): Pro
   return rows;
 }
 
+/** Queries only the keys that are not in `scope.recordCache`. */
+export async function selectRecords(scope: AccountScope, keys: RecordKey[]): Promise<SyncRecord[]> {
+  const { recordCache } = scope;
+  const uncachedKeys = keys.filter((key) => !recordCache.has(serializeRecordKey(key)));
+  const records = uncachedKeys.length > 0 ? await queryRecords(scope, uncachedKeys) : [];
+  for (const key of uncachedKeys) recordCache.set(serializeRecordKey(key), null);
+  for (const record of records) recordCache.set(serializeRecordKey(record), record);
+  return keys.flatMap((key) => recordCache.get(serializeRecordKey(key)) ?? []);
+}
+
 export function selectProfileRecords(
   scope: AccountScope,
   profileIds: string[],
@@ -22,7 +37,7 @@ export function selectProfileRecords(
     .selectFrom('records')
     .select(['kind', 'id', 'generation', 'data', 'stamps'])
     .where('account_id', '=', scope.accountId)
-    .where('profile_id', 'in', profileIds)
+    .where('profile_id', '=', sql<string>`any(${profileIds}::uuid[])`)
     .execute();
 }
 
@@ -56,4 +71,5 @@ export async function upsertRecords(
       (excluded.version, excluded.generation, excluded.profile_id, excluded.day, excluded.media_ids, excluded.data, excluded.stamps)
   `.execute(scope.transaction);
   scope.version = lastVersion;
+  for (const record of records) scope.recordCache.set(serializeRecordKey(record), record);
 }

@@ -13,6 +13,7 @@ import { writeRecords } from './write-records';
 
 const pushBody = z.object({
   checkpoint: checkpointSchema.nullish(),
+  cursor: z.int().nonnegative().default(0),
   records: z.array(z.unknown()).max(MAX_PUSH_RECORDS),
 });
 
@@ -33,8 +34,10 @@ export const syncRoutes: RoutePlugin = async (app, { db }) => {
       );
       return withLockedAccount(db, accountId, async (scope) => {
         await assertKnownCheckpoint(scope, body.checkpoint);
-        await writeRecords(scope, records);
-        return { checkpoint: await findCheckpoint(scope, scope.version), rejections };
+        const wasUpToDate = body.cursor === scope.version;
+        const { isVerbatim } = await writeRecords(scope, records);
+        const cursor = wasUpToDate && isVerbatim ? scope.version : body.cursor;
+        return { checkpoint: await findCheckpoint(scope, scope.version), cursor, rejections };
       });
     },
   });

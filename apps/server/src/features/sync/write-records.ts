@@ -18,6 +18,14 @@ function listDeletedProfileIds(records: SyncRecord[]): string[] {
   return records.filter(({ kind, data }) => kind === 'profile' && !data).map(({ id }) => id);
 }
 
+function indexRecords(records: SyncRecord[]): RecordMap {
+  return new Map(records.map((record) => [serializeRecordKey(record), record]));
+}
+
+function containsEqualRecord(records: RecordMap, record: SyncRecord): boolean {
+  return isEqual(record, records.get(serializeRecordKey(record)));
+}
+
 function mergeIncoming(stored: RecordMap, incoming: SyncRecord[]): RecordMap {
   const merged: RecordMap = new Map();
   for (const record of incoming) {
@@ -48,20 +56,20 @@ async function deleteLateArrivals(
   );
 }
 
-/** The only write path for records: both push and the REST routes call it. */
+/**
+ * The only write path for records: both push and the REST routes call it.
+ * `isVerbatim` means that every row it wrote equals the incoming record.
+ */
 export async function writeRecords(
   scope: LockedAccountScope,
   incoming: SyncRecord[],
-): Promise<void> {
+): Promise<{ isVerbatim: boolean }> {
   const storedRecords = await selectRecords(scope, incoming);
-  const stored: RecordMap = new Map(
-    storedRecords.map((record) => [serializeRecordKey(record), record]),
-  );
-  const results = await deleteLateArrivals(scope, mergeIncoming(stored, incoming));
-  const changed = results.filter(
-    (record) => !isEqual(record, stored.get(serializeRecordKey(record))),
-  );
-  await upsertRecords(scope, await archiveProfilesOverLimit(scope, changed));
+  const stored = indexRecords(storedRecords);
+  const merged = await deleteLateArrivals(scope, mergeIncoming(stored, incoming));
+  const results = await archiveProfilesOverLimit(scope, merged);
+  const changed = results.filter((record) => !containsEqualRecord(stored, record));
+  await upsertRecords(scope, changed);
 
   const deletedProfileIds = listDeletedProfileIds(changed);
   const orphans =
@@ -70,4 +78,10 @@ export async function writeRecords(
 
   const droppedMediaIds = difference(listMediaIds(storedRecords), listMediaIds(results));
   await scheduleReferenceCheck(scope, [...droppedMediaIds, ...listMediaIds(orphans)]);
+
+  const sent = indexRecords(incoming);
+  return {
+    isVerbatim:
+      orphans.length === 0 && changed.every((record) => containsEqualRecord(sent, record)),
+  };
 }
