@@ -2,9 +2,10 @@ import type { Ports } from '@bht/mobile/src/ports';
 import type { StoreApi } from 'zustand';
 import { createPersistedStore } from '../persisted-store';
 import type { SimulatedSystem } from '../system/simulated-system';
+import { DEFAULT_SCALE_STATE, type ScaleState } from './scale-state';
+import { createSimulatedScales } from './scales';
 import { createSimulatedRadio } from './simulated-radio';
 import { createSimulatedRope, DEFAULT_ROPE_STATE, type RopeState } from './simulated-rope';
-import { createSimulatedScale, DEFAULT_SCALE_STATE, type ScaleState } from './simulated-scale';
 import { createSimulatedTape, DEFAULT_TAPE_STATE, type TapeState } from './simulated-tape';
 
 export interface SimulatedDevices {
@@ -21,7 +22,7 @@ export function createSimulatedDevices(system: SimulatedSystem): SimulatedDevice
   const tape = createPersistedStore('tape', DEFAULT_TAPE_STATE);
   const rope = createPersistedStore('rope', DEFAULT_ROPE_STATE);
   const peripherals = [
-    createSimulatedScale(scale),
+    ...createSimulatedScales(scale),
     createSimulatedTape(tape),
     createSimulatedRope(rope),
   ];

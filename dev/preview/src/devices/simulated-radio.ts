@@ -1,7 +1,7 @@
 import type { Advertisement } from '@bht/domain/devices';
 import type { Radio, RadioConnection, RadioFailure } from '@bht/mobile/src/ports/radio';
 
-export const ADVERTISING_INTERVAL_MS = 300;
+const ADVERTISING_INTERVAL_MS = 300;
 
 export type PeripheralBehavior = 'normal' | 'off' | 'dropping';
 

@@ -13,6 +13,7 @@ test('the weight is kept when impedance never arrives', () => {
   expect(endWeighIn(replayReadings(settling, settled))).toEqual({
     phase: 'complete',
     measurement: { weightKg: 70, metrics: {} },
+    reading: settled,
   });
 });
 

@@ -7,7 +7,8 @@ import {
   type Metrics,
 } from '../body';
 import { isInRange, WEIGHT_RANGE_KG } from '../validation';
-import type { ScaleReading } from './driver';
+import type { WeightDivisor } from './device';
+import type { ScaleReading, ScaleValues } from './reading';
 
 /** Impedance follows the final weight by 2 to 12 seconds, and never arrives through socks. */
 export const COMPOSITION_TIMEOUT_MS = 13_000;
@@ -15,28 +16,35 @@ export const COMPOSITION_TIMEOUT_MS = 13_000;
 export type WeighIn =
   | { phase: 'waiting' }
   | { phase: 'settling'; weightKg: number }
-  | { phase: 'analyzing' | 'complete'; measurement: BodyMeasurement }
+  | { phase: 'analyzing' | 'complete'; measurement: BodyMeasurement; reading: ScaleReading }
   | { phase: 'dropped' };
 
 export const INITIAL_WEIGH_IN: WeighIn = { phase: 'waiting' };
 
 /** Drops each value that is outside its range, so that one bad field cannot lose the weight. */
-function toMeasurement({
+export function toMeasurement({
   weightKg,
   impedanceOhm = 0,
+  isImpedanceUntrusted,
   metrics = {},
-}: ScaleReading): BodyMeasurement {
+}: ScaleValues): BodyMeasurement {
   const validMetrics: Metrics = {};
   for (const key of METRIC_KEYS) {
     const value = metrics[key];
     if (value !== undefined && isInRange(value, METRICS[key].range))
       validMetrics[key] = round(value, 3);
   }
+  const hasImpedance = !isImpedanceUntrusted && isInRange(impedanceOhm, IMPEDANCE_RANGE_OHM);
   return {
     weightKg: round(weightKg, 3),
-    impedanceOhm: isInRange(impedanceOhm, IMPEDANCE_RANGE_OHM) ? round(impedanceOhm, 1) : undefined,
+    impedanceOhm: hasImpedance ? round(impedanceOhm, 1) : undefined,
     metrics: validMetrics,
   };
+}
+
+/** Corrects a reading that has `isDivisorAssumed`, once the owner has confirmed the divisor. */
+export function applyDivisor(reading: ScaleReading, divisor: WeightDivisor): ScaleReading {
+  return { ...reading, weightKg: (reading.weightKg * 10) / divisor, isDivisorAssumed: false };
 }
 
 /** Ends the weigh-in on a disconnect or timeout. A weight that had not settled is discarded. */
@@ -54,6 +62,7 @@ export function advanceWeighIn(weighIn: WeighIn, reading: ScaleReading): WeighIn
     return {
       phase: reading.awaitsComposition ? 'analyzing' : 'complete',
       measurement: toMeasurement(reading),
+      reading,
     };
   }
   // An unstable weight after the final one means that the person is stepping off.

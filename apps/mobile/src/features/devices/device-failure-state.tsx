@@ -1,17 +1,26 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { ReactNode } from 'react';
 import { useCommand } from '../../data';
+import { useNavigator } from '../../navigation';
 import { Button, EmptyState } from '../../ui';
-import type { DeviceFailure } from './device-session';
+import type { DeviceFailure } from './session/device-session';
 import { t } from './strings';
+
+const PAIRING_FAILURES: DeviceFailure[] = ['notFound', 'unpaired', 'silent', 'handshakeRefused'];
+
+interface DeviceFailureStateProps {
+  failure: DeviceFailure;
+  onRetry: () => void;
+  /** False on the pairing screens, and in a sheet, which would cover the pushed screen. */
+  offersPairing?: boolean;
+}
 
 export function DeviceFailureState({
   failure,
   onRetry,
-}: {
-  failure: DeviceFailure;
-  onRetry: () => void;
-}): ReactNode {
+  offersPairing = true,
+}: DeviceFailureStateProps): ReactNode {
+  const { open } = useNavigator();
   const openSettings = useCommand(({ linking }) => linking.openSettings());
   return (
     <EmptyState icon={BluetoothOff} title={t(`${failure}.title`)} message={t(`${failure}.message`)}>
@@ -21,6 +30,9 @@ export function DeviceFailureState({
         label={t('tryAgain')}
         onPress={onRetry}
       />
+      {offersPairing && PAIRING_FAILURES.includes(failure) && (
+        <Button variant="plain" label={t('showNearby')} onPress={() => open('PairDevice')} />
+      )}
     </EmptyState>
   );
 }

@@ -1,9 +1,11 @@
 import type { DeviceKind, DeviceReading, RopeGoal } from '@bht/domain/devices';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { useServices } from '../../data';
-import { type DeviceFailure, type FoundDevice, openDeviceSession } from './device-session';
+import { useCommand, useServices } from '../../data';
+import { pairDevice } from './pairing/commands';
+import type { FoundDevice } from './pairing/identify-device';
+import { type DeviceFailure, openDeviceSession } from './session/device-session';
 
-export interface DeviceSessionState {
+interface DeviceSessionState {
   device?: FoundDevice;
   failure?: DeviceFailure;
 }
@@ -26,6 +28,7 @@ interface DeviceSessionOptions<Kind extends DeviceKind> {
 /** Holds a session open while the component is mounted. */
 export function useDeviceSession<Kind extends DeviceKind>({
   kind,
+  ropeGoal,
   onReading,
 }: DeviceSessionOptions<Kind>): DeviceSession {
   const services = useServices();
@@ -33,16 +36,32 @@ export function useDeviceSession<Kind extends DeviceKind>({
   const [hasConnected, setHasConnected] = useState(false);
   const [attempt, setAttempt] = useState({ isStopped: false });
   const handleReading = useEffectEvent(onReading);
+  const getRopeGoal = useEffectEvent(() => ropeGoal);
+  const pair = useCommand(pairDevice);
+  const handleConnect = useEffectEvent((device: FoundDevice) => {
+    setState({ device });
+    setHasConnected(true);
+    pair.run(device);
+  });
+
   useEffect(() => {
     if (attempt.isStopped) return undefined;
-    return openDeviceSession(services, kind, {
-      onConnect(device) {
-        setState({ device });
-        setHasConnected(true);
+    let isOpen = true;
+    const closeSession = openDeviceSession(
+      services,
+      { kind, ropeGoal: getRopeGoal() },
+      {
+        onConnect: (device) => handleConnect(device),
+        onReading(reading) {
+          if (isOpen) handleReading(reading as Extract<DeviceReading, { kind: Kind }>);
+        },
+        onFailure: (failure) => setState((previous) => ({ ...previous, failure })),
       },
-      onReading: (reading) => handleReading(reading as Extract<DeviceReading, { kind: Kind }>),
-      onFailure: (failure) => setState((previous) => ({ ...previous, failure })),
-    });
+    );
+    return () => {
+      isOpen = false;
+      closeSession();
+    };
   }, [services, kind, attempt]);
 
   const stop = useCallback(() => setAttempt({ isStopped: true }), []);

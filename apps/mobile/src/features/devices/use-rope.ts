@@ -1,6 +1,6 @@
 import type { RopeGoal, RopeReading } from '@bht/domain/devices';
 import { useState } from 'react';
-import type { DeviceFailure } from './device-session';
+import type { DeviceFailure } from './session/device-session';
 import { useDeviceSession } from './use-device-session';
 
 export interface RopeState {

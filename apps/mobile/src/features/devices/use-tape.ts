@@ -1,6 +1,6 @@
 import { isInRange, LENGTH_RANGE_CM } from '@bht/domain/validation';
 import { useEffect, useState } from 'react';
-import type { DeviceFailure } from './device-session';
+import type { DeviceFailure } from './session/device-session';
 import { useDeviceSession } from './use-device-session';
 
 // Android refuses a sixth scan within 30 seconds.

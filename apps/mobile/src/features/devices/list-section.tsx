@@ -1,0 +1,21 @@
+import { Children, type ReactNode } from 'react';
+import { Column, ListCard, Text } from '../../ui';
+
+/** Renders nothing while it has no rows. */
+export function ListSection({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  if (Children.toArray(children).length === 0) return null;
+  return (
+    <Column gap={6} role="group" aria-label={title}>
+      <Text role="heading" variant="label" color="muted" style={{ paddingLeft: 4, paddingTop: 4 }}>
+        {title}
+      </Text>
+      <ListCard>{children}</ListCard>
+    </Column>
+  );
+}

@@ -1,0 +1,29 @@
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Column, HeroCard, IconBadge, Row, Text, useTheme } from '../../../ui';
+
+interface RadioStatusCardProps {
+  isBusy: boolean;
+  title: string;
+  message: string;
+}
+
+function Spinner(): ReactNode {
+  return <ActivityIndicator aria-hidden color={useTheme().colors.ink} />;
+}
+
+export function RadioStatusCard({ isBusy, title, message }: RadioStatusCardProps): ReactNode {
+  return (
+    <HeroCard>
+      <Row gap={12}>
+        <IconBadge icon={BluetoothSearching} shape="circle" size={44} />
+        <Column grow aria-live="polite">
+          <Text variant="heading">{title}</Text>
+        </Column>
+        {isBusy && <Spinner />}
+      </Row>
+      <Text color="muted">{message}</Text>
+    </HeroCard>
+  );
+}

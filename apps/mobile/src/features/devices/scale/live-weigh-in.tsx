@@ -1,0 +1,77 @@
+import { applyDivisor, type ScaleReading, type WeightDivisor } from '@bht/domain/devices';
+import type { Profile } from '@bht/domain/profiles';
+import { type ReactNode, useState } from 'react';
+import type { Services } from '../../../data';
+import { Button } from '../../../ui';
+import { useUnits } from '../../profiles';
+import { useReadingInbox } from '../history/use-reading-inbox';
+import { pairDevice } from '../pairing/commands';
+import type { FoundDevice } from '../pairing/identify-device';
+import { t } from '../strings';
+import { DivisorQuestion } from './divisor-question';
+import { ScaleFailureState } from './scale-failure-state';
+import type { Attempt } from '../use-attempt';
+import { useSaveWeighIn } from './use-save-weigh-in';
+import { useWeighIn } from './use-weigh-in';
+import { WeighInProgress } from './weigh-in-progress';
+import { WeighInSteps } from './weigh-in-steps';
+
+const STEP_LABELS = [t('stepConnected'), t('stepWeight'), t('stepComposition')];
+const COMPLETED_STEP_COUNTS = { waiting: 1, settling: 1, analyzing: 2, complete: 3 };
+
+export function LiveWeighIn({
+  profile,
+  attempt,
+}: {
+  profile: Profile;
+  attempt: Attempt;
+}): ReactNode {
+  const inbox = useReadingInbox();
+  const unit = useUnits(profile).weight;
+  const state = useWeighIn({ profileId: profile.id, shouldCreateUser: attempt.shouldCreateUser });
+  const [weightDivisor, setWeightDivisor] = useState<WeightDivisor>();
+  const { weighIn, device, failure = 'disconnected' } = state;
+  const result = weighIn.phase === 'complete' ? weighIn.reading : undefined;
+  const needsDivisor = result?.isDivisorAssumed && !weightDivisor;
+
+  async function saveResult(
+    services: Services,
+    reading: ScaleReading,
+    scale: FoundDevice,
+  ): Promise<string> {
+    if (!weightDivisor) return inbox.receiveLive(reading, scale, profile.id);
+    await pairDevice(services, scale, { weightDivisor });
+    return inbox.receiveLive(applyDivisor(reading, weightDivisor), scale, profile.id);
+  }
+  const saveAgain = useSaveWeighIn(
+    result && device && !needsDivisor
+      ? (services) => saveResult(services, result, device)
+      : undefined,
+  );
+
+  function renderAction(): ReactNode {
+    if (saveAgain) return <Button label={t('saveAgain')} onPress={saveAgain} />;
+    if (weighIn.phase !== 'analyzing') return undefined;
+    return <Button variant="tint" label={t('skipComposition')} onPress={state.skipComposition} />;
+  }
+
+  if (weighIn.phase === 'dropped')
+    return <ScaleFailureState {...state} failure={failure} profile={profile} attempt={attempt} />;
+  if (needsDivisor)
+    return <DivisorQuestion reading={result} unit={unit} onAnswer={setWeightDivisor} />;
+  return (
+    <WeighInProgress
+      state={state}
+      unit={unit}
+      title={t(`${weighIn.phase}.title`)}
+      message={t(`${weighIn.phase}.message`)}
+      action={renderAction()}
+      steps={
+        <WeighInSteps
+          labels={STEP_LABELS}
+          completedCount={device ? COMPLETED_STEP_COUNTS[weighIn.phase] : 0}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { toGrams } from '../units';
+import { deriveId, idSchema } from '../validation';
+
+// After a battery change a scale's clock restarts in 1970, 2000 or 2010.
+export const EARLIEST_VALID_CLOCK_MS = Date.UTC(2015, 0);
+/** How far a scale's clock may differ from the phone's and still count as set. */
+export const CLOCK_TOLERANCE_MS = 5 * 60_000;
+
+/** Marks a weigh-in as received. It outlives the body record, so a deleted reading stays deleted. */
+export const readingReceiptSchema = z.object({ fingerprint: idSchema, deviceTimeMs: z.int() });
+
+export function getReadingFingerprint(weightKg: number): string {
+  return deriveId('readingReceipt', toGrams(weightKg));
+}
+
+export function isBelievableTime(deviceTimeMs: number, nowMs: number): boolean {
+  return deviceTimeMs >= EARLIEST_VALID_CLOCK_MS && deviceTimeMs <= nowMs + CLOCK_TOLERANCE_MS;
+}
