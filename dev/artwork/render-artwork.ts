@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { type DrawingName, renderDrawing } from './drawings';
+import { APP_ICONS, renderAppIcon } from './app-icons';
 
 const OUTPUTS: Record<string, Record<string, DrawingName>> = {
   'apps/server/articles': {
@@ -29,4 +30,8 @@ const OUTPUTS: Record<string, Record<string, DrawingName>> = {
 for (const [directory, drawings] of Object.entries(OUTPUTS)) {
   for (const [fileName, drawing] of Object.entries(drawings))
     await writeFile(`${directory}/${fileName}.jpg`, await renderDrawing(drawing));
+}
+
+for (const [fileName, fragment] of Object.entries(APP_ICONS)) {
+  await writeFile(`apps/mobile/assets/${fileName}.png`, await renderAppIcon(fragment));
 }

@@ -1,4 +1,6 @@
-const { expo } = require('@bht/mobile/app.json');
+const phoneConfig = JSON.stringify(require('@bht/mobile/app.json'));
+// The asset paths are relative to the phone's project.
+const { expo } = JSON.parse(phoneConfig.replaceAll('"./', '"../../apps/mobile/'));
 
 const APPLICATION_ID = 'app.bodyhealthtracker.preview';
 

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -24,10 +25,12 @@ test('iOS has a usage description for each permission in use and no other', () =
     ),
   ).toEqual([
     'BluetoothAlways',
+    'Camera',
     'HealthShare',
     'HealthUpdate',
     // The development client declares this, and removes it from release builds.
     'LocalNetwork',
+    'PhotoLibrary',
   ]);
 });
 
@@ -37,7 +40,7 @@ test('iOS has the entitlements in use and no other', () => {
       readProjectFile('ios/BodyHealthTracker/BodyHealthTracker.entitlements'),
       /<key>(.+)<\/key>/g,
     ),
-  ).toEqual(['com.apple.developer.healthkit']);
+  ).toEqual(['com.apple.developer.applesignin', 'com.apple.developer.healthkit']);
 });
 
 test('Android requests the permissions in use and no other', () => {
@@ -54,9 +57,18 @@ test('Android requests the permissions in use and no other', () => {
     'BLUETOOTH_ADMIN',
     'BLUETOOTH_CONNECT',
     'BLUETOOTH_SCAN',
+    'CAMERA',
     'INTERNET',
     'VIBRATE',
+    'health.READ_BODY_FAT',
+    'health.READ_BODY_WATER_MASS',
+    'health.READ_BONE_MASS',
+    'health.READ_HEALTH_DATA_HISTORY',
+    'health.READ_LEAN_BODY_MASS',
+    'health.READ_WEIGHT',
     'health.WRITE_BODY_FAT',
+    'health.WRITE_BODY_WATER_MASS',
+    'health.WRITE_BONE_MASS',
     'health.WRITE_LEAN_BODY_MASS',
     'health.WRITE_WEIGHT',
   ]);
@@ -67,3 +79,19 @@ test('Android excludes the app from backups', () => {
     'android:allowBackup="false"',
   );
 });
+
+test.each([
+  { platform: 'apple', className: 'BackupExclusionSubscriber' },
+  { platform: 'android', className: 'HealthPrivacyPackage' },
+])(
+  'autolinking for $platform finds $className',
+  async ({ platform, className }) => {
+    const output = execFileSync(
+      'npx',
+      ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
+      { cwd: MOBILE_DIRECTORY, encoding: 'utf8' },
+    );
+    expect(output).toContain(className);
+  },
+  60_000,
+);

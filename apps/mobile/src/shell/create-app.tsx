@@ -14,6 +14,7 @@ import { AccountGate } from './account-gate';
 import { FEATURES } from './features';
 import { createQueryClient } from './query-client';
 import { ServicesProvider } from './services-provider';
+import { PrivacyLinkHandler } from '../features/privacy';
 
 /** `additionalFeatures` lets an entry point add its own, as the preview does for its panel. */
 export function createApp(ports: Ports, additionalFeatures: Feature[] = []): ComponentType {
@@ -41,6 +42,7 @@ export function createApp(ports: Ports, additionalFeatures: Feature[] = []): Com
                     </ServicesProvider>
                   </Boundary>
                 </ErrorListenerContext>
+                <PrivacyLinkHandler />
                 <ToastHost />
               </WindowLayoutProvider>
             </FeaturesContext>

@@ -18,6 +18,7 @@ import { supportFeature } from '../features/support';
 import { syncFeature } from '../features/sync';
 import { transferFeature } from '../features/transfer';
 import { trendsFeature } from '../features/trends';
+import { privacyFeature } from '../features/privacy';
 
 /** This order sets the order of the tabs, the Home cards and the My rows. */
 export const FEATURES: Feature[] = [
@@ -38,6 +39,7 @@ export const FEATURES: Feature[] = [
   healthFeature,
   transferFeature,
   supportFeature,
+  privacyFeature,
   accountFeature,
   myFeature,
 ];

@@ -3,6 +3,7 @@ import { Column, Screen, Text } from '../../ui';
 import { SignInArtwork } from './sign-in-artwork';
 import { SignInForm } from './sign-in-form';
 import { t } from './strings';
+import { PrivacyButton } from '../privacy';
 
 export function SignInScreen(): ReactNode {
   return (
@@ -17,9 +18,12 @@ export function SignInScreen(): ReactNode {
         </Text>
       </Column>
       <SignInForm />
-      <Text variant="caption" color="muted" align="center">
-        {t('footnote')}
-      </Text>
+      <Column>
+        <Text variant="caption" color="muted" align="center">
+          {t('footnote')}
+        </Text>
+        <PrivacyButton />
+      </Column>
     </Screen>
   );
 }
