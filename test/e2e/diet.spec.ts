@@ -127,7 +127,7 @@ test('an edited and rated meal is listed among the most filling', async ({ openH
   await phone.tap('Back');
   await phone.tap('Week', 'radio');
 
-  await expect(phone.findByRole('group', 'Week')).toContainText('500 kcal');
+  await expect(phone.findByRole('group', 'Week')).toContainText('today not counted375 kcal');
   await expect(phone.findByRole('group', 'Most filling meals')).toContainText(
     '625 kcal · 1 rating5.0 of 5',
   );

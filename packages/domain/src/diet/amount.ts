@@ -16,10 +16,11 @@ export function getDefaultAmount(food: Food): Amount {
   return { grams: serving?.grams ?? DEFAULT_AMOUNT_G, serving };
 }
 
-/** Adds or removes half a serving, or 10 g. It never steps down to zero. */
+/** Moves to the next multiple of half a serving, or of 10 g. It never steps down to zero. */
 export function stepAmount({ grams, serving }: Amount, direction: 1 | -1): Amount {
   const stepG = serving ? serving.grams * STEP_SERVINGS : STEP_G;
   if (Number.isNaN(grams) || grams <= 0) return { grams: stepG, serving };
-  const steppedG = round(grams + direction * stepG, 4);
+  const stepCount = round(grams / stepG, 4);
+  const steppedG = stepG * (direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1);
   return { grams: steppedG > 0 ? steppedG : grams, serving };
 }

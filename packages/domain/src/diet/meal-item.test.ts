@@ -51,6 +51,7 @@ test.each([
 
 test.each([
   { amount: { grams: 150 }, direction: 1, expectedGrams: 160 },
+  { amount: { grams: 155 }, direction: -1, expectedGrams: 150 },
   { amount: { grams: 10 }, direction: -1, expectedGrams: 10 },
   { amount: { grams: NaN }, direction: 1, expectedGrams: 10 },
   { amount: { grams: 118, serving: { grams: 118 } }, direction: -1, expectedGrams: 59 },

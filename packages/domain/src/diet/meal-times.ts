@@ -34,13 +34,13 @@ export function getCurrentSlot(nowMs: number): MealSlot {
   return SLOT_STARTS.findLast(([start]) => start <= wallTime)?.[1] ?? 'snack';
 }
 
-/** The median wall time of the meals in `slot`, or undefined if there are none. */
+/** The median wall time of the meals in `slot`, rounded down to ten minutes. */
 export function getUsualWallTime(meals: Meal[], slot: MealSlot): string | undefined {
   const wallTimes = meals
     .filter((meal) => meal.slot === slot)
     .map(({ eatenAt }) => getWallTime(eatenAt))
     .sort();
-  return wallTimes[Math.floor(wallTimes.length / 2)];
+  return wallTimes[Math.floor(wallTimes.length / 2)]?.replace(/\d$/, '0');
 }
 
 /**

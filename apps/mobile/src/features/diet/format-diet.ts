@@ -43,3 +43,9 @@ export function summarizeMeal({ items: [first, ...others] }: Meal): string {
     ? t('moreItems', { name: first.name, count: others.length })
     : first.name;
 }
+
+/** A reference name can run to 130 characters, of which the first two parts identify the food. */
+export function splitFoodName(name: string): { title: string; details: string } {
+  const parts = name.split(/, (?![^(]*\))/);
+  return { title: parts.slice(0, 2).join(', '), details: parts.slice(2).join(', ') };
+}

@@ -68,8 +68,9 @@ export const t = createTranslator({
   logged: '{{slot}}: {{kcal}} added',
   loggedForSeveral: '{{slot}} added for {{count}} people',
 
-  loggedDays_one: 'Average of the {{count}} day with food logged',
-  loggedDays_other: 'Average of the {{count}} days with food logged',
+  loggedDays_one: 'Average of {{count}} logged day',
+  loggedDays_other: 'Average of {{count}} logged days',
+  withoutToday: 'today not counted',
   targetLine: 'The line marks the target of {{target}}',
   emptyWeek: 'No food logged in these seven days.',
   previousWeek: 'Previous week',
@@ -102,6 +103,7 @@ export const t = createTranslator({
 
   amount: 'Amount',
   servings: 'Servings',
+  servingsSymbol: 'serv.',
   servingSize: 'Serving size',
   smallerAmount: 'Smaller amount',
   largerAmount: 'Larger amount',

@@ -6,7 +6,7 @@ const MAX_TERM_COUNT = 12;
 const MIN_TYPO_WORD_LENGTH = 4;
 // As in "2 eggs" or "150 g rice", but not "2% milk".
 const LEADING_QUANTITY_PATTERN = /^\s*\d[\d.,/]*\s*(g|ml|oz|x)?\s+(?=\S)/i;
-const STOP_WORDS = new Set(splitWords('a an and in n of on the with'));
+const STOP_WORDS = new Set(splitWords('an and in of on the with'));
 // People type these, but a food's name often lacks them.
 const OPTIONAL_WORDS = new Set(
   splitWords(`bottle bowl can cup fillet glass handful piece plate slice slices large medium small
@@ -83,7 +83,8 @@ export function listSearchQueries(text: string, vocabulary: string[]): SearchTer
     0,
     MAX_TERM_COUNT,
   );
-  const contentWords = typedWords.filter((word) => !STOP_WORDS.has(word));
+  // A single letter starts a word in most names, so it would cost time and narrow little.
+  const contentWords = typedWords.filter((word) => !STOP_WORDS.has(word) && !/^[a-z]$/.test(word));
   const words = contentWords.length > 0 ? contentWords : typedWords;
   const requiredWords = words.filter((word) => !OPTIONAL_WORDS.has(word) && !/^\d/.test(word));
   return (requiredWords.length < words.length ? [words, requiredWords] : [words])

@@ -13,6 +13,8 @@ export function saveFood({ store, generateId }: Services, draft: FoodDraft): Pro
   const id = draft.id ?? (facts.barcode ? getBarcodeFoodId(facts.barcode) : generateId());
   return store.write(async (writer) => {
     const stored = await writer.find('food', id);
+    // A search by name can find a product that is already saved, perhaps with corrections.
+    if (stored && source === 'openFoodFacts' && draft.id === undefined) return stored;
     const food = { ...facts, id, source, favorite: stored?.favorite ?? false };
     await writer.upsert('food', [food]);
     return food;

@@ -6,29 +6,28 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  ChipGroup,
-  Column,
-  describeRange,
-  ErrorText,
-  IconButton,
-  NumberField,
-  Row,
-} from '../../../ui';
+import { Chip, Column, describeRange, ErrorText, IconButton, NumberField, Row } from '../../../ui';
 import { t } from '../strings';
 import { useFoodUnit } from './use-food-unit';
 
-const COUNT_UNIT: DisplayUnit = { symbol: '×', decimals: 1 };
+const COUNT_UNIT: DisplayUnit = { symbol: t('servingsSymbol'), decimals: 1 };
 
 interface AmountEditorProps {
   /** `grams` is NaN while the typed amount is blank or not a number. */
   amount: Amount;
   servings: Serving[];
   onChange: (amount: Amount) => void;
+  /** Further chips, which share the lines of the serving chips. */
+  children?: ReactNode;
 }
 
 /** Shows servings and weight side by side, so that either can be typed without switching units. */
-export function AmountEditor({ amount, servings, onChange }: AmountEditorProps): ReactNode {
+export function AmountEditor({
+  amount,
+  servings,
+  onChange,
+  children,
+}: AmountEditorProps): ReactNode {
   const unit = useFoodUnit();
   const [serving, setServing] = useState(amount.serving ?? servings[0]);
   const field = {
@@ -69,32 +68,39 @@ export function AmountEditor({ amount, servings, onChange }: AmountEditorProps):
             icon={Minus}
             size={36}
             label={t('smallerAmount')}
-            onPress={() => onChange(stepAmount(amount, -1))}
+            onPress={() => onChange(stepAmount({ ...amount, serving }, -1))}
           />
           <Column grow>{countField ?? weightField}</Column>
           <IconButton
             icon={Plus}
             size={36}
             label={t('largerAmount')}
-            onPress={() => onChange(stepAmount(amount, 1))}
+            onPress={() => onChange(stepAmount({ ...amount, serving }, 1))}
           />
         </Row>
         {countField && <Column style={styles.weight}>{weightField}</Column>}
       </Row>
       <ErrorText message={field.invalid ? describeRange(AMOUNT_RANGE_G, unit) : undefined} />
-      {servings.length > 1 && (
-        <ChipGroup
-          label={t('servingSize')}
-          options={servings.map((value) => ({ value, label: value.name ?? t('oneServing') }))}
-          value={servings.find(({ name }) => name === serving?.name)}
-          onChange={selectServing}
-        />
-      )}
+      <Row wrap style={styles.chips}>
+        {servings.map((option) => {
+          const label = option.name ?? t('oneServing');
+          return (
+            <Chip
+              key={label}
+              label={label}
+              selected={option.name === serving?.name}
+              onPress={() => selectServing(option)}
+            />
+          );
+        })}
+        {children}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexGrow: 2, flexBasis: 176 },
-  weight: { flexGrow: 1, flexBasis: 96 },
+  stepper: { flexGrow: 2, flexBasis: 200 },
+  weight: { flexGrow: 1, flexBasis: 92 },
+  chips: { columnGap: 6 },
 });

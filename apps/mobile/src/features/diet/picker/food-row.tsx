@@ -1,8 +1,9 @@
 import { type Food, getItemTotals, isValidItem } from '@bht/domain/diet';
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { ListRow } from '../../../ui';
-import { formatAmount, joinCaption } from '../format-diet';
+import { ListRow, useWindowLayout } from '../../../ui';
+import { formatAmount, formatKcal, joinCaption, splitFoodName } from '../format-diet';
 import { FoodEmoji } from '../items/food-emoji';
 import { KcalStat } from '../kcal-stat';
 import { t } from '../strings';
@@ -11,12 +12,21 @@ import { PickedFoodPanel } from './picked-food-panel';
 import { usePicker } from './picker-context';
 import { toMealItem } from './use-food-selection';
 
-export function FoodRow({ food, isPinned }: { food: Food; isPinned: boolean }): ReactNode {
+/** Memoized by value, because each search returns new objects for mostly the same foods. */
+export const FoodRow = memo(function FoodRow({
+  food,
+  isPinned,
+}: {
+  food: Food;
+  isPinned: boolean;
+}): ReactNode {
   const { foods, selection, unit } = usePicker();
+  const { shouldStackCards: isNarrow } = useWindowLayout();
   const picked = selection.pickedById[food.id];
   const candidate = { food, isPinned, amount: picked?.amount ?? foods.getUsualAmount(food) };
   const item = toMealItem(candidate);
-  const isValid = isValidItem(item);
+  const kcal = isValidItem(item) ? getItemTotals(item).kcal : undefined;
+  const { title, details } = splitFoodName(food.name);
   // `food` can be a snapshot from when it was picked.
   const isFavorite = foods.favorites.some(({ id }) => id === food.id);
   // A pinned favourite has two rows, of which only the one last pressed expands.
@@ -32,13 +42,15 @@ export function FoodRow({ food, isPinned }: { food: Food; isPinned: boolean }): 
     <>
       <ListRow
         leading={<FoodEmoji emoji={food.emoji} />}
-        title={food.name}
+        title={title}
         caption={joinCaption(
           isFavorite && '★',
-          isValid && formatAmount(candidate.amount, unit),
+          details,
+          kcal !== undefined &&
+            joinCaption(formatAmount(candidate.amount, unit), isNarrow && formatKcal(kcal)),
           food.source === 'openFoodFacts' && t('openFoodFacts'),
         )}
-        value={<KcalStat kcal={isValid ? getItemTotals(item).kcal : undefined} />}
+        value={!isNarrow && <KcalStat kcal={kcal} />}
         onPress={pickFood}
         action={
           <PickButton
@@ -51,4 +63,4 @@ export function FoodRow({ food, isPinned }: { food: Food; isPinned: boolean }): 
       {isExpanded && <PickedFoodPanel key={food.id} picked={candidate} isFavorite={isFavorite} />}
     </>
   );
-}
+}, isEqual);

@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommand } from '../../../data';
-import { Chip, Column, Icon, RADIUS, Row, useTheme } from '../../../ui';
+import { Chip, Column, Icon, RADIUS, useTheme } from '../../../ui';
 import { setFavorite } from '../foods/commands';
 import { AmountEditor } from '../items/amount-editor';
 import { t } from '../strings';
@@ -29,8 +29,7 @@ export function PickedFoodPanel({
         amount={picked.amount}
         servings={listServings(food)}
         onChange={(amount) => selection.pickFood({ ...picked, amount })}
-      />
-      <Row wrap gap={6}>
+      >
         <Chip
           role="checkbox"
           label={t('favorite')}
@@ -46,7 +45,7 @@ export function PickedFoodPanel({
             onPress={() => openFoodForm(food)}
           />
         )}
-      </Row>
+      </AmountEditor>
     </Column>
   );
 }

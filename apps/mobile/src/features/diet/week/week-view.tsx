@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../../ui';
 import { useSelection } from '../../profiles';
+import { joinCaption } from '../format-diet';
 import { MacroRow } from '../items/macro-row';
 import { KcalStat } from '../kcal-stat';
 import { loadDailyTotals } from '../meals/daily-totals';
@@ -38,7 +39,15 @@ export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNod
     topics: ['meal'],
     load: (store) => loadDailyTotals(store, profile.id, range),
   });
-  const average = dailyTotals.length > 0 ? averageNutrients(dailyTotals) : undefined;
+  // Today is unfinished and would lower the mean, so it counts only if it is the one logged day.
+  const countedTotals = dailyTotals.filter(
+    (totals) => totals.day !== today || dailyTotals.length === 1,
+  );
+  const average = countedTotals.length > 0 ? averageNutrients(countedTotals) : undefined;
+  const averageCaption = joinCaption(
+    t('loggedDays', { count: countedTotals.length }),
+    countedTotals.length < dailyTotals.length && t('withoutToday'),
+  );
 
   function openDay(pickedDay: Day): void {
     selectDay(pickedDay);
@@ -49,7 +58,7 @@ export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNod
     <>
       <Card role="group" aria-label={t('week')}>
         <Text variant="caption" color="muted">
-          {average ? t('loggedDays', { count: dailyTotals.length }) : t('emptyWeek')}
+          {average ? averageCaption : t('emptyWeek')}
         </Text>
         <KcalStat variant="display" kcal={average?.kcal} />
         {average && <MacroRow nutrients={average} />}
