@@ -49,6 +49,8 @@ function parseOptionalNumber(text: string): number | null {
 export function readUsdaFoods(): SourceFood[] {
   const nutrientsById = keyBy(readRows(NUTRIENTS_URL, NUTRIENT_COLUMNS), ({ id }) => id);
   const descriptions = sortBy(readRows(DESCRIPTIONS_URL, DESCRIPTION_COLUMNS), [
+    // Nobody eats dry beans, and they have over twice the kcal of cooked ones.
+    ({ name }) => name.includes('mature seeds, raw'),
     ({ isSurveyed }) => isSurveyed !== 'Y',
     ({ name }) => name.length,
   ]);

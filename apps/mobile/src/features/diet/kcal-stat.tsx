@@ -14,6 +14,7 @@ export function KcalStat({ kcal, variant = 'row' }: KcalStatProps): ReactNode {
   return (
     <Stat
       variant={variant}
+      color={kcal === undefined ? 'muted' : 'ink'}
       parts={kcal === undefined ? unknownParts : splitQuantity(kcal, KCAL_UNIT)}
     />
   );

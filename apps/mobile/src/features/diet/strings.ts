@@ -48,6 +48,7 @@ export const t = createTranslator({
   photoOnly: 'Photo only',
   addPhotoMeal: 'Add a meal as a photo',
   addPhotoMealHint: 'You can add its foods later',
+  emptyDay: 'No food logged yet',
   dayTotal: 'Day total',
   slotTotal: 'Total',
   view: 'View',

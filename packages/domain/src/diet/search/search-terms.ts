@@ -1,17 +1,8 @@
 import { uniq } from 'es-toolkit/array';
 import { distance } from 'fastest-levenshtein';
-import { splitWords } from './split-words';
 
-const MAX_TERM_COUNT = 12;
+const MIN_INFLECTED_WORD_LENGTH = 3;
 const MIN_TYPO_WORD_LENGTH = 4;
-// As in "2 eggs" or "150 g rice", but not "2% milk".
-const LEADING_QUANTITY_PATTERN = /^\s*\d[\d.,/]*\s*(g|ml|oz|x)?\s+(?=\S)/i;
-const STOP_WORDS = new Set(splitWords('an and in of on the with'));
-// People type these, but a food's name often lacks them.
-const OPTIONAL_WORDS = new Set(
-  splitWords(`bottle bowl can cup fillet glass handful piece plate slice slices large medium small
-    baked boiled chopped cooked fresh grilled homemade iced organic plain roast roasted sliced steamed`),
-);
 
 const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
   [/$/, 's'],
@@ -33,6 +24,7 @@ export interface SearchTerm {
 }
 
 function listWordForms(word: string): string[] {
+  if (word.length < MIN_INFLECTED_WORD_LENGTH) return [word];
   return uniq([
     word,
     ...PLURAL_RULES.map(([suffix, replacement]) => word.replace(suffix, replacement)),
@@ -64,7 +56,8 @@ function correctTypo(typed: string, vocabulary: string[]): SearchTerm {
   };
 }
 
-function resolveTerm(typed: string, vocabulary: string[]): SearchTerm {
+/** `vocabulary` lists every indexed word. */
+export function resolveTerm(typed: string, vocabulary: string[]): SearchTerm {
   const wholeWords = listWordForms(typed).filter((form) => vocabulary.includes(form));
   const completions = vocabulary.filter((word) => word.startsWith(typed) && word !== typed);
   const isKnown = wholeWords.length > 0 || completions.length > 0;
@@ -72,24 +65,6 @@ function resolveTerm(typed: string, vocabulary: string[]): SearchTerm {
   return isKnown || typed.length < MIN_TYPO_WORD_LENGTH
     ? { wholeWords, completions }
     : correctTypo(typed, vocabulary);
-}
-
-/**
- * The queries to try for `text` in order, until one has results. A food must match every term of a
- * query. `vocabulary` lists every indexed word.
- */
-export function listSearchQueries(text: string, vocabulary: string[]): SearchTerm[][] {
-  const typedWords = uniq(splitWords(text.replace(LEADING_QUANTITY_PATTERN, ''))).slice(
-    0,
-    MAX_TERM_COUNT,
-  );
-  // A single letter starts a word in most names, so it would cost time and narrow little.
-  const contentWords = typedWords.filter((word) => !STOP_WORDS.has(word) && !/^[a-z]$/.test(word));
-  const words = contentWords.length > 0 ? contentWords : typedWords;
-  const requiredWords = words.filter((word) => !OPTIONAL_WORDS.has(word) && !/^\d/.test(word));
-  return (requiredWords.length < words.length ? [words, requiredWords] : [words])
-    .filter((query) => query.length > 0)
-    .map((query) => query.map((word) => resolveTerm(word, vocabulary)));
 }
 
 /** Returns a predicate that tests whether a food's indexed words match every term of `query`. */

@@ -61,7 +61,11 @@ export function DaySummary({ meals, targetKcal }: DaySummaryProps): ReactNode {
   return (
     <Card role="group" aria-label={t('dayTotal')}>
       <Row wrap align="baseline" justify="space-between">
-        <KcalStat variant="display" kcal={totals?.kcal} />
+        {totals ? (
+          <KcalStat variant="display" kcal={totals.kcal} />
+        ) : (
+          <Text variant="heading">{t('emptyDay')}</Text>
+        )}
         {totals?.carbsG !== undefined && <Stat parts={splitQuantity(totals.carbsG, CARBS_UNIT)} />}
       </Row>
       {targetKcal !== undefined && (

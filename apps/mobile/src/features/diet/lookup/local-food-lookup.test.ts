@@ -24,11 +24,16 @@ describe.each(
     'word order': { 'breast chicken': 'Chicken breast, cooked', 'juice orange': 'Orange juice' },
     plurals: { tomatoes: 'Tomato', blueberry: 'Blueberries', peaches: 'Peach' },
     accents: { creme: 'Crème fraîche', JALAPEÑO: 'Jalapeño' },
-    prefixes: { brocc: 'Broccoli, cooked', 'pea but': 'Peanut butter' },
+    prefixes: {
+      brocc: 'Broccoli, cooked',
+      'greek y': 'Greek yogurt, nonfat',
+      'pea but': 'Peanut butter',
+    },
     typos: {
       bananna: 'Banana',
       chikcen: 'Chicken breast, cooked',
       avacado: 'Avocado',
+      peanutbutter: 'Peanut butter',
       cofee: 'Coffee, black',
       cauliflw: 'Cauliflower',
     },

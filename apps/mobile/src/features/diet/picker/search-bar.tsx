@@ -16,7 +16,7 @@ export function SearchBar({ value, onChange, onScan }: SearchBarProps): ReactNod
     <Row gap={8}>
       <Column grow>
         <Input
-          selectTextOnFocus
+          selectTextOnFocus={value !== ''}
           autoCorrect={false}
           enterKeyHint="search"
           icon={Search}
