@@ -1,5 +1,5 @@
 const MOBILE = '^apps/mobile/src';
-const TEST_FILE = '\\.test\\.tsx?$';
+const TEST_FILE = '\\.test\\.tsx?$|^apps/mobile/test/';
 
 const forbidImport = (name, from, to) => ({ name, severity: 'error', from, to });
 

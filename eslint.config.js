@@ -3,7 +3,13 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const UNTYPED_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**', '*.config.ts', '**/*.{js,cjs}'];
+const UNTYPED_FILES = [
+  '**/*.test.{ts,tsx}',
+  '**/test/**',
+  'bench/**',
+  '*.config.ts',
+  '**/*.{js,cjs}',
+];
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 const MISSING_INTL_CONSTRUCTORS = [
   'RelativeTimeFormat',

@@ -2,6 +2,7 @@ import { type Services, useServices } from '@bht/mobile/src/data';
 import type { Feature } from '@bht/mobile/src/features/feature';
 import { useEffect } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+import { RouteLinks } from './route-links';
 
 interface BridgeState {
   /** Set at the first sign-in. */
@@ -26,5 +27,14 @@ export function createAppBridge(): AppBridge {
     }, [services]);
     return null;
   }
-  return { state, feature: { name: 'preview', Background: PublishServices } };
+  return {
+    state,
+    feature: {
+      name: 'preview',
+      Background: PublishServices,
+      homeCards: [
+        { id: 'routeLinks', section: 'bottom', appliesToPets: true, Component: RouteLinks },
+      ],
+    },
+  };
 }

@@ -57,7 +57,14 @@ export const test = base.extend({
     const profileId = seedsProfile
       ? await seedRecords((writer) => writer.create('profile', buildProfile()))
       : undefined;
-    await provide({ api, email: api.email, profileId, seedRecords, listRecords });
+    await provide({
+      api,
+      email: api.email,
+      profileId,
+      store: headlessPhone.store,
+      seedRecords,
+      listRecords,
+    });
   },
 
   /** Opens a new phone, signed in to `account` and showing Home. Seed records before calling it. */

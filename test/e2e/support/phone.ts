@@ -4,6 +4,7 @@ import { readEmailedCode } from '../../support/api-client';
 /** Drives one browser context as a person would. A tap, or typing one value, counts as one action. */
 export function createPhone(page, serverUrl) {
   const findByRole = (role, name) => page.getByRole(role, { name, exact: true });
+  const dismissButton = findByRole('button', /^(Back|Close)$/);
 
   const phone = {
     page,
@@ -34,6 +35,19 @@ export function createPhone(page, serverUrl) {
     async switchToTablet() {
       await phone.usePanel((panel) => panel.getByRole('radio', { name: 'Tablet' }).click());
       await page.setViewportSize({ width: 1180, height: 820 });
+    },
+
+    async openRoute(...target) {
+      await page.evaluate(
+        (detail) => dispatchEvent(new CustomEvent('open-route', { detail })),
+        target,
+      );
+      await expect(dismissButton).toBeVisible();
+    },
+
+    async closeRoute() {
+      await dismissButton.click();
+      await expect(dismissButton).toBeHidden();
     },
 
     async requestCode(email) {

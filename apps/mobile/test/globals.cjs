@@ -1,0 +1,2 @@
+// React Native defines `self`, and zrender reads it.
+globalThis.self = globalThis;

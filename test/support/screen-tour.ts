@@ -1,0 +1,59 @@
+/** The parameters with which to open each route, for a phone that holds the sample family. */
+export async function loadScreenParams(listRecords, { profileId, day }) {
+  async function findId(kind, filter = { profileId }) {
+    const [{ id }] = await listRecords(kind, { ...filter, order: 'desc', limit: 1 });
+    return id;
+  }
+  const recordId = await findId('bodyRecord');
+
+  return {
+    AddFood: { profileId, day, slot: 'lunch' },
+    AddProfile: {},
+    AddReading: { profileId, draft: { weightKg: 70, measuredAt: `${day}T00:00:00Z` } },
+    Article: { contentId: 'slow-breathing' },
+    DeleteAccount: {},
+    Device: { deviceId: await findId('device', {}) },
+    Diet: {},
+    EditGirths: { recordId: await findId('measureRecord') },
+    EditProfile: { profileId },
+    EditReading: { recordId },
+    Exercise: {},
+    Girth: {},
+    Health: {},
+    Heights: { profileId },
+    Inquiries: {},
+    Meal: { mealId: await findId('meal') },
+    Mood: {},
+    MyMeal: {},
+    NewInquiry: {},
+    PairDevice: {},
+    PairedDevices: {},
+    Profiles: {},
+    Reading: { recordId },
+    ScaleMeasure: {},
+    ShopItem: { itemId: 'yoga-mat' },
+    SignInAgain: {},
+    Sync: {},
+    TapeMeasure: { profileId, day },
+    Trend: {},
+    UnclearReadings: {},
+    UnknownDevice: { bleId: 'unknown' },
+  };
+}
+
+/** Adds the account-level records that the tour needs and the sample family lacks. */
+export async function addTourRecords(writer) {
+  const timestamp = '2026-05-02T07:10:00Z';
+  await writer.create('device', {
+    kind: 'scale',
+    name: 'Guest scale',
+    pairedAt: timestamp,
+    users: [],
+  });
+  await writer.create('inquiry', {
+    category: 'device',
+    text: 'My scale blinks.',
+    photoIds: [],
+    createdAt: timestamp,
+  });
+}
