@@ -24,7 +24,12 @@ function findLayoutFaults() {
   });
   const clippedTexts = listVisible('[dir=auto]').filter((element) => {
     const { left, right } = element.getBoundingClientRect();
-    return (left < 0 || right > innerWidth) && !isInHorizontalScroller(element);
+    // A chart draws beyond its viewport, ready for panning.
+    return (
+      (left < 0 || right > innerWidth) &&
+      !isInHorizontalScroller(element) &&
+      !element.closest('[role=img]')
+    );
   });
   return [
     ...smallTargets.map((element) => `small target: ${describeElement(element)}`),

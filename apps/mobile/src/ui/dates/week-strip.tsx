@@ -20,7 +20,7 @@ interface WeekStripProps {
 export function WeekStrip({ value, today, dotsByDay, onSelect }: WeekStripProps): ReactNode {
   const { colors, tones } = useTheme();
   return (
-    <Row role="radiogroup" aria-label={t('day')} justify="space-between">
+    <Row role="radiogroup" aria-label={t('day')} justify="space-between" style={styles.strip}>
       {listDays(getWeekRange(value)).map((day) => {
         const isSelected = day === value;
         return (
@@ -52,6 +52,8 @@ export function WeekStrip({ value, today, dotsByDay, onSelect }: WeekStripProps)
 }
 
 const styles = StyleSheet.create({
+  // Reaches into the gutter, so that seven 44-point targets fit a 320-point screen.
+  strip: { marginHorizontal: -10 },
   day: {
     flex: 1,
     maxWidth: 48,

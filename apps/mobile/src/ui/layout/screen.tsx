@@ -50,6 +50,7 @@ export function Screen({
           <Boundary>
             {scroll ? (
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[
                   styles.content,
