@@ -8,6 +8,8 @@ import type { SyncRecord } from './sync-record';
 export const MAX_RECORD_LENGTH = 128 * 1024;
 const MAX_STAMP = 2 ** 50;
 const FIELD_PATH_PATTERN = /^[a-z]\w*(\.[a-z\d][\w:-]*)?$/i;
+// How JSON.stringify writes a NUL or a lone surrogate. PostgreSQL would refuse the whole batch.
+const UNSTORABLE_ESCAPE_PATTERN = /(?<!\\)(?:\\\\)*\\u(?:0000|d[89a-f])/;
 
 const syncRecordSchema = z.object({
   kind: z.string(),
@@ -23,7 +25,10 @@ export type RecordValidation =
 function findContentError(record: SyncRecord): string | undefined {
   const { kind, id, data, stamps } = record;
   if (!isEntityKind(kind)) return 'kind: Not supported by this server version';
-  if (JSON.stringify(record).length > MAX_RECORD_LENGTH) {
+  const json = JSON.stringify(record);
+  if (UNSTORABLE_ESCAPE_PATTERN.test(json))
+    return 'data: Expected well-formed Unicode without NUL characters';
+  if (json.length > MAX_RECORD_LENGTH) {
     return `data: Expected at most ${MAX_RECORD_LENGTH} characters of JSON`;
   }
   if (!data) return undefined;

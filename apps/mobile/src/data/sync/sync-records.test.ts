@@ -93,3 +93,20 @@ test('more records than one push batch or pull page are transferred', async () =
   await syncInOrder(first, second);
   expect(await second.store.list('bodyRecord', { profileId: samId })).toHaveLength(5200);
 });
+
+test.each([
+  { name: 'a NUL', note: 'a\0', rejectedIndexes: [0] },
+  { name: 'half an emoji', note: '🐱'.slice(0, 1), rejectedIndexes: [0] },
+  { name: 'a typed backslash escape', note: '\\u0000', rejectedIndexes: [] },
+])('$name in an unknown field does not block its batch', async ({ note, rejectedIndexes }) => {
+  const api = await server.signIn();
+  const records = [note, 'plain'].map((text) => ({
+    kind: 'settings',
+    id: crypto.randomUUID(),
+    generation: 0,
+    data: { note: text },
+    stamps: { note: 1 },
+  }));
+  const { body } = await api.post('/sync/push', { records });
+  expect(body.rejections.map(({ index }) => index)).toEqual(rejectedIndexes);
+});

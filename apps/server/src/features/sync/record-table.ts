@@ -49,23 +49,29 @@ export async function upsertRecords(
   if (records.length === 0) return;
   const { accountId, version } = scope;
   const lastVersion = version + records.length;
-  const indexed = records.map(getIndexedValues);
+  const rows = records.map((record, index) => {
+    const { profileId, day, mediaIds } = getIndexedValues(record);
+    const { kind, id, generation, data, stamps } = record;
+    return {
+      kind,
+      id,
+      generation,
+      data,
+      stamps,
+      version: version + index + 1,
+      profile_id: profileId,
+      day,
+      media_ids: mediaIds.length > 0 ? mediaIds : null,
+    };
+  });
   await sql`
     with counter as (update accounts set version = ${lastVersion} where id = ${accountId}),
       checkpoint as (insert into commits (account_id, version) values (${accountId}, ${lastVersion}))
     insert into records (account_id, version, kind, id, generation, profile_id, day, media_ids, data, stamps)
-    select ${accountId}, ${version}::bigint + ordinal, kind, id, generation, profile_id, day,
-      nullif(string_to_array(media_ids, ','), '{}')::uuid[], data::json, stamps::json
-    from unnest(
-      ${records.map(({ kind }) => kind)}::text[],
-      ${records.map(({ id }) => id)}::uuid[],
-      ${records.map(({ generation }) => generation)}::integer[],
-      ${indexed.map(({ profileId }) => profileId)}::uuid[],
-      ${indexed.map(({ day }) => day)}::text[],
-      ${indexed.map(({ mediaIds }) => mediaIds.join(','))}::text[],
-      ${records.map(({ data }) => data && JSON.stringify(data))}::text[],
-      ${records.map(({ stamps }) => JSON.stringify(stamps))}::text[]
-    ) with ordinality as input (kind, id, generation, profile_id, day, media_ids, data, stamps, ordinal)
+    select ${accountId}, * from json_to_recordset(${JSON.stringify(rows)}) as input (
+      version bigint, kind text, id uuid, generation integer,
+      profile_id uuid, day text, media_ids uuid[], data json, stamps json
+    )
     on conflict (account_id, kind, id) do update set
       (version, generation, profile_id, day, media_ids, data, stamps) =
       (excluded.version, excluded.generation, excluded.profile_id, excluded.day, excluded.media_ids, excluded.data, excluded.stamps)
