@@ -16,6 +16,15 @@ test('acceptance 2: with ten profiles, Add is disabled and the limit is explaine
   await expect(phone.findText('You can have up to 10 profiles')).toBeInViewport();
 });
 
+test('switching person takes two actions', async ({ openHome, account }) => {
+  await account.seedRecords((writer) => writer.create('profile', buildProfile({ name: 'Sam' })));
+  const phone = await openHome();
+  await phone.tap('Maya: switch profile');
+  await phone.tap(/^Sam/);
+
+  await expect(phone.findText('Welcome, Sam')).toBeVisible();
+});
+
 test('a new pet sees only its own cards, and is weighed in arms', async ({ openHome }) => {
   const phone = await openHome();
   await phone.tap('Maya: switch profile');

@@ -37,26 +37,26 @@ function getBucketRange(index: number, period: TrendPeriod, latestDay: Day): Day
 
 /**
  * One point for each period between the first and last of the ascending `samples`. Weeks are counted
- * back from `latestDay`, so they do not depend on which part of the history is loaded.
+ * back from the end of `history`, so they do not depend on which part of it is loaded.
  */
 export function averageSamples(
   samples: TrendSample[],
   period: TrendPeriod,
-  latestDay: Day,
+  history: DayRange,
 ): TrendPoint[] {
   const [first] = samples;
   const last = samples.at(-1);
   if (!first || !last) return [];
 
-  const getIndex = ({ day }: TrendSample): number => getBucketIndex(day, period, latestDay);
+  const getIndex = ({ day }: TrendSample): number => getBucketIndex(day, period, history.to);
   const buckets = groupBy(samples, getIndex);
   return listIntegers(getIndex(first), getIndex(last) + 1).map((index) => {
     const bucket = buckets[index] ?? [];
-    const range = getBucketRange(index, period, latestDay);
-    // The latest month is incomplete; its midpoint would lie beyond the latest record.
+    const range = getBucketRange(index, period, history.to);
+    // The midpoint of an incomplete first or last period could lie where no pan can reach.
     const { min, max } = toAxisRange({
-      from: range.from,
-      to: range.to < latestDay ? range.to : latestDay,
+      from: range.from > history.from ? range.from : history.from,
+      to: range.to < history.to ? range.to : history.to,
     });
     return {
       x: (min + max) / 2,

@@ -16,7 +16,8 @@ import {
 const buildDailySamples = (from, values) =>
   values.map((value, index) => ({ day: addDays(from, index), value }));
 const listValues = (points) => points.map(({ value }) => value);
-const averageBy = (period, samples) => averageSamples(samples, period, samples.at(-1).day);
+const averageBy = (period, samples) =>
+  averageSamples(samples, period, { from: samples[0].day, to: samples.at(-1).day });
 
 test.each(listDays({ from: '2026-05-04', to: '2026-05-10' }))(
   '14 days from %s give two weekly points',
@@ -41,8 +42,16 @@ test('six weights of 70 and one of 77 average 71', () => {
 });
 
 test('loading an earlier part of the history does not move the weeks', () => {
-  const [point] = averageSamples([{ day: '2026-05-03', value: 70 }], 'week', '2026-05-28');
+  const [point] = averageSamples([{ day: '2026-05-03', value: 70 }], 'week', {
+    from: '2026-01-01',
+    to: '2026-05-28',
+  });
   expect(point.range).toEqual({ from: '2026-05-01', to: '2026-05-07' });
+});
+
+test('an incomplete first week is drawn within the history', () => {
+  const [point] = averageBy('week', buildDailySamples('2026-05-01', Array(8).fill(70)));
+  expect(fromEpochDay(point.x)).toBe('2026-05-01');
 });
 
 test('a calendar month without records is a gap', () => {

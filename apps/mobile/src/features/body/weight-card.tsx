@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Weight from 'lucide-react-native/icons/weight';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useToday } from '../../data';
+import { useEntities, useToday } from '../../data';
 import { useNavigator } from '../../navigation';
 import {
   Column,
@@ -36,7 +36,16 @@ function CardTitle({ caption }: { caption?: string }): ReactNode {
   );
 }
 
-function Welcome({ name, onRecord }: { name: string; onRecord: () => void }): ReactNode {
+function Welcome({
+  name,
+  onRecord,
+  scaleButton,
+}: {
+  name: string;
+  onRecord: () => void;
+  scaleButton: ReactNode;
+}): ReactNode {
+  const hasPairedScale = useEntities('device').some(({ kind }) => kind === 'scale');
   return (
     <Row gap={16}>
       <Column grow gap={12} align="flex-start">
@@ -47,7 +56,10 @@ function Welcome({ name, onRecord }: { name: string; onRecord: () => void }): Re
             {t('welcomePrompt')}
           </Text>
         </Column>
-        <RecordNowButton title={t('weight')} variant="strong" onPress={onRecord} />
+        <Row wrap gap={8}>
+          <RecordNowButton title={t('weight')} variant="strong" onPress={onRecord} />
+          {hasPairedScale && scaleButton}
+        </Row>
       </Column>
       <View style={{ marginRight: 8, transform: [{ rotate: '8deg' }] }}>
         <ScaleArtwork size={108} />
@@ -62,6 +74,15 @@ export function WeightCard({ profile, day }: HomeCardProps): ReactNode {
   const record = useLatestReading(profile.id, day);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openScale = (): void => open('ScaleMeasure');
+  const scaleButton = (
+    <IconButton
+      icon={Bluetooth}
+      label={t('measureWithScale')}
+      fill="tint"
+      size={32}
+      onPress={openScale}
+    />
+  );
 
   return (
     <HeroCard role="group" aria-label={t('weight')} gap={0}>
@@ -82,13 +103,7 @@ export function WeightCard({ profile, day }: HomeCardProps): ReactNode {
               size={32}
               onPress={() => open('Trend')}
             />
-            <IconButton
-              icon={Bluetooth}
-              label={t('measureWithScale')}
-              fill="tint"
-              size={32}
-              onPress={openScale}
-            />
+            {scaleButton}
             <IconButton
               icon={Plus}
               label={t('addWeight')}
@@ -100,7 +115,11 @@ export function WeightCard({ profile, day }: HomeCardProps): ReactNode {
           <WeightSummary profile={profile} record={record} />
         </>
       ) : (
-        <Welcome name={profile.name} onRecord={() => setIsSheetOpen(true)} />
+        <Welcome
+          name={profile.name}
+          scaleButton={scaleButton}
+          onRecord={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && (
         <WeightEntrySheet

@@ -56,7 +56,7 @@ function LatestGirths(): ReactNode {
                 onPress={() => open('Trend', { metricId: part })}
               />
             }
-            onPress={() => open('EditGirths', { recordId })}
+            onPress={() => open('EditGirths', { recordId, part })}
           />
         ))}
       </ListCard>

@@ -1,15 +1,13 @@
-import type { MeasureRecord } from '@bht/domain/body';
+import type { GirthPart, MeasureRecord } from '@bht/domain/body';
 import { getSubject, type Profile } from '@bht/domain/profiles';
 import { createTimestampOnDay, type Day, getDay, type Timestamp } from '@bht/domain/time';
 import { LENGTH_RANGE_CM } from '@bht/domain/validation';
 import { isEqual } from 'es-toolkit/predicate';
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { useEntity, useServices, useToday } from '../../data';
-import type { Routes } from '../../navigation';
+import { useServices, useToday } from '../../data';
 import { Button, formatFullDay, NumberField, Screen, ScreenHeader, TimestampField } from '../../ui';
-import { DeletedScreen } from '../../ui/feedback/deleted-screen';
 import { useDiscardGuard } from '../../ui/feedback/discard-guard';
-import { useOwnedRecord, useUnits } from '../profiles';
+import { useUnits } from '../profiles';
 import { RecordMenuButton } from '../records';
 import { PartPicker } from './part-picker';
 import { useDayGirths } from './queries';
@@ -19,15 +17,20 @@ import { TapeStatus } from './tape-status';
 import { useGirthsDraft } from './use-girths-draft';
 import { useGirthsSubmit } from './use-girths-submit';
 
-function GirthsEditor({
-  profile,
-  initialDay,
-  record,
-}: {
+interface GirthsEditorProps {
   profile: Profile;
   initialDay: Day;
+  initialPart?: GirthPart;
+  /** The record being edited. Without it a new one is added. */
   record?: MeasureRecord;
-}): ReactNode {
+}
+
+export function GirthsEditor({
+  profile,
+  initialDay,
+  initialPart,
+  record,
+}: GirthsEditorProps): ReactNode {
   const { clock } = useServices();
   const today = useToday();
   const { girth: unit } = useUnits(profile);
@@ -36,7 +39,7 @@ function GirthsEditor({
   );
   const [measuredAt, setMeasuredAt] = useState<Timestamp | null>(initial.measuredAt);
   const [showsErrors, setShowsErrors] = useState(false);
-  const draft = useGirthsDraft(profile, initial.parts);
+  const draft = useGirthsDraft(profile, initial.parts, initialPart);
   const { selected, nextPart, girths, invalidParts } = draft;
   // Deferred, so that loading another day's girths does not replace the form with a spinner.
   const day = useDeferredValue(getDay(measuredAt ?? initial.measuredAt));
@@ -121,23 +124,5 @@ function GirthsEditor({
       {discardPrompt}
       {jumpPrompt}
     </Screen>
-  );
-}
-
-export function TapeMeasureScreen({ profileId, day }: Routes['TapeMeasure']): ReactNode {
-  const profile = useEntity('profile', profileId);
-  return profile ? (
-    <GirthsEditor profile={profile} initialDay={day} />
-  ) : (
-    <DeletedScreen title={t('tapeMeasure')} />
-  );
-}
-
-export function EditGirthsScreen({ recordId }: Routes['EditGirths']): ReactNode {
-  const owned = useOwnedRecord('measureRecord', recordId);
-  return owned ? (
-    <GirthsEditor {...owned} initialDay={owned.record.day} />
-  ) : (
-    <DeletedScreen title={t('title')} />
   );
 }

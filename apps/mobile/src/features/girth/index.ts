@@ -1,9 +1,10 @@
+import type { GirthPart } from '@bht/domain/body';
 import type { Day } from '@bht/domain/time';
 import type { NoParams } from '../../navigation';
 import type { Feature } from '../feature';
 import { GirthCard } from './girth-card';
 import { GirthScreen } from './girth-screen';
-import { EditGirthsScreen, TapeMeasureScreen } from './girths-editor';
+import { EditGirthsScreen, TapeMeasureScreen } from './editor-screens';
 import { girthTimelineSource } from './timeline-source';
 import { girthTrendMetrics } from './trend-metrics';
 
@@ -11,7 +12,7 @@ declare module '../../navigation' {
   interface Routes {
     Girth: NoParams;
     TapeMeasure: { profileId: string; day: Day };
-    EditGirths: { recordId: string };
+    EditGirths: { recordId: string; part?: GirthPart };
   }
 }
 

@@ -1,7 +1,9 @@
 import { GIRTH_PARTS, type GirthPart, type Girths, mergeGirths } from '@bht/domain/body';
-import type { Day } from '@bht/domain/time';
+import { type Day, getTrailingRange } from '@bht/domain/time';
 import { type NotNull, type RawBuilder, sql } from 'kysely';
 import type { StoreReader } from '../../data';
+
+const LOOKBACK_DAY_COUNT = 365;
 
 export interface DatedGirth {
   part: GirthPart;
@@ -19,15 +21,18 @@ function selectGirth(part: GirthPart): RawBuilder<number> {
   return sql`data ->> ${`$.parts.${part}`}`;
 }
 
-/** The latest value of each part that has one, in measuring order. */
+/** The latest value of each part measured in the year up to the latest record, in measuring order. */
 export async function loadLatestGirths(
   store: StoreReader,
   query: GirthQuery,
 ): Promise<DatedGirth[]> {
+  const latest = await store.findLatest('measureRecord', query);
+  if (!latest) return [];
+  const filter = { ...query, ...getTrailingRange(latest.day, LOOKBACK_DAY_COUNT) };
   const girths = await Promise.all(
     GIRTH_PARTS.map(async (part) => {
       const row = await store
-        .selectRows('measureRecord', query)
+        .selectRows('measureRecord', filter)
         .select(['id as recordId', 'day', selectGirth(part).as('value')])
         .$narrowType<{ day: NotNull }>()
         .where(selectGirth(part), 'is not', null)

@@ -46,7 +46,7 @@ export const girthTimelineSource: TimelineSource = {
         title: mainPart ? describeParts(mainPart, parts.length) : t('title'),
         caption: rate && describeRate(rate),
         value: girthCm ? splitQuantity(girthCm, units.girth) : [],
-        target: ['EditGirths', { recordId: record.id }],
+        target: ['EditGirths', { recordId: record.id, part: mainPart }],
       };
     });
   },

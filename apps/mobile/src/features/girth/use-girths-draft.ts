@@ -25,12 +25,16 @@ interface GirthsDraft {
   captureGirth: (girthCm: number) => void;
 }
 
-export function useGirthsDraft(profile: Profile, initialGirths: Girths): GirthsDraft {
+export function useGirthsDraft(
+  profile: Profile,
+  initialGirths: Girths,
+  initialPart: GirthPart = 'waist',
+): GirthsDraft {
   const parts = listGirthParts(profile, initialGirths);
-  const [{ selected, girths }, setState] = useState(() => ({
-    selected: GIRTH_PARTS.find((part) => part in initialGirths) ?? 'waist',
+  const [{ selected, girths }, setState] = useState({
+    selected: initialPart,
     girths: initialGirths,
-  }));
+  });
   const validGirths = pickBy(
     girths,
     (girthCm) => girthCm !== undefined && isInRange(girthCm, LENGTH_RANGE_CM),

@@ -115,6 +115,18 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
     expect(await runExport()).toEqual(expected);
   });
 
+  test('a refused deletion does not block the next one', async () => {
+    const [refusedId, nextId] = [await takeReading({ weightKg: 71 }), await takeReading()];
+    await runExport();
+    const { deleteValues } = phone.health;
+    phone.health.deleteValues = (id, keys) =>
+      id === refusedId ? Promise.reject(new Error('Refused')) : deleteValues(id, keys);
+    for (const id of [refusedId, nextId]) await deleteReading(phone, id);
+
+    await expect(runExport()).rejects.toThrow('Refused');
+    expect(phone.platform.listOwnValues('weight')).toEqual([71]);
+  });
+
   test('a reading moved to the linked person is written', async () => {
     await updateRecord(await takeReading({ profileId: OTHER_PROFILE_ID }), {
       profileId: phone.profileId,

@@ -2,6 +2,7 @@ import { chunk, difference, partition } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import type { Services } from '../../data';
 import { trackHealthExports } from '../../data/database/health-export-table';
+import type { HealthValueKey } from '../../ports/health';
 import {
   listFingerprintKeys,
   listPendingExports,
@@ -14,8 +15,6 @@ import { findLinkedProfileId, HEALTH_LINK, updateHealthLink } from './health-lin
 
 const BATCH_SIZE = 200;
 
-type PendingWrite = PendingExport & { expected: string };
-
 /** Prompts at the first reading, when the reason is plain, and never again unasked. */
 async function ensureWriteAccess({ store, health }: Services): Promise<boolean> {
   if (!(await store.getPreference(HEALTH_LINK)).hasRequestedWrite) {
@@ -25,12 +24,33 @@ async function ensureWriteAccess({ store, health }: Services): Promise<boolean> 
   return (await health.listAllowedKeys('write')).includes('weightKg');
 }
 
-/** Deletes the samples that each record no longer has, then notes that the platform matches it. */
-async function finishExports({ store, health }: Services, batch: PendingExport[]): Promise<void> {
-  for (const { recordId, actual, expected } of batch) {
-    const staleKeys = difference(listFingerprintKeys(actual), listFingerprintKeys(expected));
-    if (staleKeys.length > 0) await health.deleteValues(recordId, staleKeys);
+/** The values that are on the platform, and that the record no longer has. */
+function listStaleKeys({ actual, expected }: PendingExport): HealthValueKey[] {
+  return difference(listFingerprintKeys(actual), listFingerprintKeys(expected));
+}
+
+async function exportBatch(
+  { store, health, clock }: Services,
+  batch: PendingExport[],
+): Promise<void> {
+  await store.write(async (writer) => {
+    for (const { recordId, actual, expected } of batch) {
+      if (expected && !actual)
+        await saveFingerprint(writer, recordId, toUnconfirmedFingerprint(expected));
+    }
+  });
+
+  const version = clock.now();
+  await health.writeWeighIns(
+    batch.flatMap(({ recordId, expected }) =>
+      expected ? { recordId, version, ...parseFingerprint(expected) } : [],
+    ),
+  );
+  for (const item of batch) {
+    const staleKeys = listStaleKeys(item);
+    if (staleKeys.length > 0) await health.deleteValues(item.recordId, staleKeys);
   }
+
   await store.write(async (writer) => {
     for (const { recordId, expected } of batch) {
       await saveFingerprint(writer, recordId, expected);
@@ -40,31 +60,19 @@ async function finishExports({ store, health }: Services, batch: PendingExport[]
   });
 }
 
-async function writeBatch(services: Services, batch: PendingWrite[]): Promise<void> {
-  await services.store.write(async (writer) => {
-    for (const { recordId, actual, expected } of batch) {
-      if (actual === null)
-        await saveFingerprint(writer, recordId, toUnconfirmedFingerprint(expected));
-    }
-  });
-  const version = services.clock.now();
-  await services.health.writeWeighIns(
-    batch.map(({ recordId, expected }) => ({ recordId, version, ...parseFingerprint(expected) })),
-  );
-  await finishExports(services, batch);
-}
-
 /** Makes the platform hold exactly the linked person's readings that this phone mirrors. */
 export async function exportToHealth(services: Services): Promise<void> {
   const pending = await listPendingExports(services.store);
   if (pending.length === 0 || !(await ensureWriteAccess(services))) return;
 
-  const [writes, deletions] = partition(
-    pending,
-    (item): item is PendingWrite => item.expected !== null,
-  );
-  for (const batch of chunk(writes, BATCH_SIZE)) await writeBatch(services, batch);
-  for (const deletion of deletions) await finishExports(services, [deletion]);
+  // Each deletion runs alone: the platform may refuse one whose sample the user has already removed.
+  const [withDeletion, writesOnly] = partition(pending, (item) => listStaleKeys(item).length > 0);
+  const errors: unknown[] = [];
+  for (const batch of [...chunk(writesOnly, BATCH_SIZE), ...chunk(withDeletion, 1)]) {
+    if (!(await findLinkedProfileId(services.store, 'healthWrite'))) break;
+    await exportBatch(services, batch).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
 }
 
 /** Queues every reading of the linked person, except those that came from a health platform. */

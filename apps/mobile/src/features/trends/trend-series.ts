@@ -49,7 +49,7 @@ export function createTrendSeries(
   const toRecordPoints = (values: TrendSample[]): TrendPoint[] =>
     trimPoints(values.map(toTrendPoint), view);
   const toPoints = (values: TrendSample[]): TrendPoint[] =>
-    period ? trimPoints(averageSamples(values, period, history.to), view) : toRecordPoints(values);
+    period ? trimPoints(averageSamples(values, period, history), view) : toRecordPoints(values);
   return {
     main: toPoints(samples.main),
     secondary: samples.secondary.map(toPoints),

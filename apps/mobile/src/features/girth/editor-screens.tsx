@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useEntity } from '../../data';
+import type { Routes } from '../../navigation';
+import { DeletedScreen } from '../../ui/feedback/deleted-screen';
+import { useOwnedRecord } from '../profiles';
+import { GirthsEditor } from './girths-editor';
+import { t } from './strings';
+
+export function TapeMeasureScreen({ profileId, day }: Routes['TapeMeasure']): ReactNode {
+  const profile = useEntity('profile', profileId);
+  return profile ? (
+    <GirthsEditor profile={profile} initialDay={day} />
+  ) : (
+    <DeletedScreen title={t('tapeMeasure')} />
+  );
+}
+
+export function EditGirthsScreen({ recordId, part }: Routes['EditGirths']): ReactNode {
+  const owned = useOwnedRecord('measureRecord', recordId);
+  return owned ? (
+    <GirthsEditor {...owned} initialDay={owned.record.day} initialPart={part} />
+  ) : (
+    <DeletedScreen title={t('title')} />
+  );
+}
