@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useState } from 'react';
 import { useNavigator } from '../../navigation';
 import { Button, Icon, ListCard, Sheet } from '../../ui';
 import { AddProfileButton } from './profile-limit';
@@ -12,6 +12,16 @@ export function ProfileSwitcherSheet({ onClose }: { onClose: () => void }): Reac
   const { open } = useNavigator();
   const selection = useSelection();
   const profiles = useActiveProfiles();
+  const [chosenId, setChosenId] = useState(selection.profile.id);
+
+  /** The sheet stays until the screen behind it has switched, so nothing is recorded for the wrong person. */
+  function switchProfile(profileId: string): void {
+    setChosenId(profileId);
+    startTransition(() => {
+      selection.selectProfile(profileId);
+      onClose();
+    });
+  }
 
   function openScreen(name: 'AddProfile' | 'Profiles'): void {
     onClose();
@@ -29,11 +39,8 @@ export function ProfileSwitcherSheet({ onClose }: { onClose: () => void }): Reac
           <ProfileRow
             key={profile.id}
             profile={profile}
-            value={profile.id === selection.profile.id && <Icon icon={Check} color="strong" />}
-            onPress={() => {
-              selection.selectProfile(profile.id);
-              onClose();
-            }}
+            value={profile.id === chosenId && <Icon icon={Check} color="strong" />}
+            onPress={() => switchProfile(profile.id)}
           />
         ))}
       </ListCard>

@@ -1,7 +1,7 @@
 import type { NumberRange } from '@bht/domain/validation';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Boundary } from '../feedback/boundary';
+import { Boundary, LoadingState } from '../feedback/boundary';
 import { Column } from '../layout/stack';
 import { useTheme } from '../theme/theme';
 import { GoalLine, TickAxis, ValueAxis } from './chart-axes';
@@ -39,8 +39,10 @@ function Plot({
   height,
   ...data
 }: ChartProps & { width: number; height: number }): ReactNode {
-  const { ChartCanvas } = useChartCanvas();
+  const { ChartCanvas } = useChartCanvas() ?? {};
   const theme = useTheme();
+  if (!ChartCanvas) return <LoadingState />;
+
   const layout = createChartLayout(data, {
     width,
     height,
