@@ -89,8 +89,6 @@ export const t = createTranslator({
   mealAndTime: 'Meal and time',
   changeMealAndTime: 'Change meal or time',
   when: 'When',
-  mealGoneTitle: 'This meal was deleted',
-  mealGoneMessage: 'Go back to see the rest of the day.',
   alsoFor: 'Also for…',
   alsoForHint: 'Choose a portion for each person who ate it',
   portionFor: 'Portion for {{name}}',

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { RADIUS, type Tone } from '../theme/tokens';
@@ -12,14 +12,20 @@ interface IconProps {
   tone?: Tone;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'ink', tone }: IconProps): ReactNode {
+/** Memoized, because an SVG is costly to render again each time its row changes. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'ink',
+  tone,
+}: IconProps): ReactNode {
   const { colors } = useTheme(tone);
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});
 
 interface IconBadgeProps extends Omit<IconProps, 'color'> {
   fill?: 'tint' | 'strong';

@@ -1,5 +1,6 @@
 import { type Food, type FoodFacts, getBarcodeFoodId } from '@bht/domain/diet';
 import type { Services } from '../../../data';
+import { LocalFoodLookup } from '../lookup/local-food-lookup';
 
 interface FoodDraft {
   /** Set when editing. */
@@ -31,4 +32,13 @@ export function setFavorite(
       ? writer.upsert('food', [{ ...food, favorite }])
       : writer.update('food', food.id, { favorite }),
   );
+}
+
+/** Reads the store and not the picker's cached foods, which can lag behind a food just saved. */
+export async function findFoodByBarcode(
+  { store, foodTable }: Services,
+  barcode: string,
+): Promise<Food | null> {
+  const lookup = await LocalFoodLookup.create(foodTable, await store.list('food'));
+  return lookup.byBarcode(barcode);
 }

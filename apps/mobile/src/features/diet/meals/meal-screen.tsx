@@ -1,9 +1,10 @@
-import Utensils from 'lucide-react-native/icons/utensils';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useEntities, useEntity, useToday } from '../../../data';
+import { useToday } from '../../../data';
 import { type Routes, useNavigator } from '../../../navigation';
-import { Button, EmptyState, formatTimestamp, Screen, ScreenHeader } from '../../../ui';
+import { Button, formatTimestamp, Screen, ScreenHeader } from '../../../ui';
+import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
+import { useOwnedRecord } from '../../profiles';
 import { RecordMenuButton } from '../../records';
 import { joinCaption } from '../format-diet';
 import { t } from '../strings';
@@ -12,16 +13,10 @@ import { MealDetails } from './meal-details';
 export function MealScreen({ mealId }: Routes['Meal']): ReactNode {
   const { open, goBack } = useNavigator();
   const today = useToday();
-  const meal = useEntity('meal', mealId);
-  const profile = useEntities('profile').find(({ id }) => id === meal?.profileId);
-  if (!meal || !profile) {
-    return (
-      <Screen tone="diet" header={<ScreenHeader title={t('meal')} />}>
-        <EmptyState icon={Utensils} title={t('mealGoneTitle')} message={t('mealGoneMessage')} />
-      </Screen>
-    );
-  }
+  const owned = useOwnedRecord('meal', mealId);
+  if (!owned) return <DeletedScreen title={t('meal')} />;
 
+  const { record: meal, profile } = owned;
   const { profileId, day, slot, eatenAt } = meal;
   const title = t(`slot.${slot}`);
   return (

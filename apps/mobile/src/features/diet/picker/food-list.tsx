@@ -4,7 +4,8 @@ import { Button, ListCard } from '../../../ui';
 import { t } from '../strings';
 import { FoodRow } from './food-row';
 
-const FIRST_PAGE_SIZE = 10;
+// What fits on a phone's screen.
+const FIRST_PAGE_SIZE = 8;
 const NEXT_PAGE_SIZE = 25;
 
 interface FoodListProps {

@@ -1,6 +1,7 @@
 import type { Food, MealSlot } from '@bht/domain/diet';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useCommand } from '../../../data';
+import { findFoodByBarcode } from '../foods/commands';
 import { FoodFormSheet, type FoodFormSubject } from '../foods/food-form-sheet';
 import { useFoodUnit } from '../items/use-food-unit';
 import { PickerContext } from './picker-context';
@@ -50,7 +51,7 @@ export function FoodPicker({
     setSearchText('');
   }
 
-  const findBarcode = useCommand((_services, barcode: string) => foods.lookup.byBarcode(barcode), {
+  const findBarcode = useCommand(findFoodByBarcode, {
     onSuccess(food, barcode) {
       setIsScanning(false);
       if (food) pickAndReveal(food);
