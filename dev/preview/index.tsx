@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { BrowserFrame } from './src/browser-frame';
 import { PreviewContext, createPreview } from './src/create-preview';
 import { PanelDrawer } from './src/panel/panel-drawer';
+import { ColorSchemeProvider } from '@bht/mobile/src/ui';
 
 const preview = createPreview();
 const App = createApp(preview.ports, [preview.bridge.feature]);
@@ -12,16 +13,18 @@ const App = createApp(preview.ports, [preview.bridge.feature]);
 function PreviewApp(): ReactNode {
   return (
     <PreviewContext value={preview}>
-      {Platform.OS === 'web' ? (
-        <BrowserFrame>
-          <App />
-        </BrowserFrame>
-      ) : (
-        <>
-          <App />
-          <PanelDrawer isDocked={false} />
-        </>
-      )}
+      <ColorSchemeProvider>
+        {Platform.OS === 'web' ? (
+          <BrowserFrame>
+            <App />
+          </BrowserFrame>
+        ) : (
+          <>
+            <App />
+            <PanelDrawer isDocked={false} />
+          </>
+        )}
+      </ColorSchemeProvider>
     </PreviewContext>
   );
 }

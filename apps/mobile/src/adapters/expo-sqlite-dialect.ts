@@ -1,5 +1,5 @@
 import { noop, once } from 'es-toolkit/function';
-import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 import {
   CompiledQuery,
   type DatabaseConnection,
@@ -12,15 +12,20 @@ import {
 } from 'kysely';
 
 function createConnection(database: SQLiteDatabase): DatabaseConnection {
+  // Each call into the library is a round trip, and a cached statement needs two instead of four.
+  const statements = new Map<string, SQLiteStatement>();
   return {
-    async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-      const statement = await database.prepareAsync(query.sql);
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.set(sql, statement);
       try {
-        const result = await statement.executeAsync<Row>(query.parameters as SQLiteBindValue[]);
+        const result = await statement.executeAsync<Row>(parameters as SQLiteBindValue[]);
         return { rows: await result.getAllAsync(), numAffectedRows: BigInt(result.changes) };
-      } finally {
-        // Finalizing a failed statement rejects again, which would replace the original error.
+      } catch (error) {
+        // A failed statement reports its error again when it is reset or finalized.
+        statements.delete(sql);
         await statement.finalizeAsync().catch(noop);
+        throw error;
       }
     },
     streamQuery() {
@@ -38,7 +43,7 @@ function createDriver(openDatabase: () => Promise<SQLiteDatabase>): Driver {
   const getDatabase = once(openDatabase);
   return {
     init: () => Promise.resolve(),
-    acquireConnection: async () => createConnection(await getDatabase()),
+    acquireConnection: once(async () => createConnection(await getDatabase())),
     releaseConnection: () => Promise.resolve(),
     beginTransaction: (connection) => executeSql(connection, 'begin immediate'),
     commitTransaction: (connection) => executeSql(connection, 'commit'),

@@ -3,18 +3,16 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { type Feature, FeaturesContext } from '../features/feature';
 import type { Ports } from '../ports';
-import { Boundary, ErrorListenerContext, ToastHost, WindowLayoutProvider } from '../ui';
+import { Boundary, ErrorListenerContext, ToastHost } from '../ui';
 import { AccountGate } from './account-gate';
 import { FEATURES } from './features';
 import { createQueryClient } from './query-client';
 import { ServicesProvider } from './services-provider';
 import { PrivacyLinkHandler } from '../features/privacy';
+import { DisplayProviders } from './display-providers';
 
 /** `additionalFeatures` lets an entry point add its own, as the preview does for its panel. */
 export function createApp(ports: Ports, additionalFeatures: Feature[] = []): ComponentType {
@@ -29,26 +27,21 @@ export function createApp(ports: Ports, additionalFeatures: Feature[] = []): Com
     });
     if (!areFontsLoaded && !fontError) return null;
     return (
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <QueryClientProvider client={queryClient}>
-            <FeaturesContext value={features}>
-              <WindowLayoutProvider>
-                <StatusBar style="auto" />
-                <ErrorListenerContext value={ports.monitoring.reportError}>
-                  <Boundary>
-                    <ServicesProvider ports={ports}>
-                      <AccountGate />
-                    </ServicesProvider>
-                  </Boundary>
-                </ErrorListenerContext>
-                <PrivacyLinkHandler />
-                <ToastHost />
-              </WindowLayoutProvider>
-            </FeaturesContext>
-          </QueryClientProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <DisplayProviders>
+        <QueryClientProvider client={queryClient}>
+          <FeaturesContext value={features}>
+            <ErrorListenerContext value={ports.monitoring.reportError}>
+              <Boundary>
+                <ServicesProvider ports={ports}>
+                  <AccountGate />
+                </ServicesProvider>
+              </Boundary>
+            </ErrorListenerContext>
+          </FeaturesContext>
+        </QueryClientProvider>
+        <PrivacyLinkHandler />
+        <ToastHost />
+      </DisplayProviders>
     );
   };
 }

@@ -1,5 +1,5 @@
 import type { Day } from '@bht/domain/time';
-import type { NotNull } from 'kysely';
+import { type NotNull, sql } from 'kysely';
 import { IS_DIRTY } from '../database/record-table';
 import type { PhotoRow } from '../database/schema';
 import type { StoreReader } from '../store/reader';
@@ -42,7 +42,8 @@ export async function listPendingChanges(store: StoreReader): Promise<PendingCha
     waitingRecords: await dirtyRows
       .select(['kind', store.db.fn.countAll<number>().as('count')])
       .where('rejection', 'is', null)
-      .groupBy('kind')
+      // The unary plus keeps SQLite on the outbox index instead of scanning the primary key.
+      .groupBy(sql`+kind`)
       .execute(),
     refusedRecords: await dirtyRows
       .select(['kind', 'id', 'day', 'rejection'])

@@ -1,6 +1,14 @@
 import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, type ReactNode, Suspense, use } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  startTransition,
+  Suspense,
+  use,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../buttons/button';
@@ -24,6 +32,16 @@ export function LoadingState(): ReactNode {
   );
 }
 
+/**
+ * React keeps a Suspense fallback visible for at least 300 ms, and a local query takes a few.
+ * Mounting `children` in a transition shows them as soon as they are ready.
+ */
+function TransitionMount({ children }: { children: ReactNode }): ReactNode {
+  const [isMounted, setIsMounted] = useState(false);
+  useLayoutEffect(() => startTransition(() => setIsMounted(true)), []);
+  return isMounted ? children : <LoadingState />;
+}
+
 interface BoundaryProps {
   onGoBack?: () => void;
   children: ReactNode;
@@ -43,7 +61,9 @@ export function Boundary({ onGoBack, children }: BoundaryProps): ReactNode {
         </EmptyState>
       )}
     >
-      <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      <Suspense fallback={<LoadingState />}>
+        <TransitionMount>{children}</TransitionMount>
+      </Suspense>
     </ErrorBoundary>
   );
 }

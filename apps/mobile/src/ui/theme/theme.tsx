@@ -1,4 +1,5 @@
-import { createContext, use } from 'react';
+import { mapValues } from 'es-toolkit/object';
+import { createContext, type ReactNode, use } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   CARD_SHADOW,
@@ -8,6 +9,8 @@ import {
   type Tone,
   type ToneColors,
 } from './tokens';
+
+type ColorScheme = keyof typeof PALETTES;
 
 export type Colors = Surfaces & ToneColors;
 
@@ -22,17 +25,33 @@ export interface Theme {
 /** Sets the tone that descendants inherit. `hero` also replaces the surface colours. */
 export const ToneContext = createContext<Tone | 'hero'>('body');
 
+const ColorSchemeContext = createContext<ColorScheme>('light');
+
+/** One subscription for the whole tree, because nearly every component reads the theme. */
+export function ColorSchemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <ColorSchemeContext value={colorScheme}>{children}</ColorSchemeContext>;
+}
+
+function createThemes(colorScheme: ColorScheme): Record<Tone | 'hero', Theme> {
+  const { surfaces, tones } = PALETTES[colorScheme];
+  const isDark = colorScheme === 'dark';
+  const shadow = isDark ? undefined : CARD_SHADOW;
+  return {
+    ...mapValues(tones, (toneColors) => ({
+      isDark,
+      tones,
+      shadow,
+      colors: { ...surfaces, ...toneColors },
+    })),
+    hero: { isDark, tones, shadow: undefined, colors: HERO_COLORS },
+  };
+}
+
+const THEMES = { light: createThemes('light'), dark: createThemes('dark') };
+
 /** `tone` overrides the inherited tone. */
 export function useTheme(tone?: Tone): Theme {
-  const isDark = useColorScheme() === 'dark';
   const inheritedTone = use(ToneContext);
-  const currentTone = tone ?? inheritedTone;
-  const { surfaces, tones } = PALETTES[isDark ? 'dark' : 'light'];
-  const isHero = currentTone === 'hero';
-  return {
-    isDark,
-    tones,
-    colors: isHero ? HERO_COLORS : { ...surfaces, ...tones[currentTone] },
-    shadow: isDark || isHero ? undefined : CARD_SHADOW,
-  };
+  return THEMES[use(ColorSchemeContext)][tone ?? inheritedTone];
 }
