@@ -3,6 +3,8 @@ import type { Feature } from '../feature';
 import { ExerciseCard } from './exercise-card';
 import { ExerciseScreen } from './exercise-screen';
 
+export { loadDailyExercise } from './entries/daily-totals';
+
 declare module '../../navigation' {
   interface Routes {
     Exercise: NoParams;
