@@ -3,6 +3,14 @@ import type { Feature } from '../feature';
 import { HabitsEmptyState, HabitsScreen } from './habits-screen';
 import { t } from './strings';
 
+export { loadHabitsDone } from './load-habits';
+
+declare module '../../navigation' {
+  interface Routes {
+    NewHabit: { profileId: string; templateId?: string };
+  }
+}
+
 export const habitsFeature: Feature = {
   name: 'habits',
   tab: {

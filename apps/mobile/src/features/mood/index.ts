@@ -3,6 +3,8 @@ import type { Feature } from '../feature';
 import { MoodCard } from './mood-card';
 import { MoodScreen } from './mood-screen';
 
+export { loadDailyMoods } from './load-moods';
+
 declare module '../../navigation' {
   interface Routes {
     Mood: NoParams;

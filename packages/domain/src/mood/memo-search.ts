@@ -1,0 +1,15 @@
+import { deburr } from 'es-toolkit/string';
+
+// iOS types a curly apostrophe where other keyboards type a straight one.
+function normalizeText(text: string): string {
+  return deburr(text).toLowerCase().replaceAll('’', "'");
+}
+
+/** Matches a memo that contains every word of `query`, ignoring order, case and accents. */
+export function createMemoMatcher(query: string): (memo: string) => boolean {
+  const words = normalizeText(query).split(/\s+/);
+  return (memo) => {
+    const normalizedMemo = normalizeText(memo);
+    return words.every((word) => normalizedMemo.includes(word));
+  };
+}
