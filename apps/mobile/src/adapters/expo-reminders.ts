@@ -48,11 +48,12 @@ export function createReminders(
   }
 
   function toPermission({
-    granted,
     status,
+    canAskAgain,
   }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-    if (granted) return 'granted';
-    return status === library.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+    if (status === library.PermissionStatus.GRANTED) return 'granted';
+    // Android 13 reports `denied` before the first prompt, so `status` cannot tell the two apart.
+    return canAskAgain ? 'undetermined' : 'denied';
   }
 
   async function createChannel(): Promise<void> {

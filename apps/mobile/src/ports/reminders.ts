@@ -1,7 +1,7 @@
 import type { ReminderSchedule } from '@bht/domain/habits';
 import type { Unsubscribe } from './system';
 
-/** `undetermined` means that the system prompt has not been answered yet. */
+/** `undetermined` means that the system prompt can still be shown. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface ReminderRequest {
