@@ -3,6 +3,7 @@ import { syncRecords } from '../../apps/mobile/src/data/sync/sync-records';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { v7 } from 'uuid';
+import { createMemoryReminders } from './memory-reminders';
 
 function createMemorySecrets() {
   const items = new Map();
@@ -42,6 +43,7 @@ export async function createTestPhone(ports = {}) {
     generateId: v7,
     network: { fetch: () => Promise.reject(new Error('This test phone has no server')) },
     photoFiles: createMemoryPhotoFiles(),
+    reminders: createMemoryReminders(),
     secrets: createMemorySecrets(),
     sharing: createMemorySharing(),
     monitoring: { reportError: console.error, recordBluetoothFailure: () => undefined },

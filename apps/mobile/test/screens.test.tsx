@@ -60,9 +60,7 @@ beforeAll(async () => {
     day: getLocalDay(Date.now()),
   });
 
-  const App = createApp(phone, [
-    { name: 'probe', homeCards: [{ id: 'probe', section: 'top', Component: NavigatorProbe }] },
-  ]);
+  const App = createApp(phone, [{ name: 'probe', NavigationListener: NavigatorProbe }]);
   render(<App />);
   const provider = await waitFor(
     () => screen.UNSAFE_getByType('RNCSafeAreaProvider'),

@@ -32,9 +32,7 @@ export function createAppBridge(): AppBridge {
     feature: {
       name: 'preview',
       Background: PublishServices,
-      homeCards: [
-        { id: 'routeLinks', section: 'bottom', appliesToPets: true, Component: RouteLinks },
-      ],
+      NavigationListener: RouteLinks,
     },
   };
 }

@@ -80,6 +80,8 @@ export interface Feature {
   settingsRows?: SettingsRow[];
   /** Renders nothing. It is mounted while an account is signed in. */
   Background?: ComponentType;
+  /** Like `Background`, but inside the navigator and the selection, so it can use both. */
+  NavigationListener?: ComponentType;
 }
 
 export const FeaturesContext = createContext<Feature[]>([]);

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ParamListBase } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { Tab } from '../features/feature';
+import { type Tab, useFeatures } from '../features/feature';
 import { Boundary, HasTabBarContext, useWindowLayout } from '../ui';
 import { TabBar, useTabs } from './tab-bar';
 
@@ -20,16 +20,22 @@ function TabContent({ tab }: { tab: Tab }): ReactNode {
 export function TabNavigator(): ReactNode {
   const { isTwoPane } = useWindowLayout();
   const tabs = useTabs();
+  const features = useFeatures();
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state }) => (isTwoPane ? null : <TabBar activeIndex={state.index} />)}
-    >
-      {tabs.map((tab) => (
-        <Tabs.Screen key={tab.name} name={tab.name}>
-          {() => <TabContent tab={tab} />}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <>
+      {features.map(
+        ({ name, NavigationListener }) => NavigationListener && <NavigationListener key={name} />,
+      )}
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state }) => (isTwoPane ? null : <TabBar activeIndex={state.index} />)}
+      >
+        {tabs.map((tab) => (
+          <Tabs.Screen key={tab.name} name={tab.name}>
+            {() => <TabContent tab={tab} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </>
   );
 }

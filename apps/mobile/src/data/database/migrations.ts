@@ -20,6 +20,8 @@ export const MIGRATIONS: string[][] = [
     'create index records_by_lookup_key on records (kind, lookup_key, profile_id, day, time_ms, id) where lookup_key is not null',
     'create index records_outbox on records (profile_id) where dirty_revision > 0',
     'create index records_with_media on records (media_ids) where media_ids is not null',
+    // Lets a habit's count be read from the index alone.
+    "create index records_done on records (kind, lookup_key, day) where data ->> '$.done'",
     'create table photos (id text primary key, status text not null)',
     'create index photos_by_status on photos (status)',
     'create table health_exports (record_id text primary key, fingerprint text)',

@@ -49,20 +49,21 @@ export async function openSession(ports: Ports, store: Store): Promise<Session> 
     });
   let client = createClient();
 
-  async function clearFilesAndTokens(): Promise<void> {
+  async function clearDeviceState(): Promise<void> {
     await tokenStorage.clear();
     await ports.photoFiles.clear();
+    await ports.reminders.clear();
     ports.sharing.clearFiles();
   }
 
   async function clearLocalData(): Promise<void> {
     client.close();
     await store.clear();
-    await clearFilesAndTokens();
+    await clearDeviceState();
   }
 
   // The iOS keychain outlives an uninstall, and the app can be killed part-way through a sign-out.
-  if (!(await store.getPreference(ACCOUNT))) await clearFilesAndTokens();
+  if (!(await store.getPreference(ACCOUNT))) await clearDeviceState();
 
   return {
     publicApi: http,

@@ -1,5 +1,7 @@
 import { type Catalog, CONTENT_CATALOG, SHOP_CATALOG } from '@bht/domain/catalog';
 import { readBundledArticles } from './bundled-articles';
+import { EXERCISE_CATALOG } from '@bht/domain/exercise';
+import { HABIT_TEMPLATE_CATALOG } from '@bht/domain/habits';
 
 export interface ServedCatalog extends Catalog {
   /** Whether staff can publish to it. */
@@ -14,5 +16,7 @@ export async function loadCatalogs(articleDirectory: string): Promise<ServedCata
       bundledItems: await readBundledArticles(articleDirectory),
     },
     { ...SHOP_CATALOG, isEditable: true },
+    { ...HABIT_TEMPLATE_CATALOG, isEditable: true },
+    { ...EXERCISE_CATALOG, isEditable: false },
   ];
 }
