@@ -5,8 +5,11 @@ export async function loadScreenParams(listRecords, { profileId, day }) {
     return id;
   }
   const recordId = await findId('bodyRecord');
+  const defId = 'goblet-squat';
+  const [liftEntry] = await listRecords('exerciseEntry', { profileId, lookupKey: defId, limit: 1 });
 
   return {
+    AddExercise: { profileId, day },
     AddFood: { profileId, day, slot: 'lunch' },
     AddProfile: {},
     AddReading: { profileId, draft: { weightKg: 70, measuredAt: `${day}T00:00:00Z` } },
@@ -18,10 +21,14 @@ export async function loadScreenParams(listRecords, { profileId, day }) {
     EditProfile: { profileId },
     EditReading: { recordId },
     Exercise: {},
+    ExerciseEntry: { entryId: liftEntry.id },
+    ExerciseProgress: { profileId, defId },
     Girth: {},
     Health: {},
     Heights: { profileId },
     Inquiries: {},
+    JumpRope: { profileId },
+    LogExercise: { profileId, day, defId },
     Meal: { mealId: await findId('meal') },
     Mood: {},
     MyMeal: {},
@@ -30,6 +37,7 @@ export async function loadScreenParams(listRecords, { profileId, day }) {
     PairedDevices: {},
     Profiles: {},
     Reading: { recordId },
+    Routine: { profileId, routineId: await findId('routine') },
     ScaleMeasure: {},
     ShopItem: { itemId: 'yoga-mat' },
     SignInAgain: {},
@@ -38,6 +46,7 @@ export async function loadScreenParams(listRecords, { profileId, day }) {
     Trend: {},
     UnclearReadings: {},
     UnknownDevice: { bleId: 'unknown' },
+    Workout: { profileId, day: liftEntry.day },
   };
 }
 

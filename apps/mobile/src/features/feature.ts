@@ -4,7 +4,7 @@ import type { Day, DayRange, Timestamp } from '@bht/domain/time';
 import type { QuantityPart } from '@bht/domain/units';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ComponentType, createContext, use } from 'react';
-import type { StoreReader, Topic } from '../data';
+import type { StoreReader, StoreWriter, Topic } from '../data';
 import type { Routes, RouteTarget, TabName } from '../navigation';
 import type { KindTone } from '../ui';
 import type { TrendMetric } from './trend-metric';
@@ -53,6 +53,8 @@ export interface TimelineSource {
   appliesToPets: boolean;
   /** False for records that belong to something of their profile, such as a habit's checks. */
   isMovable?: boolean;
+  /** Runs in the transaction of a move, to replace what the records copied from their owner. */
+  onMoved?: (writer: StoreWriter, recordIds: string[]) => Promise<void>;
   /** Everything that `loadEntries` reads. */
   topics: Topic[];
   loadEntries(

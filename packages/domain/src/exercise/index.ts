@@ -5,4 +5,5 @@ export * from './exercise-search';
 export * from './progress';
 export * from './rope';
 export * from './routine';
+export * from './starter-routines';
 export * from './totals';

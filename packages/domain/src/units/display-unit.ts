@@ -33,6 +33,8 @@ export const FOOD_UNITS = {
   oz: { symbol: 'oz', decimals: 1, factor: (KG_PER_LB * 1000) / 16 },
 } satisfies Record<string, DisplayUnit>;
 
+export const KCAL_UNIT: DisplayUnit = { symbol: 'kcal', decimals: 0 };
+
 export interface QuantityPart {
   text: string;
   symbol: string;

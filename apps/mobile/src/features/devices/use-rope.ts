@@ -1,33 +1,42 @@
-import type { RopeGoal, RopeReading } from '@bht/domain/devices';
+import type { RopeGoal } from '@bht/domain/devices';
 import { useState } from 'react';
+import { useServices } from '../../data';
 import type { DeviceFailure } from './session/device-session';
 import { useDeviceSession } from './use-device-session';
 
-export interface RopeState {
-  isConnected: boolean;
-  /** Keeps its last value after `stop` and after a failure. */
+interface RopeProgress {
+  /** Keeps its last value after a failure. */
   jumps: number;
-  /** Undefined for a rope that reports no time, whose workout the phone must time. */
-  durationSec: number | undefined;
+  /** Absent for a rope that reports no time, whose workout the phone times from `firstJumpMs`. */
+  durationSec?: number;
+  firstJumpMs?: number;
+}
+
+interface RopeState extends RopeProgress {
+  isConnected: boolean;
   failure: DeviceFailure | undefined;
-  /** Sends the rope's stop command and disconnects. Unmounting does the same. */
-  stop: () => void;
   /** Starts a new workout from zero. */
   retry: () => void;
 }
 
-/** Runs one workout, which starts when the component mounts. */
+/** Runs one workout from mount. Unmounting sends the rope's stop command and disconnects. */
 export function useRope(ropeGoal: RopeGoal): RopeState {
-  const [reading, setReading] = useState<RopeReading>();
-  const session = useDeviceSession({ kind: 'rope', ropeGoal, onReading: setReading });
+  const { clock } = useServices();
+  const [progress, setProgress] = useState<RopeProgress>({ jumps: 0 });
+  const session = useDeviceSession({
+    kind: 'rope',
+    ropeGoal,
+    onReading({ jumps, durationSec }) {
+      const jumpMs = jumps > 0 ? clock.now() : undefined;
+      setProgress(({ firstJumpMs = jumpMs }) => ({ jumps, durationSec, firstJumpMs }));
+    },
+  });
   return {
+    ...progress,
     isConnected: session.isConnected,
-    jumps: reading?.jumps ?? 0,
-    durationSec: reading?.durationSec,
     failure: session.failure,
-    stop: session.stop,
     retry() {
-      setReading(undefined);
+      setProgress({ jumps: 0 });
       session.retry();
     },
   };

@@ -1,17 +1,12 @@
 import type { Amount, Meal, MealItem, Nutrients } from '@bht/domain/diet';
-import { type DisplayUnit, formatQuantity } from '@bht/domain/units';
-import { compact } from 'es-toolkit/array';
+import { type DisplayUnit, formatQuantity, KCAL_UNIT } from '@bht/domain/units';
 import { round } from 'es-toolkit/math';
+import { joinCaption } from '../../ui/display/join-caption';
 import { t } from './strings';
 
-export const KCAL_UNIT: DisplayUnit = { symbol: 'kcal', decimals: 0 };
 /** Nutrients are in grams on every label, whatever unit the food is weighed in. */
 export const MACRO_UNIT: DisplayUnit = { symbol: 'g', decimals: 0 };
 export const CARBS_UNIT: DisplayUnit = { symbol: t('carbsUnit'), decimals: 0 };
-
-export function joinCaption(...parts: (string | false | undefined)[]): string {
-  return compact(parts).join(' · ');
-}
 
 export function formatKcal(kcal: number): string {
   return formatQuantity(kcal, KCAL_UNIT);

@@ -1,7 +1,6 @@
-import { splitQuantity } from '@bht/domain/units';
+import { KCAL_UNIT, splitQuantity } from '@bht/domain/units';
 import type { ComponentProps, ReactNode } from 'react';
 import { Stat } from '../../ui';
-import { KCAL_UNIT } from './format-diet';
 import { t } from './strings';
 
 interface KcalStatProps extends Pick<ComponentProps<typeof Stat>, 'variant'> {

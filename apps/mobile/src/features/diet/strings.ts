@@ -74,8 +74,6 @@ export const t = createTranslator({
   withoutToday: 'today not counted',
   targetLine: 'The line marks the target of {{target}}',
   emptyWeek: 'No food logged in these seven days.',
-  previousWeek: 'Previous week',
-  nextWeek: 'Next week',
   kcalTrend: 'Calorie trend',
   carbsTrend: 'Carb trend',
   mostFilling: 'Most filling meals',

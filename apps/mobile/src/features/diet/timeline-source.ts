@@ -1,8 +1,8 @@
 import { sumMeals } from '@bht/domain/diet';
-import { splitQuantity } from '@bht/domain/units';
+import { KCAL_UNIT, splitQuantity } from '@bht/domain/units';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { TimelineSource } from '../feature';
-import { KCAL_UNIT, summarizeMeal } from './format-diet';
+import { summarizeMeal } from './format-diet';
 import { loadMeals } from './meals/load-meals';
 import { t } from './strings';
 

@@ -1,6 +1,6 @@
-import type { DisplayUnit } from '@bht/domain/units';
+import { type DisplayUnit, KCAL_UNIT } from '@bht/domain/units';
 import type { TrendMetric } from '../trend-metric';
-import { KCAL_UNIT, MACRO_UNIT } from './format-diet';
+import { MACRO_UNIT } from './format-diet';
 import { loadDailyTotals } from './meals/daily-totals';
 import { t } from './strings';
 

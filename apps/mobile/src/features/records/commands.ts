@@ -1,9 +1,14 @@
 import type { Entity, EntityKind } from '@bht/domain/entities';
 import type { Services } from '../../data';
+import type { TimelineSource } from '../feature';
 
 export interface RecordSelection {
   kind: EntityKind;
   recordIds: string[];
+}
+
+interface RecordMove extends RecordSelection, Pick<TimelineSource, 'onMoved'> {
+  profileId: string;
 }
 
 interface RecordSnapshot {
@@ -32,9 +37,10 @@ export function restoreRecords(
 
 export function moveRecords(
   { store }: Services,
-  { kind, recordIds, profileId }: RecordSelection & { profileId: string },
+  { kind, recordIds, profileId, onMoved }: RecordMove,
 ): Promise<void> {
   return store.write(async (writer) => {
     for (const id of recordIds) await writer.update(kind, id, { profileId });
+    await onMoved?.(writer, recordIds);
   });
 }

@@ -3,6 +3,7 @@ import { useCommand } from '../../data';
 import { showToast } from '../../ui';
 import { deleteRecords, moveRecords, type RecordSelection, restoreRecords } from './commands';
 import { t } from './strings';
+import { useTimelineSource } from './timeline-sources';
 
 export interface RecordActionTarget extends RecordSelection {
   /** The current owner. */
@@ -25,6 +26,7 @@ export function useRecordActions({
   title,
   onDone,
 }: RecordActionTarget): RecordActions {
+  const onMoved = useTimelineSource(kind)?.onMoved;
   const undoDelete = useCommand(restoreRecords);
   const undoMove = useCommand(moveRecords);
   const remove = useCommand(deleteRecords, {
@@ -35,7 +37,7 @@ export function useRecordActions({
   });
   const move = useCommand(
     async (services, destination: Profile) => {
-      const origin = { kind, recordIds, profileId };
+      const origin = { kind, recordIds, profileId, onMoved };
       await moveRecords(services, { ...origin, profileId: destination.id });
       return origin;
     },

@@ -18,8 +18,8 @@ import {
   ScreenHeader,
   Segmented,
 } from '../../../ui';
+import { joinCaption } from '../../../ui/display/join-caption';
 import { ProfileAvatarButton, useSelection } from '../../profiles';
-import { joinCaption } from '../format-diet';
 import { t } from '../strings';
 import { WeekView } from '../week/week-view';
 import { DayView } from './day-view';

@@ -5,11 +5,11 @@ import {
   MANUAL_KCAL_PER_100G,
   type ManualFoodEntry,
 } from '@bht/domain/diet';
-import { formatRangeLimits } from '@bht/domain/units';
+import { formatRangeLimits, KCAL_UNIT } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { Column, NumberField, Row, Segmented, useFormField } from '../../../ui';
-import { KCAL_UNIT, MACRO_UNIT } from '../format-diet';
+import { MACRO_UNIT } from '../format-diet';
 import { useFoodUnit } from '../items/use-food-unit';
 import { t } from '../strings';
 

@@ -4,7 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { type Services, useCommand } from '../../../data';
 import type { OnlineProduct } from '../../../ports/food-lookup';
 import { Button, ListCard, ListRow, Notice, Row, Text } from '../../../ui';
-import { formatKcal, joinCaption } from '../format-diet';
+import { joinCaption } from '../../../ui/display/join-caption';
+import { formatKcal } from '../format-diet';
 import { t } from '../strings';
 
 interface ProductQuery {

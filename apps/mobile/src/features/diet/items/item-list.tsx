@@ -1,8 +1,9 @@
 import { getItemTotals, listServings, type MealItem } from '@bht/domain/diet';
 import { type ReactNode, useState } from 'react';
 import { ListCard, ListRow } from '../../../ui';
+import { joinCaption } from '../../../ui/display/join-caption';
 import { useItemFoods } from '../foods/queries';
-import { formatAmount, formatCarbs, joinCaption } from '../format-diet';
+import { formatAmount, formatCarbs } from '../format-diet';
 import { KcalStat } from '../kcal-stat';
 import { FoodEmoji } from './food-emoji';
 import { ItemSheet } from './item-sheet';

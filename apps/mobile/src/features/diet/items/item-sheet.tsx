@@ -8,9 +8,10 @@ import {
   QUICK_RANGE_KCAL,
   type Serving,
 } from '@bht/domain/diet';
+import { KCAL_UNIT } from '@bht/domain/units';
 import { type ReactNode, useState } from 'react';
 import { Button, Card, NumberField, Sheet } from '../../../ui';
-import { formatAmount, KCAL_UNIT, MACRO_UNIT } from '../format-diet';
+import { formatAmount, MACRO_UNIT } from '../format-diet';
 import { KcalStat } from '../kcal-stat';
 import { t } from '../strings';
 import { AmountEditor } from './amount-editor';

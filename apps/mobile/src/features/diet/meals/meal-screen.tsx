@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../data';
 import { type Routes, useNavigator } from '../../../navigation';
 import { Button, formatTimestamp, Screen, ScreenHeader } from '../../../ui';
+import { joinCaption } from '../../../ui/display/join-caption';
 import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
 import { useOwnedRecord } from '../../profiles';
 import { RecordMenuButton } from '../../records';
-import { joinCaption } from '../format-diet';
 import { t } from '../strings';
 import { MealDetails } from './meal-details';
 

@@ -1,7 +1,8 @@
 import { isValidItem, type MealItem, sumItems } from '@bht/domain/diet';
 import type { ReactNode } from 'react';
 import { Button, Column, Text, useWindowLayout } from '../../../ui';
-import { formatCarbs, joinCaption } from '../format-diet';
+import { joinCaption } from '../../../ui/display/join-caption';
+import { formatCarbs } from '../format-diet';
 import { KcalStat } from '../kcal-stat';
 import { t } from '../strings';
 import type { FoodSelection } from './use-food-selection';

@@ -1,9 +1,10 @@
 import { listInvalidFields, QUICK_CARBS_RANGE_G, QUICK_RANGE_KCAL } from '@bht/domain/diet';
+import { KCAL_UNIT } from '@bht/domain/units';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { Button, Column, describeRange, ErrorText, NumberField, Row } from '../../../ui';
-import { KCAL_UNIT, MACRO_UNIT } from '../format-diet';
+import { MACRO_UNIT } from '../format-diet';
 import { t } from '../strings';
 import { usePicker } from './picker-context';
 

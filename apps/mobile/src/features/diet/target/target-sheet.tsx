@@ -1,12 +1,12 @@
 import { DAILY_TARGET_RANGE_KCAL, dietTargetSchema } from '@bht/domain/diet';
 import type { Profile } from '@bht/domain/profiles';
+import { KCAL_UNIT } from '@bht/domain/units';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCommand } from '../../../data';
 import { Button, NumberField, Sheet, useFormField } from '../../../ui';
-import { KCAL_UNIT } from '../format-diet';
 import { t } from '../strings';
 import { saveTarget } from './commands';
 

@@ -3,7 +3,8 @@ import { type Day, getTrailingRange } from '@bht/domain/time';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import { ListCard, ListRow, SectionHeading, Stat, Text } from '../../../ui';
-import { formatItemNames, formatKcal, joinCaption } from '../format-diet';
+import { joinCaption } from '../../../ui/display/join-caption';
+import { formatItemNames, formatKcal } from '../format-diet';
 import { useMeals } from '../meals/queries';
 import { t } from '../strings';
 

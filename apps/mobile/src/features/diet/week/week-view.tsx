@@ -1,24 +1,17 @@
 import { averageNutrients } from '@bht/domain/diet';
-import { addDays, type Day, DAYS_PER_WEEK, getTrailingRange } from '@bht/domain/time';
+import { type Day, DAYS_PER_WEEK, getTrailingRange } from '@bht/domain/time';
+import { KCAL_UNIT } from '@bht/domain/units';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactNode } from 'react';
 import { useStoreQuery } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import {
-  Card,
-  Divider,
-  formatShortDay,
-  IconButton,
-  ListCard,
-  ListRow,
-  Row,
-  Text,
-} from '../../../ui';
+import { Card, Divider, ListCard, ListRow, Text } from '../../../ui';
+import { WeekBars } from '../../../ui/dates/week-bars';
+import { WeekStepper } from '../../../ui/dates/week-stepper';
+import { joinCaption } from '../../../ui/display/join-caption';
 import { useSelection } from '../../profiles';
-import { joinCaption } from '../format-diet';
+import { formatKcal } from '../format-diet';
 import { MacroRow } from '../items/macro-row';
 import { KcalStat } from '../kcal-stat';
 import { loadDailyTotals } from '../meals/daily-totals';
@@ -26,7 +19,6 @@ import { t } from '../strings';
 import { useTargetKcal } from '../target/queries';
 import { CARBS_METRIC, KCAL_METRIC } from '../trend-metrics';
 import { FillingMeals } from './filling-meals';
-import { WeekBars } from './week-bars';
 
 /** The seven days that end on the selected day. */
 export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNode {
@@ -64,31 +56,19 @@ export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNod
         {average && <MacroRow nutrients={average} />}
         <WeekBars
           range={range}
-          dailyTotals={dailyTotals}
-          targetKcal={targetKcal}
+          getValue={(barDay) => dailyTotals.find((totals) => totals.day === barDay)?.kcal}
+          unit={KCAL_UNIT}
+          emptyLabel={t('nothingYet')}
+          target={targetKcal}
           onSelect={openDay}
         />
-        <Divider />
-        <Row>
-          <IconButton
-            icon={ChevronLeft}
-            fill="tint"
-            size={32}
-            label={t('previousWeek')}
-            onPress={() => selectDay(addDays(day, -DAYS_PER_WEEK))}
-          />
-          <Text grow variant="label" align="center">
-            {formatShortDay(range.from, today)} – {formatShortDay(range.to, today)}
+        {targetKcal !== undefined && (
+          <Text variant="caption" color="muted" align="center">
+            {t('targetLine', { target: formatKcal(targetKcal) })}
           </Text>
-          <IconButton
-            icon={ChevronRight}
-            fill="tint"
-            size={32}
-            label={t('nextWeek')}
-            disabled={day === today}
-            onPress={() => selectDay(addDays(day, DAYS_PER_WEEK))}
-          />
-        </Row>
+        )}
+        <Divider />
+        <WeekStepper range={range} today={today} onSelect={selectDay} />
       </Card>
       <ListCard>
         <ListRow

@@ -1,0 +1,46 @@
+import { hasPlannedSteps } from '@bht/domain/exercise';
+import Cable from 'lucide-react-native/icons/cable';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useToday } from '../../../data';
+import { useNavigator } from '../../../navigation';
+import { Button, HEIGHT, IconButton } from '../../../ui';
+import { type ProfileDay, useDayEntries } from '../entries/queries';
+import { finishWorkout } from '../entries/workout-commands';
+import { RestTimer } from '../rest/rest-timer';
+import { t } from '../strings';
+import { useWorkoutCommand } from './use-workout-command';
+
+export function DayFooter(owner: ProfileDay): ReactNode {
+  const { open } = useNavigator();
+  const today = useToday();
+  const entries = useDayEntries(owner);
+  const finish = useWorkoutCommand(finishWorkout, t('workoutFinished'));
+  if (entries.some(hasPlannedSteps)) {
+    return (
+      <>
+        {owner.day === today && <RestTimer />}
+        <Button grow label={t('finishWorkout')} onPress={() => finish.run(owner)} />
+      </>
+    );
+  }
+  return (
+    <>
+      {owner.day === today && (
+        <IconButton
+          icon={Cable}
+          fill="tint"
+          size={HEIGHT.button}
+          label={t('smartRope')}
+          onPress={() => open('JumpRope', { profileId: owner.profileId })}
+        />
+      )}
+      <Button
+        grow
+        icon={Plus}
+        label={t('addExercise')}
+        onPress={() => open('AddExercise', owner)}
+      />
+    </>
+  );
+}

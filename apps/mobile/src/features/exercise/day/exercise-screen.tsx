@@ -1,0 +1,91 @@
+import type { Day } from '@bht/domain/time';
+import Calendar from 'lucide-react-native/icons/calendar-days';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, startTransition, useState } from 'react';
+import { useNavigator } from '../../../navigation';
+import {
+  Button,
+  CalendarSheet,
+  Column,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  ScreenHeader,
+  Segmented,
+} from '../../../ui';
+import { ProfileAvatarButton, useSelection } from '../../profiles';
+import { RoutineList } from '../routines/routine-list';
+import { t } from '../strings';
+import { WeekView } from '../week/week-view';
+import { DayFooter } from './day-footer';
+import { DayView } from './day-view';
+import { useDaySubtitle } from './use-day-subtitle';
+
+const VIEWS = ['day', 'week', 'routines'] as const;
+const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: t(value) }));
+
+export function ExerciseScreen(): ReactNode {
+  const { open } = useNavigator();
+  const { profile, day, today, selectDay } = useSelection();
+  const subtitle = useDaySubtitle(profile.id, day);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('day');
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const selectView = (nextView: typeof view): void => startTransition(() => setView(nextView));
+
+  function showDay(shownDay: Day): void {
+    selectDay(shownDay);
+    selectView('day');
+  }
+
+  const header = (
+    <ScreenHeader title={t('title')} subtitle={subtitle} actions={<ProfileAvatarButton />} />
+  );
+  if (profile.type === 'pet') {
+    return (
+      <Screen tone="exercise" header={header}>
+        <EmptyState icon={PawPrint} title={t('petTitle')} message={t('petMessage')} />
+      </Screen>
+    );
+  }
+
+  const profileId = profile.id;
+  const footer =
+    view === 'routines' ? (
+      <Button
+        grow
+        icon={Plus}
+        label={t('newRoutine')}
+        onPress={() => open('Routine', { profileId })}
+      />
+    ) : (
+      <DayFooter profileId={profileId} day={day} />
+    );
+  const routinesButton = (
+    <Button variant="tint" label={t('startRoutine')} onPress={() => selectView('routines')} />
+  );
+  return (
+    <Screen tone="exercise" header={header} footer={footer}>
+      <Row gap={8}>
+        <Column grow>
+          <Segmented label={t('view')} options={VIEW_OPTIONS} value={view} onChange={selectView} />
+        </Column>
+        <IconButton icon={Calendar} label={t('pickDay')} onPress={() => setIsCalendarOpen(true)} />
+      </Row>
+      {view === 'day' && <DayView profile={profile} day={day} emptyAction={routinesButton} />}
+      {view === 'week' && <WeekView onOpenDay={showDay} />}
+      {view === 'routines' && (
+        <RoutineList profileId={profileId} day={today} onStarted={() => showDay(today)} />
+      )}
+      {isCalendarOpen && (
+        <CalendarSheet
+          value={day}
+          today={today}
+          onSelect={view === 'week' ? selectDay : showDay}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  copyExerciseFields,
+  type ExerciseDef,
+  type ExerciseEntry,
+  type ExerciseSet,
+  hasDoneSteps,
+  resolveMet,
+} from '@bht/domain/exercise';
+import { getDay, type Timestamp } from '@bht/domain/time';
+import { differenceBy } from 'es-toolkit/array';
+import type { Services, StoreWriter } from '../../../data';
+import { findBodyWeightKg, refreshBodyWeights } from './body-weight';
+import { toStartFields } from './start-time';
+
+export type EntryWork = Pick<ExerciseEntry, 'sets' | 'durationSec' | 'jumps'>;
+
+export interface NewEntry
+  extends EntryWork, Pick<ExerciseEntry, 'profileId' | 'planned' | 'mode' | 'routineName'> {
+  def: ExerciseDef;
+  startedAt: Timestamp;
+}
+
+interface EntryEdit {
+  /** The entry as it was when the form opened. */
+  original: ExerciseEntry;
+  work: EntryWork;
+  /** Undefined leaves the day and time unchanged. */
+  startedAt?: Timestamp;
+}
+
+/** `planned` applies to each set, or to the entry if it has none. Returns the new id. */
+export async function insertEntry(
+  writer: StoreWriter,
+  { def, startedAt, planned, ...fields }: NewEntry,
+): Promise<string> {
+  const entry = { ...fields, ...copyExerciseFields(def), ...toStartFields(startedAt) };
+  return writer.create('exerciseEntry', {
+    ...entry,
+    sets: entry.sets.map((set) => ({ ...set, planned })),
+    planned: entry.sets.length === 0 ? planned : undefined,
+    met: resolveMet(entry),
+    bodyWeightKg: await findBodyWeightKg(writer, entry),
+  });
+}
+
+export function logEntry({ store }: Services, entry: NewEntry): Promise<string> {
+  return store.write((writer) => insertEntry(writer, entry));
+}
+
+function pickEdited<Value>(original: Value, edited: Value, stored: Value): Value {
+  return edited === original ? stored : edited;
+}
+
+function mergeSets(
+  original: ExerciseSet[],
+  edited: ExerciseSet[],
+  stored: ExerciseSet[],
+): ExerciseSet[] {
+  const keptSets = stored.flatMap((set) => {
+    const before = original.find(({ id }) => id === set.id);
+    const after = edited.find(({ id }) => id === set.id);
+    if (!before) return set;
+    if (!after) return [];
+    return {
+      id: set.id,
+      reps: pickEdited(before.reps, after.reps, set.reps),
+      weightKg: pickEdited(before.weightKg, after.weightKg, set.weightKg),
+      planned: pickEdited(before.planned, after.planned, set.planned),
+    };
+  });
+  return [...keptSets, ...differenceBy(edited, original, ({ id }) => id)];
+}
+
+/** Writes only what the form changed, so that what synced while it was open is kept. */
+export function editEntry(
+  { store }: Services,
+  { original, work, startedAt }: EntryEdit,
+): Promise<void> {
+  return store.write(async (writer) => {
+    const stored = await writer.find('exerciseEntry', original.id);
+    if (!stored) return;
+    const sets = mergeSets(original.sets, work.sets, stored.sets);
+    // A change between sets and a duration keeps the entry planned or done.
+    const planned = hasDoneSteps(stored) ? undefined : true;
+    const patch = {
+      sets: stored.sets.length > 0 ? sets : sets.map((set) => ({ ...set, planned })),
+      planned: sets.length === 0 ? planned : undefined,
+      durationSec: pickEdited(original.durationSec, work.durationSec, stored.durationSec),
+      jumps: pickEdited(original.jumps, work.jumps, stored.jumps),
+      ...(startedAt && toStartFields(startedAt)),
+    };
+    const met = resolveMet({ ...stored, ...patch });
+    await writer.update('exerciseEntry', stored.id, { ...patch, met });
+    const hasNewDay = startedAt !== undefined && getDay(startedAt) !== stored.date;
+    if (hasNewDay || stored.bodyWeightKg === undefined)
+      await refreshBodyWeights(writer, [stored.id]);
+  });
+}

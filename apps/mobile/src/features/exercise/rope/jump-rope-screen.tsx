@@ -1,0 +1,60 @@
+import type { RopeGoal } from '@bht/domain/devices';
+import type { RopeMode } from '@bht/domain/exercise';
+import { createTimestamp, type Timestamp } from '@bht/domain/time';
+import { type ReactNode, useState } from 'react';
+import { useServices, useToday } from '../../../data';
+import type { Routes } from '../../../navigation';
+import { ScreenHeader } from '../../../ui';
+import { useDaySubtitle } from '../day/use-day-subtitle';
+import { t } from '../strings';
+import { LiveRope } from './live-rope';
+import { RopeResultForm } from './rope-result-form';
+import { RopeSetup } from './rope-setup';
+import type { RopeResult } from './use-rope-workout';
+
+type RopeStep =
+  | { name: 'setup' }
+  | { name: 'live'; startedAt: Timestamp; goal: RopeGoal }
+  | { name: 'result'; startedAt: Timestamp; mode?: RopeMode; result?: RopeResult };
+
+export function JumpRopeScreen({ profileId }: Routes['JumpRope']): ReactNode {
+  const { clock } = useServices();
+  const subtitle = useDaySubtitle(profileId, useToday());
+  const [step, setStep] = useState<RopeStep>({ name: 'setup' });
+  const header = <ScreenHeader dismiss="close" title={t('jumpRope')} subtitle={subtitle} />;
+  const getNow = (): Timestamp => createTimestamp(clock.now());
+  const enterByHand = (): void => setStep({ name: 'result', startedAt: getNow() });
+
+  switch (step.name) {
+    case 'setup':
+      return (
+        <RopeSetup
+          header={header}
+          onStart={(goal) => setStep({ name: 'live', startedAt: getNow(), goal })}
+          onEnterByHand={enterByHand}
+        />
+      );
+    case 'live':
+      return (
+        <LiveRope
+          header={header}
+          goal={step.goal}
+          onEnd={(result) =>
+            setStep({ name: 'result', startedAt: step.startedAt, mode: step.goal.mode, result })
+          }
+          onEnterByHand={enterByHand}
+        />
+      );
+    case 'result':
+      return (
+        <RopeResultForm
+          header={header}
+          profileId={profileId}
+          startedAt={step.startedAt}
+          mode={step.mode}
+          result={step.result}
+          onRestart={() => setStep({ name: 'setup' })}
+        />
+      );
+  }
+}

@@ -1,0 +1,36 @@
+import { listStarterItems, type Routine, STARTER_ROUTINES } from '@bht/domain/exercise';
+import { type ReactNode, useState } from 'react';
+import { useEntity, useServices } from '../../../data';
+import type { Routes } from '../../../navigation';
+import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
+import { useOwnedRecord } from '../../profiles';
+import { t } from '../strings';
+import { RoutineEditor } from './routine-editor';
+
+function NewRoutine({ profileId, starterId }: Routes['Routine']): ReactNode {
+  const { generateId } = useServices();
+  const profile = useEntity('profile', profileId);
+  const [routine] = useState((): Routine => {
+    const starter = STARTER_ROUTINES.find(({ id }) => id === starterId);
+    return {
+      id: generateId(),
+      profileId,
+      name: starter ? t(`starter.${starter.id}`) : '',
+      purpose: starter?.purpose ?? 'fitness',
+      goal: '',
+      items: starter ? listStarterItems(starter, generateId) : [],
+    };
+  });
+  if (!profile) return <DeletedScreen title={t('routine')} />;
+  return <RoutineEditor isNew routine={routine} profile={profile} />;
+}
+
+function SavedRoutine({ routineId }: { routineId: string }): ReactNode {
+  const owned = useOwnedRecord('routine', routineId);
+  if (!owned) return <DeletedScreen title={t('routine')} />;
+  return <RoutineEditor routine={owned.record} profile={owned.profile} />;
+}
+
+export function RoutineScreen({ routineId, ...params }: Routes['Routine']): ReactNode {
+  return routineId ? <SavedRoutine routineId={routineId} /> : <NewRoutine {...params} />;
+}
