@@ -5,7 +5,7 @@ import type { SimulatedSystem } from '../system/simulated-system';
 import { DEFAULT_SCALE_STATE, type ScaleState } from './scale-state';
 import { createSimulatedScales } from './scales';
 import { createSimulatedRadio } from './simulated-radio';
-import { createSimulatedRope, DEFAULT_ROPE_STATE, type RopeState } from './simulated-rope';
+import { createSimulatedRopes, DEFAULT_ROPE_STATE, type RopeState } from './simulated-rope';
 import { createSimulatedTape, DEFAULT_TAPE_STATE, type TapeState } from './simulated-tape';
 
 export interface SimulatedDevices {
@@ -24,7 +24,7 @@ export function createSimulatedDevices(system: SimulatedSystem): SimulatedDevice
   const peripherals = [
     ...createSimulatedScales(scale),
     createSimulatedTape(tape),
-    createSimulatedRope(rope),
+    ...createSimulatedRopes(rope),
   ];
   const radio = createSimulatedRadio(peripherals, () => {
     if (!system.isAllowed('Bluetooth')) return 'denied';

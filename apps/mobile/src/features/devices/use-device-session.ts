@@ -14,7 +14,6 @@ interface DeviceSession extends DeviceSessionState {
   isConnected: boolean;
   /** True once any attempt has reached the device. */
   hasConnected: boolean;
-  stop: () => void;
   retry: () => void;
 }
 
@@ -34,7 +33,7 @@ export function useDeviceSession<Kind extends DeviceKind>({
   const services = useServices();
   const [state, setState] = useState<DeviceSessionState>({});
   const [hasConnected, setHasConnected] = useState(false);
-  const [attempt, setAttempt] = useState({ isStopped: false });
+  const [attemptIndex, setAttemptIndex] = useState(0);
   const handleReading = useEffectEvent(onReading);
   const getRopeGoal = useEffectEvent(() => ropeGoal);
   const pair = useCommand(pairDevice);
@@ -45,7 +44,6 @@ export function useDeviceSession<Kind extends DeviceKind>({
   });
 
   useEffect(() => {
-    if (attempt.isStopped) return undefined;
     let isOpen = true;
     const closeSession = openDeviceSession(
       services,
@@ -62,13 +60,12 @@ export function useDeviceSession<Kind extends DeviceKind>({
       isOpen = false;
       closeSession();
     };
-  }, [services, kind, attempt]);
+  }, [services, kind, attemptIndex]);
 
-  const stop = useCallback(() => setAttempt({ isStopped: true }), []);
   const retry = useCallback(() => {
     setState({});
-    setAttempt({ isStopped: false });
+    setAttemptIndex((index) => index + 1);
   }, []);
-  const isConnected = state.device !== undefined && !state.failure && !attempt.isStopped;
-  return { ...state, isConnected, hasConnected, stop, retry };
+  const isConnected = state.device !== undefined && !state.failure;
+  return { ...state, isConnected, hasConnected, retry };
 }
