@@ -7,7 +7,7 @@ import {
   type Routine,
   STARTER_ROUTINES,
 } from '@bht/domain/exercise';
-import { getDay, getIsoWeekday } from '@bht/domain/time';
+import { getAgeYears, getDay, getIsoWeekday } from '@bht/domain/time';
 import { range } from 'es-toolkit';
 import type { SampleContext, SampleGenerator, SampleRecords } from './sample-context';
 
@@ -18,6 +18,7 @@ type SampleWork = Pick<
 >;
 
 const LIFTING_WEEKDAYS = [1, 3, 5];
+const MIN_AGE_YEARS = 5;
 const PLATE_STEP_KG = 2.5;
 const ADULT_ACTIVITIES = ['brisk-walking', 'cycling', 'running', 'yoga', JUMP_ROPE_ID];
 const CHILD_ACTIVITIES = ['soccer', 'swimming', 'cycling', JUMP_ROPE_ID];
@@ -93,6 +94,7 @@ export const generateExerciseRecords: SampleGenerator = (context) => {
   let bodyWeightKg: number | undefined;
   for (const [dayIndex, date] of days.entries()) {
     bodyWeightKg = weightsByDay.get(date) ?? bodyWeightKg;
+    if (profile.birthDate && getAgeYears(profile.birthDate, date) < MIN_AGE_YEARS) continue;
     const dayWork: SampleWork[] = [];
     if (routine && LIFTING_WEEKDAYS.includes(getIsoWeekday(date)))
       dayWork.push(...createWorkout(context, routine, dayIndex / days.length));

@@ -151,13 +151,12 @@ test('the rest timer counts down from a tick and ends with a haptic', async ({
 }) => {
   await seedSquats(account, [buildPlannedSet(10), buildPlannedSet(10)]);
   const phone = await openHome();
-  await openExercise(phone);
-  await phone.tap('Rest timer');
-  await phone.tap('0:30', 'radio');
   const tickMs = Date.now();
   await phone.page.clock.setFixedTime(tickMs);
   await phone.page.reload();
   await openExercise(phone);
+  await phone.tap('Rest timer');
+  await phone.tap('0:30', 'radio');
   await findSet(phone, 1).click();
   await expect(phone.findByRole('button', 'Rest 0:30')).toBeVisible();
 

@@ -15,7 +15,7 @@ import { editEntry, logEntry } from './entries/entry-commands';
 import { loadBestSet, loadHistory } from './entries/history';
 import { finishWorkout, markAllDone, markStep } from './entries/workout-commands';
 import { changeRestDuration, REST_END_MS } from './rest/rest-commands';
-import { startRoutine } from './routines/commands';
+import { saveRoutine, startRoutine } from './routines/commands';
 
 const day = '2026-05-02';
 const NOW_MS = new Date(`${day}T18:00:00`).getTime();
@@ -76,6 +76,22 @@ describe('editing', () => {
     await markStep(phone, { entryId: original.id, setId: set.id, isDone: true });
     await editEntry(phone, { original, work: { sets: [{ ...set, reps: 8 }] } });
     expect((await findEntry(original.id)).sets).toEqual([{ id: set.id, reps: 8, weightKg: 16 }]);
+  });
+
+  test('an exercise added to a routine while its form was open is kept', async () => {
+    const buildItem = (defId) => ({ id: randomUUID(), defId, sets: 3, reps: 10 });
+    const original = {
+      id: randomUUID(),
+      profileId,
+      name: 'Push',
+      purpose: '',
+      goal: '',
+      items: [buildItem('dip')],
+    };
+    const items = [...original.items, buildItem('push-up')];
+    await saveRoutine(phone, { original, edited: { ...original, items } });
+    await saveRoutine(phone, { original, edited: { ...original, name: 'Chest' } });
+    expect(await phone.store.find('routine', original.id)).toMatchObject({ name: 'Chest', items });
   });
 
   test('planned sets that become a duration stay planned', async () => {

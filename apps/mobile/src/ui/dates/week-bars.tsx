@@ -73,7 +73,7 @@ export function WeekBars({
 }
 
 const styles = StyleSheet.create({
-  bars: { marginTop: 12, marginHorizontal: -8 },
+  bars: { marginTop: 12, marginHorizontal: -14 },
   day: { flex: 1, alignItems: 'center', gap: 2 },
   plot: {
     height: MAX_BAR_HEIGHT,

@@ -1,5 +1,4 @@
 import { hasPlannedSteps } from '@bht/domain/exercise';
-import Cable from 'lucide-react-native/icons/cable';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../data';
@@ -8,6 +7,7 @@ import { Button, HEIGHT, IconButton } from '../../../ui';
 import { type ProfileDay, useDayEntries } from '../entries/queries';
 import { finishWorkout } from '../entries/workout-commands';
 import { RestTimer } from '../rest/rest-timer';
+import { JumpRopeIcon } from '../rope/jump-rope-icon';
 import { t } from '../strings';
 import { useWorkoutCommand } from './use-workout-command';
 
@@ -28,7 +28,7 @@ export function DayFooter(owner: ProfileDay): ReactNode {
     <>
       {owner.day === today && (
         <IconButton
-          icon={Cable}
+          icon={JumpRopeIcon}
           fill="tint"
           size={HEIGHT.button}
           label={t('smartRope')}

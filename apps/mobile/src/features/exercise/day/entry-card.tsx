@@ -16,8 +16,15 @@ import { SetTiles } from './set-tiles';
 function describeEntry(entry: ExerciseEntry): string {
   const { doneCount, totalCount } = countSteps([entry]);
   const totals = doneCount > 0 && formatTotals([entry]);
-  if (entry.sets.length > 0)
-    return joinCaption(t('setProgress', { doneCount, count: totalCount }), totals);
+  if (entry.sets.length > 0) {
+    const needsLoad =
+      entry.tracking === 'weight' && entry.sets.some(({ weightKg }) => weightKg === undefined);
+    return joinCaption(
+      t('setProgress', { doneCount, count: totalCount }),
+      totals,
+      needsLoad && t('addLoadHint'),
+    );
+  }
   if (totals) return joinCaption(formatJumps(entry), totals);
   return joinCaption(formatDuration(entry.durationSec ?? 0), t('planned'));
 }

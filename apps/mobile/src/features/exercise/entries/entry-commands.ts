@@ -7,8 +7,8 @@ import {
   resolveMet,
 } from '@bht/domain/exercise';
 import { getDay, type Timestamp } from '@bht/domain/time';
-import { differenceBy } from 'es-toolkit/array';
 import type { Services, StoreWriter } from '../../../data';
+import { mergeFields, mergeItems } from '../merge-edits';
 import { findBodyWeightKg, refreshBodyWeights } from './body-weight';
 import { toStartFields } from './start-time';
 
@@ -47,30 +47,6 @@ export function logEntry({ store }: Services, entry: NewEntry): Promise<string> 
   return store.write((writer) => insertEntry(writer, entry));
 }
 
-function pickEdited<Value>(original: Value, edited: Value, stored: Value): Value {
-  return edited === original ? stored : edited;
-}
-
-function mergeSets(
-  original: ExerciseSet[],
-  edited: ExerciseSet[],
-  stored: ExerciseSet[],
-): ExerciseSet[] {
-  const keptSets = stored.flatMap((set) => {
-    const before = original.find(({ id }) => id === set.id);
-    const after = edited.find(({ id }) => id === set.id);
-    if (!before) return set;
-    if (!after) return [];
-    return {
-      id: set.id,
-      reps: pickEdited(before.reps, after.reps, set.reps),
-      weightKg: pickEdited(before.weightKg, after.weightKg, set.weightKg),
-      planned: pickEdited(before.planned, after.planned, set.planned),
-    };
-  });
-  return [...keptSets, ...differenceBy(edited, original, ({ id }) => id)];
-}
-
 /** Writes only what the form changed, so that what synced while it was open is kept. */
 export function editEntry(
   { store }: Services,
@@ -79,14 +55,15 @@ export function editEntry(
   return store.write(async (writer) => {
     const stored = await writer.find('exerciseEntry', original.id);
     if (!stored) return;
-    const sets = mergeSets(original.sets, work.sets, stored.sets);
+    const { durationSec, jumps } = mergeFields(original, work, stored);
+    const sets = mergeItems(original.sets, work.sets, stored.sets);
     // A change between sets and a duration keeps the entry planned or done.
     const planned = hasDoneSteps(stored) ? undefined : true;
     const patch = {
       sets: stored.sets.length > 0 ? sets : sets.map((set) => ({ ...set, planned })),
       planned: sets.length === 0 ? planned : undefined,
-      durationSec: pickEdited(original.durationSec, work.durationSec, stored.durationSec),
-      jumps: pickEdited(original.jumps, work.jumps, stored.jumps),
+      durationSec,
+      jumps,
       ...(startedAt && toStartFields(startedAt)),
     };
     const met = resolveMet({ ...stored, ...patch });

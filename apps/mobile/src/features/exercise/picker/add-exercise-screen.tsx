@@ -1,4 +1,3 @@
-import Cable from 'lucide-react-native/icons/cable';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useCommand, useEntities, useToday } from '../../../data';
@@ -8,6 +7,7 @@ import { useDaySubtitle } from '../day/use-day-subtitle';
 import { useShowWorkout } from '../day/use-show-workout';
 import type { ProfileDay } from '../entries/queries';
 import { EdgeScroller } from '../fields/chip-scroller';
+import { JumpRopeIcon } from '../rope/jump-rope-icon';
 import { startRoutine } from '../routines/commands';
 import { t } from '../strings';
 import { ExercisePicker } from './exercise-picker';
@@ -31,7 +31,7 @@ function Shortcuts({ profileId, day }: ProfileDay): ReactNode {
           <Button
             compact
             variant="outline"
-            icon={Cable}
+            icon={JumpRopeIcon}
             label={t('smartRope')}
             onPress={() => replace('JumpRope', { profileId })}
           />
@@ -61,6 +61,7 @@ export function AddExerciseScreen({ profileId, day }: ProfileDay): ReactNode {
       header={<ScreenHeader dismiss="close" title={t('addExercise')} subtitle={subtitle} />}
     >
       <ExercisePicker
+        canEditCustom
         profileId={profileId}
         shortcuts={<Shortcuts profileId={profileId} day={day} />}
         onPick={({ id }) => replace('LogExercise', { profileId, day, defId: id })}

@@ -14,7 +14,7 @@ const NEXT_PAGE_SIZE = 50;
 interface ExerciseListProps {
   defs: ExerciseDef[];
   onPick: (def: ExerciseDef) => void;
-  onEditCustom: (def: ExerciseDef) => void;
+  onEditCustom?: (def: ExerciseDef) => void;
 }
 
 export function ExerciseList({ defs, onPick, onEditCustom }: ExerciseListProps): ReactNode {
@@ -31,7 +31,8 @@ export function ExerciseList({ defs, onPick, onEditCustom }: ExerciseListProps):
           caption={joinCaption(def.custom && t('custom'), formatBodyParts(def.bodyParts))}
           onPress={() => onPick(def)}
           action={
-            def.custom && (
+            def.custom &&
+            onEditCustom && (
               <IconButton
                 icon={Pencil}
                 label={t('editNamed', { name: def.name })}

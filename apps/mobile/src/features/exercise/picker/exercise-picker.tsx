@@ -33,11 +33,18 @@ const BODY_PART_OPTIONS = [
 interface ExercisePickerProps {
   profileId: string;
   onPick: (def: ExerciseDef) => void;
+  /** False in a sheet, which would cover the Undo of a delete. */
+  canEditCustom?: boolean;
   /** Shown below the search box while it is empty. */
   shortcuts?: ReactNode;
 }
 
-export function ExercisePicker({ profileId, onPick, shortcuts }: ExercisePickerProps): ReactNode {
+export function ExercisePicker({
+  profileId,
+  onPick,
+  canEditCustom,
+  shortcuts,
+}: ExercisePickerProps): ReactNode {
   const { generateId } = useServices();
   const defsById = useExerciseDefs();
   const recentDefs = useRecentExercises(profileId);
@@ -111,7 +118,9 @@ export function ExercisePicker({ profileId, onPick, shortcuts }: ExercisePickerP
       <ExerciseList
         defs={listedDefs}
         onPick={onPick}
-        onEditCustom={(exercise) => setCustomForm({ exercise, isNew: false })}
+        onEditCustom={
+          canEditCustom ? (exercise) => setCustomForm({ exercise, isNew: false }) : undefined
+        }
       />
       {customForm && (
         <CustomExerciseSheet

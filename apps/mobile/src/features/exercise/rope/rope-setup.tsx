@@ -2,7 +2,6 @@ import type { RopeGoal } from '@bht/domain/devices';
 import { JUMPS_RANGE, jumpsSchema, ROPE_MODES } from '@bht/domain/exercise';
 import { requireValue } from '@bht/domain/validation';
 import { zodResolver } from '@hookform/resolvers/zod';
-import Cable from 'lucide-react-native/icons/cable';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,6 +10,7 @@ import { Button, EmptyState, Screen, Segmented, useFormField } from '../../../ui
 import { hiddenFieldSchema, typedDurationSchema } from '../fields/form-schemas';
 import { CountField, DurationField } from '../fields/number-fields';
 import { t } from '../strings';
+import { JumpRopeIcon } from './jump-rope-icon';
 
 const MODE_OPTIONS = ROPE_MODES.map((value) => ({ value, label: t(`mode.${value}`) }));
 const DEFAULT_TARGETS = { free: null, countdown: 200, timer: 120 };
@@ -51,7 +51,7 @@ export function RopeSetup({ header, onStart, onEnterByHand }: RopeSetupProps): R
         <CountField {...target} large label={t('targetJumps')} range={JUMPS_RANGE} />
       )}
       {mode === 'timer' && <DurationField {...target} large label={t('targetTime')} />}
-      <EmptyState icon={Cable} title={t(`mode.${mode}`)} message={t(`modeHint.${mode}`)} />
+      <EmptyState icon={JumpRopeIcon} title={t(`mode.${mode}`)} message={t(`modeHint.${mode}`)} />
       <Button variant="plain" label={t('enterByHand')} onPress={onEnterByHand} />
     </Screen>
   );

@@ -13,9 +13,18 @@ import { range } from 'es-toolkit/math';
 import type { Services, StoreReader } from '../../../data';
 import { insertEntry } from '../entries/entry-commands';
 import { loadHistory } from '../entries/history';
+import { mergeFields, mergeItems } from '../merge-edits';
 
-export function saveRoutine({ store }: Services, routine: Routine): Promise<void> {
-  return store.write((writer) => writer.upsert('routine', [routine]));
+/** Writes only what differs from `original`, so that what synced while the form was open is kept. */
+export function saveRoutine(
+  { store }: Services,
+  { original, edited }: { original: Routine; edited: Routine },
+): Promise<void> {
+  return store.write(async (writer) => {
+    const stored = (await writer.find('routine', original.id)) ?? original;
+    const items = mergeItems(original.items, edited.items, stored.items);
+    await writer.upsert('routine', [{ ...mergeFields(original, edited, stored), items }]);
+  });
 }
 
 async function findExerciseDef(

@@ -2,7 +2,7 @@ import { type Routine, ROUTINE_GOAL_LENGTH, ROUTINE_NAME_LENGTH } from '@bht/dom
 import type { Profile } from '@bht/domain/profiles';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
 import { Button, IconButton, Screen, ScreenHeader, TextField, useFormField } from '../../../ui';
@@ -21,6 +21,7 @@ interface RoutineEditorProps {
 }
 
 export function RoutineEditor({ routine, profile, isNew }: RoutineEditorProps): ReactNode {
+  const [original] = useState(routine);
   const form = useForm({
     resolver: zodResolver(routineFormSchema),
     defaultValues: { ...routine, items: routine.items.map(toItemFormValues) },
@@ -36,7 +37,9 @@ export function RoutineEditor({ routine, profile, isNew }: RoutineEditorProps): 
     title: routine.name,
     onDone: closeScreen,
   });
-  const submitForm = form.handleSubmit((values) => save.run({ ...values, id: routine.id }));
+  const submitForm = form.handleSubmit((values) =>
+    save.run({ original, edited: { ...values, id: routine.id } }),
+  );
 
   return (
     <Screen

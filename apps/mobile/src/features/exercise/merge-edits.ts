@@ -1,0 +1,29 @@
+import { differenceBy } from 'es-toolkit/array';
+import { pickBy } from 'es-toolkit/object';
+
+/** Applies to `stored` only the values in which `edited` differs from `original`. */
+export function mergeFields<Fields extends object>(
+  original: Fields,
+  edited: Partial<Fields>,
+  stored: Fields,
+): Fields {
+  return {
+    ...stored,
+    ...pickBy(edited, (value, name) => value !== original[name as keyof Fields]),
+  };
+}
+
+/** `mergeFields` for each item, in the edited order. It keeps both sides' additions and removals. */
+export function mergeItems<Item extends { id: string }>(
+  original: Item[],
+  edited: Item[],
+  stored: Item[],
+): Item[] {
+  const editedItems = edited.flatMap((item) => {
+    const originalItem = original.find(({ id }) => id === item.id);
+    const storedItem = stored.find(({ id }) => id === item.id);
+    if (!originalItem) return [item];
+    return storedItem ? [mergeFields(originalItem, item, storedItem)] : [];
+  });
+  return [...editedItems, ...differenceBy(stored, original, ({ id }) => id)];
+}
