@@ -25,9 +25,14 @@ export const habitSchema = z.object({
 
 export type Habit = z.infer<typeof habitSchema> & { id: string };
 
-/** A habit without `reminderDays` is due every day. It can be checked on any day, due or not. */
-export function isHabitDue({ paused, reminderDays }: Habit, day: Day): boolean {
-  return !paused && (reminderDays.length === 0 || reminderDays.includes(getIsoWeekday(day)));
+/** An empty `reminderDays` means every day. */
+export function includesWeekday({ reminderDays }: Habit, isoWeekday: number): boolean {
+  return reminderDays.length === 0 || reminderDays.includes(isoWeekday);
+}
+
+/** A habit can be checked on any day, due or not. */
+export function isHabitDue(habit: Habit, day: Day): boolean {
+  return !habit.paused && includesWeekday(habit, getIsoWeekday(day));
 }
 
 export function computeHabitCount({ initialCount = 0 }: Habit, doneCheckCount: number): number {

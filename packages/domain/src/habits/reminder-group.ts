@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { addDays, type Day, DAYS_PER_WEEK, getIsoWeekday } from '../time';
-import { type Habit, ISO_WEEKDAYS } from './habit';
+import { type Habit, includesWeekday, ISO_WEEKDAYS } from './habit';
 import type { ReminderSchedule } from './reminder-schedule';
 
 export interface RemindedHabit extends Habit {
@@ -25,8 +25,8 @@ export interface ReminderGroup {
   habits: RemindedHabit[];
 }
 
-function isDaily({ reminderDays }: Habit): boolean {
-  return ISO_WEEKDAYS.every((isoWeekday) => reminderDays.includes(isoWeekday));
+function isDaily(habit: Habit): boolean {
+  return ISO_WEEKDAYS.every((isoWeekday) => includesWeekday(habit, isoWeekday));
 }
 
 /** Daily habits are grouped apart from the others, because they need one request instead of seven. */
@@ -46,7 +46,7 @@ export function groupHabits(
 }
 
 export function listHabitsOn({ habits }: ReminderGroup, isoWeekday: number): RemindedHabit[] {
-  return habits.filter(({ reminderDays }) => reminderDays.includes(isoWeekday));
+  return habits.filter((habit) => includesWeekday(habit, isoWeekday));
 }
 
 function planWeekly(group: ReminderGroup, isoWeekdays: readonly number[]): PlannedReminder[] {

@@ -40,16 +40,12 @@ interface Allocation {
   spareCount: number;
 }
 
-export function listRemindedHabits({
-  profiles,
-  habits,
-  doneHabitIds,
-}: ReminderInput): RemindedHabit[] {
+function listRemindedHabits({ profiles, habits, doneHabitIds }: ReminderInput): RemindedHabit[] {
   return habits.flatMap((habit) => {
-    const { id, reminderTime, reminderDays, paused } = habit;
+    const { id, reminderTime, paused } = habit;
     const profile = profiles.find((candidate) => candidate.id === habit.profileId);
     if (!profile || profile.archived || profile.type === 'pet') return [];
-    if (paused || reminderTime === undefined || reminderDays.length === 0) return [];
+    if (paused || reminderTime === undefined) return [];
     return {
       ...habit,
       reminderTime,

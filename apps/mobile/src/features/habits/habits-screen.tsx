@@ -1,17 +1,37 @@
-import Sprout from 'lucide-react-native/icons/sprout';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { EmptyState, Screen, TabHeader } from '../../ui';
-import { ProfilePill } from '../profiles';
+import { useNavigator } from '../../navigation';
+import { EmptyState, IconButton, Screen, TabHeader } from '../../ui';
+import { ProfilePill, useSelection } from '../profiles';
+import { HabitList } from './list/habit-list';
 import { t } from './strings';
 
-export function HabitsEmptyState(): ReactNode {
-  return <EmptyState icon={Sprout} title={t('emptyTitle')} message={t('emptyMessage')} />;
-}
-
 export function HabitsScreen(): ReactNode {
+  const { open } = useNavigator();
+  const { profile } = useSelection();
+  const isPet = profile.type === 'pet';
+  const actions = (
+    <>
+      <ProfilePill />
+      {!isPet && (
+        <IconButton
+          icon={Plus}
+          label={t('addHabit')}
+          fill="strong"
+          tone="neutral"
+          onPress={() => open('HabitTemplates', { profileId: profile.id })}
+        />
+      )}
+    </>
+  );
   return (
-    <Screen header={<TabHeader title={t('title')} actions={<ProfilePill />} />}>
-      <HabitsEmptyState />
+    <Screen tone="habit" header={<TabHeader title={t('title')} actions={actions} />}>
+      {isPet ? (
+        <EmptyState icon={PawPrint} title={t('petTitle')} message={t('petMessage')} />
+      ) : (
+        <HabitList />
+      )}
     </Screen>
   );
 }

@@ -1,18 +1,29 @@
+import type { Day } from '@bht/domain/time';
 import type { NoParams } from '../../navigation';
 import type { Feature } from '../feature';
+import { DraftCleaner } from './entry/draft-cleaner';
+import { EditMoodScreen } from './entry/edit-mood-screen';
+import { NewMoodScreen } from './entry/new-mood-screen';
 import { MoodCard } from './mood-card';
 import { MoodScreen } from './mood-screen';
+import { moodTimelineSource } from './timeline-source';
+import { MOOD_SCORE_METRIC } from './trend-metric';
 
 export { loadDailyMoods } from './load-moods';
 
 declare module '../../navigation' {
   interface Routes {
     Mood: NoParams;
+    NewMood: { profileId: string; day: Day };
+    EditMood: { entryId: string };
   }
 }
 
 export const moodFeature: Feature = {
   name: 'mood',
-  screens: { Mood: MoodScreen },
+  screens: { Mood: MoodScreen, NewMood: NewMoodScreen, EditMood: EditMoodScreen },
   homeCards: [{ id: 'mood', section: 'grid', appliesToPets: false, Component: MoodCard }],
+  timelineSources: [moodTimelineSource],
+  trendMetrics: [MOOD_SCORE_METRIC],
+  Background: DraftCleaner,
 };

@@ -1,0 +1,66 @@
+import {
+  createHabitCheck,
+  getHabitCheckId,
+  type Habit,
+  HABIT_FORMED_COUNT,
+  isCheckableDay,
+} from '@bht/domain/habits';
+import { type Day, getLocalDay } from '@bht/domain/time';
+import type { Services } from '../../../data';
+import { loadDoneChecks, loadHabitCount } from '../load-habits';
+
+export interface CheckRequest {
+  habitIds: string[];
+  /** Defaults to the clock's day, which a screen left open past midnight may not show yet. */
+  day?: Day;
+}
+
+export interface UndoRequest extends Required<CheckRequest> {
+  /** The day on which the checks were made. It is later than `day` for a late check. */
+  checkedOn: Day;
+}
+
+export type CheckResult = { day: Day; today: Day } & (
+  | { status: 'checked'; habits: Habit[]; newlyFormedHabits: Habit[] }
+  | { status: 'alreadyDone' | 'outOfRange' | 'deleted' }
+);
+
+/** Checks those of `habitIds` that are not done yet. It never unchecks one. */
+export function checkHabits(
+  { store, clock }: Services,
+  request: CheckRequest,
+): Promise<CheckResult> {
+  const today = getLocalDay(clock.now());
+  const { habitIds, day = today } = request;
+  return store.write(async (writer): Promise<CheckResult> => {
+    const requestedHabits = await writer.list('habit', { ids: habitIds });
+    if (requestedHabits.length === 0) return { status: 'deleted', day, today };
+
+    const doneChecks = await loadDoneChecks(writer, habitIds, { from: day, to: day });
+    const habits = requestedHabits.filter(
+      ({ id }) => !doneChecks.some(({ habitId }) => habitId === id),
+    );
+    if (habits.length === 0) return { status: 'alreadyDone', day, today };
+    if (!isCheckableDay(day, today)) return { status: 'outOfRange', day, today };
+
+    await writer.upsert(
+      'habitCheck',
+      habits.map((habit) => createHabitCheck(habit, day)),
+    );
+    const counts = await Promise.all(habits.map((habit) => loadHabitCount(writer, habit)));
+    const newlyFormedHabits = habits.filter((_, index) => counts[index] === HABIT_FORMED_COUNT);
+    return { status: 'checked', day, today, habits, newlyFormedHabits };
+  });
+}
+
+export async function undoChecks(
+  { store, clock }: Services,
+  { habitIds, day, checkedOn }: UndoRequest,
+): Promise<'undone' | 'expired'> {
+  if (getLocalDay(clock.now()) !== checkedOn) return 'expired';
+  await store.write(async (writer) => {
+    for (const habitId of habitIds)
+      await writer.update('habitCheck', getHabitCheckId(habitId, day), { done: false });
+  });
+  return 'undone';
+}

@@ -1,0 +1,50 @@
+import { getHabitCheckId } from '@bht/domain/habits';
+import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactNode } from 'react';
+import { useEntity, useToday } from '../../data';
+import { type Routes, useNavigator } from '../../navigation';
+import { EmptyState, formatFullDay, ListCard, ListRow, Screen, ScreenHeader } from '../../ui';
+import { DeletedScreen } from '../../ui/feedback/deleted-screen';
+import { RecordMenuButton } from '../records';
+import { getHabitGlyph } from './habit-glyphs';
+import { useHabitProgress } from './queries';
+import { t } from './strings';
+
+/** The checks behind one row of the Records timeline. */
+export function HabitDayScreen({ profileId, day }: Routes['HabitDay']): ReactNode {
+  const { open } = useNavigator();
+  const today = useToday();
+  const profile = useEntity('profile', profileId);
+  const doneHabits = useHabitProgress({ profileId }, { from: day, to: day })
+    .filter(({ doneDays }) => doneDays.includes(day))
+    .map(({ habit }) => habit);
+  if (!profile) return <DeletedScreen title={t('habitsDone')} />;
+
+  const subtitle = t('subtitle', { name: profile.name, day: formatFullDay(day, today) });
+  return (
+    <Screen tone="habit" header={<ScreenHeader title={t('habitsDone')} subtitle={subtitle} />}>
+      {doneHabits.length === 0 ? (
+        <EmptyState icon={Sprout} title={t('nothingDoneTitle')} message={t('nothingDoneMessage')} />
+      ) : (
+        <ListCard>
+          {doneHabits.map(({ id, icon, title }) => (
+            <ListRow
+              key={id}
+              icon={getHabitGlyph(icon)}
+              title={title}
+              onPress={() => open('Habit', { habitId: id })}
+              action={
+                <RecordMenuButton
+                  kind="habitCheck"
+                  recordIds={[getHabitCheckId(id, day)]}
+                  profileId={profileId}
+                  title={t('checkOf', { title })}
+                />
+              }
+            />
+          ))}
+        </ListCard>
+      )}
+    </Screen>
+  );
+}
