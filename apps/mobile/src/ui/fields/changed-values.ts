@@ -6,5 +6,5 @@ export function pickChangedValues<Values extends object>(
   initialValues: Values,
   values: Values,
 ): Partial<Values> {
-  return pickBy(values, (value, name) => !isEqual(value, initialValues[name]));
+  return pickBy(values, (value, name) => !isEqual(value, initialValues[name as keyof Values]));
 }

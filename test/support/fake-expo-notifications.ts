@@ -1,0 +1,33 @@
+import { vi } from 'vitest';
+
+/** The part of expo-notifications that the adapter calls, written from the library's types. */
+export function createFakeExpoNotifications({ launchResponse = null, permission } = {}) {
+  const pending = new Map();
+  let lastResponse = launchResponse;
+  const library = {
+    AndroidImportance: { HIGH: 6 },
+    PermissionStatus: { GRANTED: 'granted' },
+    SchedulableTriggerInputTypes: {
+      CALENDAR: 'calendar',
+      DAILY: 'daily',
+      DATE: 'date',
+      WEEKLY: 'weekly',
+    },
+    setNotificationHandler: vi.fn(),
+    setNotificationChannelAsync: vi.fn(),
+    setNotificationCategoryAsync: vi.fn(),
+    dismissNotificationAsync: vi.fn().mockResolvedValue(),
+    dismissAllNotificationsAsync: vi.fn(),
+    getPermissionsAsync: async () => permission,
+    getAllScheduledNotificationsAsync: async () => [...pending.values()],
+    scheduleNotificationAsync: async (request) => void pending.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (identifier) => void pending.delete(identifier),
+    cancelAllScheduledNotificationsAsync: async () => pending.clear(),
+    addNotificationResponseReceivedListener: () => ({ remove: vi.fn() }),
+    getLastNotificationResponse: () => lastResponse,
+    clearLastNotificationResponse() {
+      lastResponse = null;
+    },
+  };
+  return { library, pending };
+}
