@@ -11,6 +11,13 @@ const test = base.extend({
 
 const setLocalTime = (phone, localTime) => phone.page.clock.setSystemTime(`${localTime}:00-04:00`);
 
+// The app captures `Date` at start, so it sees Playwright's clock only after a restart.
+async function restartAt(phone, localTime) {
+  await setLocalTime(phone, localTime);
+  await phone.page.reload();
+  await phone.waitForHome();
+}
+
 const pollCheckDates = (account) =>
   expect.poll(async () => (await account.listRecords('habitCheck')).map(({ date }) => date));
 
@@ -36,8 +43,7 @@ test('Habits left open at 23:59 and checked at 07:00 credits the new day', async
   phone,
   account,
 }) => {
-  await setLocalTime(phone, '2026-05-15T23:59');
-  await phone.page.reload();
+  await restartAt(phone, '2026-05-15T23:59');
   await phone.tap('Habits', 'tab');
   await expect(phone.findByRole('group', 'Morning water')).toBeVisible();
   await setLocalTime(phone, '2026-05-16T07:00');
@@ -46,7 +52,7 @@ test('Habits left open at 23:59 and checked at 07:00 credits the new day', async
 });
 
 test("Done on yesterday's notification credits yesterday", async ({ phone, account }) => {
-  await setLocalTime(phone, '2026-05-15T15:00');
+  await restartAt(phone, '2026-05-15T15:00');
   await phone.usePanel(async (panel) => {
     await phone.tap('Fire');
     const notification = panel.getByRole('group', { name: 'Delivered notification' });

@@ -5,6 +5,7 @@ export async function loadScreenParams(listRecords, { profileId, day }) {
     return id;
   }
   const recordId = await findId('bodyRecord');
+  const habitId = await findId('habit');
   const defId = 'goblet-squat';
   const [liftEntry] = await listRecords('exerciseEntry', { profileId, lookupKey: defId, limit: 1 });
 
@@ -18,12 +19,17 @@ export async function loadScreenParams(listRecords, { profileId, day }) {
     Device: { deviceId: await findId('device', {}) },
     Diet: {},
     EditGirths: { recordId: await findId('measureRecord') },
+    EditHabit: { habitId },
+    EditMood: { entryId: await findId('emotionEntry') },
     EditProfile: { profileId },
     EditReading: { recordId },
     Exercise: {},
     ExerciseEntry: { entryId: liftEntry.id },
     ExerciseProgress: { profileId, defId },
     Girth: {},
+    Habit: { habitId },
+    HabitDay: { profileId, day },
+    HabitTemplates: { profileId },
     Health: {},
     Heights: { profileId },
     Inquiries: {},
@@ -32,7 +38,10 @@ export async function loadScreenParams(listRecords, { profileId, day }) {
     Meal: { mealId: await findId('meal') },
     Mood: {},
     MyMeal: {},
+    NewHabit: { profileId, templateId: 'daily-walk' },
     NewInquiry: {},
+    NewMood: { profileId, day },
+    Notifications: {},
     PairDevice: {},
     PairedDevices: {},
     Profiles: {},

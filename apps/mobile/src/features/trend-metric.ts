@@ -32,6 +32,8 @@ export interface TrendMetric {
   isFeatured?: boolean;
   /** Adds the moving average behind the records. */
   isSmoothed?: boolean;
+  /** Breaks the line at a day without a sample. For a metric with at most one sample a day. */
+  hasDayGaps?: boolean;
   /** The kind whose earliest and latest records bound the time axis. */
   kind: EntityKind;
   /** Restricts those records to one value of the kind's `lookupField`. */

@@ -4,7 +4,7 @@ import { ProgressBar, Stat } from '../../ui';
 import type { HabitProgress } from './queries';
 import { t } from './strings';
 
-/** The text after a count: "of 66", or "times · formed" from 66 on. */
+/** The text after a count: "of 66", or "· formed" from 66 on. */
 export function formatCountSuffix(count: number): string {
   return count < HABIT_FORMED_COUNT ? t('ofTarget', { target: HABIT_FORMED_COUNT }) : t('formed');
 }

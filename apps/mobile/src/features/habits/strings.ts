@@ -23,7 +23,7 @@ export const t = createTranslator({
   doneFraction: '{{doneCount}} of {{dueCount}} done',
   encouragement: 'A habit takes about {{target}} practices. A day off never resets your count.',
   ofTarget: 'of {{target}}',
-  formed: 'times · formed',
+  formed: '· formed',
   progressLabel: '{{title}}: {{count}} of {{target}}',
   remainingCount_one: 'One more practice to go.',
   remainingCount_other: '{{count}} more practices to go.',
@@ -53,7 +53,7 @@ export const t = createTranslator({
   undone: 'Check undone',
   checkOf: 'Check of {{title}}',
   undoExpired: 'A check can be undone only on the day it was made.',
-  lateCheckHint: 'Forgot one? Tap a day of the past week to check it.',
+  lateCheckHint: 'Forgot one? Tap any day of the past week.',
 
   'category.movement': 'Movement',
   'category.food': 'Food',

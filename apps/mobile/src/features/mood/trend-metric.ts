@@ -18,6 +18,7 @@ export const MOOD_SCORE_METRIC: TrendMetric = {
   tone: 'mood',
   shape: 'line',
   appliesToPets: false,
+  hasDayGaps: true,
   kind: 'emotionEntry',
   topics: ['emotionEntry'],
   getUnit: () => SCORE_UNIT,

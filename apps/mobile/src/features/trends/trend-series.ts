@@ -48,8 +48,11 @@ export function createTrendSeries(
   const { period, history } = view;
   const toRecordPoints = (values: TrendSample[]): TrendPoint[] =>
     trimPoints(values.map(toTrendPoint), view);
+  const bucketPeriod = period ?? (metric.hasDayGaps ? 'day' : null);
   const toPoints = (values: TrendSample[]): TrendPoint[] =>
-    period ? trimPoints(averageSamples(values, period, history), view) : toRecordPoints(values);
+    bucketPeriod
+      ? trimPoints(averageSamples(values, bucketPeriod, history), view)
+      : toRecordPoints(values);
   return {
     main: toPoints(samples.main),
     secondary: samples.secondary.map(toPoints),

@@ -1,7 +1,17 @@
 import { ISO_WEEKDAYS } from '@bht/domain/habits';
 import { xor } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { Chip, Field, Row } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import {
+  Field,
+  HEIGHT,
+  RADIUS,
+  Row,
+  Text,
+  Touchable,
+  useTheme,
+  useWindowLayout,
+} from '../../../ui';
 import { formatWeekday } from '../format-habits';
 import { t } from '../strings';
 
@@ -12,19 +22,49 @@ interface WeekdayPickerProps {
 }
 
 export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): ReactNode {
+  const { colors } = useTheme();
+  const { shouldStackCards } = useWindowLayout();
   return (
     <Field label={t('days')} error={error}>
-      <Row wrap role="group" aria-label={t('days')} style={{ columnGap: 6 }}>
-        {ISO_WEEKDAYS.map((isoWeekday) => (
-          <Chip
-            key={isoWeekday}
-            role="checkbox"
-            label={formatWeekday(isoWeekday)}
-            selected={value.includes(isoWeekday)}
-            onPress={() => onChange(xor(value, [isoWeekday]).sort((left, right) => left - right))}
-          />
-        ))}
+      <Row role="group" aria-label={t('days')} style={shouldStackCards && styles.fullBleedRow}>
+        {ISO_WEEKDAYS.map((isoWeekday) => {
+          const isSelected = value.includes(isoWeekday);
+          return (
+            <Touchable
+              key={isoWeekday}
+              role="checkbox"
+              aria-checked={isSelected}
+              onPress={() => onChange(xor(value, [isoWeekday]).sort((left, right) => left - right))}
+              style={styles.target}
+            >
+              <View
+                style={[styles.tile, { backgroundColor: isSelected ? colors.strong : colors.card }]}
+              >
+                <Text
+                  adjustsFontSizeToFit
+                  numberOfLines={1}
+                  variant="smallLabel"
+                  color={isSelected ? 'on' : 'ink'}
+                >
+                  {formatWeekday(isoWeekday)}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
       </Row>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // Seven 44-point targets need 308 of a 320-point screen.
+  fullBleedRow: { marginHorizontal: -10 },
+  target: { flex: 1, paddingHorizontal: 2 },
+  tile: {
+    minHeight: HEIGHT.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.icon,
+  },
+});
