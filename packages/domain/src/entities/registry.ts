@@ -7,7 +7,6 @@ import { DIET_ENTITIES } from '../diet/entities';
 import { EXERCISE_ENTITIES } from '../exercise/entities';
 import { MOOD_ENTITIES } from '../mood/entities';
 import { HABITS_ENTITIES } from '../habits/entities';
-import { INSIGHTS_ENTITIES } from '../insights/entities';
 import { SUPPORT_ENTITIES } from '../support/entities';
 import { TRANSFER_ENTITIES } from '../transfer/entities';
 
@@ -34,7 +33,6 @@ const ENTITIES = {
   ...EXERCISE_ENTITIES,
   ...MOOD_ENTITIES,
   ...HABITS_ENTITIES,
-  ...INSIGHTS_ENTITIES,
   ...SUPPORT_ENTITIES,
   ...TRANSFER_ENTITIES,
 } satisfies Record<string, EntityDefinition>;

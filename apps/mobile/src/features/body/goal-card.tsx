@@ -8,8 +8,10 @@ import { GoalSheet } from './goal-sheet';
 import { GoalSummary } from './goal-summary';
 import { useLatestReading } from './queries';
 import { t } from './strings';
+import { useNavigator } from '../../navigation';
 
 export function GoalCard({ profile, day }: HomeCardProps): ReactNode {
+  const { open } = useNavigator();
   const units = useUnits(profile);
   const record = useLatestReading(profile.id, day);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -19,7 +21,7 @@ export function GoalCard({ profile, day }: HomeCardProps): ReactNode {
   return (
     <>
       {record && goalKg ? (
-        <Card gap={4} onPress={openSheet}>
+        <Card gap={4} onPress={() => open('Goal')}>
           <GoalSummary profile={profile} day={day} currentKg={record.weightKg} goalKg={goalKg} />
         </Card>
       ) : (

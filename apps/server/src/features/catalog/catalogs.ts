@@ -2,6 +2,7 @@ import { type Catalog, CONTENT_CATALOG, SHOP_CATALOG } from '@bht/domain/catalog
 import { readBundledArticles } from './bundled-articles';
 import { EXERCISE_CATALOG } from '@bht/domain/exercise';
 import { HABIT_TEMPLATE_CATALOG } from '@bht/domain/habits';
+import { REC_CARD_CATALOG } from '@bht/domain/insights';
 
 export interface ServedCatalog extends Catalog {
   /** Whether staff can publish to it. */
@@ -17,6 +18,7 @@ export async function loadCatalogs(articleDirectory: string): Promise<ServedCata
     },
     { ...SHOP_CATALOG, isEditable: true },
     { ...HABIT_TEMPLATE_CATALOG, isEditable: true },
+    { ...REC_CARD_CATALOG, isEditable: true },
     { ...EXERCISE_CATALOG, isEditable: false },
   ];
 }

@@ -1,0 +1,57 @@
+import { planWeightGoal } from '@bht/domain/body';
+import { getSubject } from '@bht/domain/profiles';
+import Flag from 'lucide-react-native/icons/flag';
+import { type ReactNode, useState } from 'react';
+import { Button, Card, EmptyState, formatFullDay, Screen, ScreenHeader, Text } from '../../../ui';
+import { GoalSheet, GoalSummary, useLatestReading } from '../../body';
+import type { HomeCardProps } from '../../feature';
+import { ProfileAvatarButton, useSelection } from '../../profiles';
+import { t } from '../strings';
+import { EnergyCard } from './energy-card';
+import { OwnPaceCard } from './own-pace-card';
+
+function GoalPlanCards({ profile, day }: HomeCardProps): ReactNode {
+  const currentKg = useLatestReading(profile.id, day)?.weightKg;
+  const goalKg = profile.goalWeightKg;
+  if (!currentKg || !goalKg)
+    return <EmptyState icon={Flag} title={t('noGoalTitle')} message={t('noGoalMessage')} />;
+
+  const subject = getSubject(profile, day);
+  const plan = planWeightGoal({ currentKg, goalKg }, subject);
+  return (
+    <>
+      <Card gap={4}>
+        <GoalSummary profile={profile} day={day} currentKg={currentKg} goalKg={goalKg} />
+        {'days' in plan && (
+          <Text variant="caption" color="muted">
+            {t('safePaceNote')}
+          </Text>
+        )}
+      </Card>
+      {'days' in plan && <OwnPaceCard profile={profile} day={day} plan={plan} />}
+      {subject.category === 'adult' && plan.status !== 'undated' && (
+        <EnergyCard profile={profile} day={day} />
+      )}
+    </>
+  );
+}
+
+export function GoalScreen(): ReactNode {
+  const { profile, day, today } = useSelection();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('goal')}
+          subtitle={`${profile.name} · ${formatFullDay(day, today)}`}
+          actions={<ProfileAvatarButton />}
+        />
+      }
+      footer={<Button grow label={t('editGoal')} onPress={() => setIsEditing(true)} />}
+    >
+      <GoalPlanCards profile={profile} day={day} />
+      {isEditing && <GoalSheet profile={profile} onClose={() => setIsEditing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { getTrailingRange, listDays } from '@bht/domain/time';
+import { type ReactNode, startTransition, useState } from 'react';
+import { Card, formatShortDay, Screen, ScreenHeader, Segmented, Text } from '../../../ui';
+import { useSelection, useUnits } from '../../profiles';
+import { useDailyRecords } from '../queries';
+import { t } from '../strings';
+import { AlignedStrips } from './aligned-strips';
+import { FindingStatement, WaitingStatement } from './link-statements';
+import { useLinkReport } from './use-link-report';
+
+const RANGE_OPTIONS = [7, 28, 90].map((count) => ({
+  value: count,
+  label: t('dayCount', { count }),
+}));
+
+export function LinksScreen(): ReactNode {
+  const { profile, day, today } = useSelection();
+  const [dayCount, setDayCount] = useState(28);
+  const units = useUnits(profile);
+  const records = useDailyRecords(profile.id, day, dayCount);
+  const report = useLinkReport(profile.id, day);
+  return (
+    <Screen header={<ScreenHeader title={t('links')} subtitle={profile.name} />}>
+      <Segmented
+        label={t('stripRange')}
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={(count) => startTransition(() => setDayCount(count))}
+      />
+      <Card>
+        <AlignedStrips
+          records={records}
+          days={listDays(getTrailingRange(day, dayCount))}
+          units={units}
+        />
+      </Card>
+      {report.status === 'waiting' ? (
+        <Card>
+          <WaitingStatement {...report} />
+        </Card>
+      ) : (
+        report.findings.map((finding) => (
+          <Card key={finding.factor + finding.outcome}>
+            <FindingStatement finding={finding} analyzedTo={report.analyzedTo} units={units} />
+          </Card>
+        ))
+      )}
+      <Text variant="caption" color="muted" align="center">
+        {t('linksMethod')}{' '}
+        {report.status === 'found' &&
+          t('nextLook', { day: formatShortDay(report.nextAnalysisOn, today) })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { createTranslator } from '../../ui';
+
+export const t = createTranslator({
+  weightKg: 'Weight',
+  kcal: 'Food',
+  exerciseMin: 'Exercise',
+  moodScore: 'Mood',
+  habitCount: 'Habits',
+  minutes: 'min',
+  done: 'done',
+
+  links: 'Links between records',
+  stripRange: 'Days shown',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  stripSummary_one: '{{label}}: {{min}} on one day',
+  stripSummary_other: '{{label}}: {{count}} days recorded, from {{min}} to {{max}}',
+  stripEmpty: '{{label}}: nothing recorded',
+  'finding.moodScore': 'Mood tended to be {{direction}} on days with {{factor}}',
+  'finding.nextMoodScore': 'Mood tended to be {{direction}} after days with {{factor}}',
+  'finding.kcal': 'Food energy tended to be {{direction}} on days with {{factor}}',
+  'finding.weightChangeKg':
+    'Weight tended to be {{direction}} the morning after days with {{factor}}',
+  'factor.exerciseMin': 'more exercise',
+  'factor.habitCount': 'more habits done',
+  'factor.moodScore': 'a better mood',
+  'factor.kcal': 'more kcal',
+  'factor.carbsG': 'more carbs',
+  higher: 'higher',
+  lower: 'lower',
+  groupAbove: '{{count}} days with {{factor}}',
+  groupOthers: '{{count}} other days',
+  findingNote: 'From {{count}} days up to {{day}}. A pattern, not a cause.',
+  needsDaysTitle_one: '{{count}} more day to look for links',
+  needsDaysTitle_other: '{{count}} more days to look for links',
+  needsDaysMessage:
+    'It takes 28 days with two kinds of record, such as exercise and mood, or food and weight.',
+  noLinkTitle: 'No clear link yet',
+  nextLook: 'The next look is on {{day}}.',
+  linksMethod:
+    'We look every four weeks, and allow for weekends and slow changes, so that chance is rarely taken for a pattern.',
+
+  forYou: 'For you',
+  aerobic: 'Aerobic',
+  strength: 'Strength',
+  meditation: 'Meditation',
+  'reason.bodyFatHigh': 'Body fat is above the standard band.',
+  'reason.muscleLow': 'Muscle is below the standard band.',
+  'reason.negativeMood': '{{count}} of the last 7 days felt heavier.',
+  'action.exercise': 'Add to today',
+  'action.habit': 'Start the habit',
+  'action.article': 'Read the guide',
+  anotherIdea: 'Another idea',
+  dismiss: 'Dismiss for a week',
+  dismissed: 'Hidden for a week',
+
+  review: 'Weekly review',
+  reviewCaption: 'What changed, and what to try next',
+  status: 'Health status',
+  statusNote:
+    'The latest values of the last 30 days. A scale’s estimates are a guide, not a diagnosis.',
+  childStatusNote:
+    'Judged by age and sex, never by adult limits. Their doctor can say what it means.',
+  allInBand: 'Nothing is outside its band',
+  noBands: 'No values to judge yet',
+  noBandsCaption:
+    'It takes a reading from the last 30 days, and the profile’s sex, birth date and height.',
+  abdominalRate: 'Abdominal obesity rate',
+  changes: 'What changed',
+  'aggregate.weightKg': 'Average',
+  'aggregate.kcal': 'Average of logged days',
+  'aggregate.exerciseMin': 'Total',
+  'aggregate.moodScore': 'Average score',
+  'aggregate.habitCount': 'Total',
+  weekDifference: '{{difference}} on the week before',
+  noWeekRecords: 'Nothing recorded in these 7 days',
+  noWeekRecordsCaption: 'Record from Home, and the week fills in.',
+  next: 'What to try next',
+  'keepGoing.adult':
+    'Keep up what works. If a value above stays outside its band, mention it to your doctor.',
+  'keepGoing.child': 'Active play, regular meals and enough sleep are what growing needs.',
+  'keepGoing.pet': 'Weigh at the same time of day, and tell your vet about any quick change.',
+
+  goal: 'Weight goal',
+  editGoal: 'Change goal',
+  noGoalTitle: 'No goal to plan',
+  noGoalMessage: 'A plan needs a goal and a recorded weight.',
+  safePaceNote: 'The date above is for a gentle pace, with no drastic change.',
+  ownPace: 'At your own pace',
+  'pace.unknown':
+    'It takes {{weighInCount}} weigh-ins over {{spanDays}} days or more to know your pace.',
+  'pace.steady': 'Your weight has been steady for four weeks, so there is no date yet.',
+  'pace.away':
+    'Over four weeks your weight moved {{pace}} a week away from the goal, so there is no date yet.',
+  'pace.toward': '{{count}} days at {{pace}} a week, your pace over the last four weeks.',
+  fastPace: 'That is faster than the gentle pace. There is no need to hurry.',
+  energy: 'Energy you use',
+  kcalPerDay: 'kcal a day',
+  estimated: 'estimated',
+  'energy.estimated':
+    'Learned from four weeks of weights and about {{intakeKcal}} kcal of food a day. Exercise is included.',
+  'energy.incomplete':
+    'In four weeks it takes {{dietDayCount}} days with at least two main meals logged (you have {{loggedCount}}), and {{weighInCount}} weigh-ins over {{spanDays}} days (you have {{weighedCount}}).',
+  'energy.implausible':
+    'The food and the weights do not add up, which usually means that some food was not logged.',
+  'energy.unknownBmr': 'Add sex, birth date and height to the profile to see this.',
+});

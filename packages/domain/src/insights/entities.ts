@@ -1,1 +1,0 @@
-export const INSIGHTS_ENTITIES = {} as const;
