@@ -1,5 +1,7 @@
-import { countBy } from 'es-toolkit/array';
-import { errorFunction, mean, sampleCorrelation } from 'simple-statistics';
+import { groupBy, zipWith } from 'es-toolkit/array';
+import { mean, meanBy } from 'es-toolkit/math';
+import { mapValues } from 'es-toolkit/object';
+import { errorFunction, modeFast, sampleCorrelation } from 'simple-statistics';
 import { DAYS_PER_WEEK } from '../time';
 
 export const MIN_PAIRED_DAYS = 28;
@@ -23,37 +25,42 @@ export interface Correlation {
 }
 
 function hasVariation(values: number[]): boolean {
-  return values.length - Math.max(...Object.values(countBy(values, String))) >= MIN_VARYING_DAYS;
+  const commonest = modeFast(values);
+  return values.filter((value) => value !== commonest).length >= MIN_VARYING_DAYS;
 }
 
 /** Tied values share the mean of their ranks. */
 function toRanks(values: number[]): number[] {
-  const sorted = [...values].sort((left, right) => left - right);
+  const sorted = Float64Array.from(values).sort();
   return values.map((value) => (sorted.indexOf(value) + sorted.lastIndexOf(value)) / 2);
 }
 
-/** Subtracts from each value the mean of the values whose distance in days satisfies `isInGroup`. */
-function subtractGroupMeans(
-  values: number[],
-  epochDays: number[],
-  isInGroup: (distanceDays: number) => boolean,
-): number[] {
-  const getDistance = (first: number, second: number): number =>
-    Math.abs((epochDays[first] ?? 0) - (epochDays[second] ?? 0));
-  return values.map(
-    (value, index) =>
-      value - mean(values.filter((_, other) => isInGroup(getDistance(index, other)))),
+/** Subtracts from each value the mean of those within `DETREND_RADIUS_DAYS`, with a sliding window. */
+function subtractLocalMeans(values: number[], epochDays: number[]): number[] {
+  let startIndex = 0;
+  let endIndex = 0;
+  return zipWith(values, epochDays, (value, epochDay) => {
+    while ((epochDays[startIndex] ?? Infinity) < epochDay - DETREND_RADIUS_DAYS) startIndex += 1;
+    while ((epochDays[endIndex] ?? Infinity) <= epochDay + DETREND_RADIUS_DAYS) endIndex += 1;
+    return value - mean(values.slice(startIndex, endIndex));
+  });
+}
+
+function subtractWeekdayMeans(values: number[], epochDays: number[]): number[] {
+  const entries = zipWith(values, epochDays, (value, epochDay) => ({
+    value,
+    weekday: epochDay % DAYS_PER_WEEK,
+  }));
+  const means = mapValues(
+    groupBy(entries, ({ weekday }) => weekday),
+    (group) => meanBy(group, ({ value }) => value),
   );
+  return entries.map(({ value, weekday }) => value - (means[weekday] ?? 0));
 }
 
 /** Removes slow drift and the weekly rhythm, which make unrelated series correlate. */
 function computeResiduals(values: number[], epochDays: number[]): number[] {
-  const detrended = subtractGroupMeans(
-    toRanks(values),
-    epochDays,
-    (distance) => distance <= DETREND_RADIUS_DAYS,
-  );
-  return subtractGroupMeans(detrended, epochDays, (distance) => distance % DAYS_PER_WEEK === 0);
+  return subtractWeekdayMeans(subtractLocalMeans(toRanks(values), epochDays), epochDays);
 }
 
 function computeAutocorrelation(values: number[], epochDays: number[]): number {

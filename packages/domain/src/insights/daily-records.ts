@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import type { Day, DayRange } from '../time';
 
 /** In ascending order of day. A missing day is unknown, not zero. */
@@ -28,7 +29,7 @@ export function fillRestDays(series: DailySeries, records: DailyRecords): DailyS
     ...other.keys(),
   ]);
   return new Map(
-    recordedDays
+    uniq(recordedDays)
       .filter((day) => day >= firstDay)
       .sort()
       .map((day) => [day, series.get(day) ?? 0]),

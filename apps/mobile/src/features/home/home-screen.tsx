@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CARD_GAP, Row, Screen, useWindowLayout } from '../../ui';
+import { Boundary, CARD_GAP, Row, Screen, useWindowLayout } from '../../ui';
 import { type HomeCard, useFeatures } from '../feature';
 import { useSelection } from '../profiles';
 import { HomeHeader } from './home-header';
@@ -36,12 +36,16 @@ function CardGrid(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
+  const { profile } = useSelection();
   return (
     <Screen header={<HomeHeader />}>
       <HomeWeekStrip />
       <FullWidthCards section="top" />
       <CardGrid />
-      <FullWidthCards section="bottom" />
+      {/* These are below the fold and slower to load, so the cards above do not wait for them. */}
+      <Boundary key={profile.id}>
+        <FullWidthCards section="bottom" />
+      </Boundary>
     </Screen>
   );
 }

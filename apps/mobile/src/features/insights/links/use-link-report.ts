@@ -6,42 +6,47 @@ import {
   type LinkAnalysis,
 } from '@bht/domain/insights';
 import { type Day, getTrailingRange } from '@bht/domain/time';
-import { type StoreReader, useStoreQuery } from '../../../data';
+import { useStoreQuery } from '../../../data';
 import { DAILY_KINDS, DAILY_TOPICS, loadDailyRecords } from '../queries';
 
 export type LinkReport =
   | { status: 'found'; findings: Finding[]; analyzedTo: Day; nextAnalysisOn: Day }
   | { status: 'waiting'; missingDayCount: number; nextAnalysisOn: Day };
 
-async function loadLinkReport(
-  store: StoreReader,
-  profileId: string,
-  day: Day,
-): Promise<LinkReport> {
-  const earliestRecords = await Promise.all(
-    DAILY_KINDS.map((kind) => store.findEarliest(kind, { profileId })),
-  );
-  const [firstDay = day] = earliestRecords.flatMap((record) => record?.day ?? []).sort();
-  const { analyzedTo, nextAnalysisOn } = getLinkSchedule(firstDay, day);
-  const analyzeWindow = async (to: Day): Promise<LinkAnalysis> =>
-    findLinks(await loadDailyRecords(store, profileId, getTrailingRange(to, LINK_WINDOW_DAYS)));
+function useFirstRecordDay(profileId: string): Day | null {
+  return useStoreQuery({
+    key: ['firstRecordDay', profileId],
+    topics: DAILY_KINDS,
+    load: async (store) => {
+      const records = await Promise.all(
+        DAILY_KINDS.map((kind) => store.findEarliest(kind, { profileId })),
+      );
+      return records.flatMap((record) => record?.day ?? []).sort()[0] ?? null;
+    },
+  });
+}
 
-  if (analyzedTo) {
-    const { findings, missingDayCount } = await analyzeWindow(analyzedTo);
-    if (findings.length > 0) return { status: 'found', findings, analyzedTo, nextAnalysisOn };
-    if (missingDayCount === 0) return { status: 'waiting', missingDayCount, nextAnalysisOn };
-  }
-  return {
-    status: 'waiting',
-    missingDayCount: (await analyzeWindow(day)).missingDayCount,
-    nextAnalysisOn,
-  };
+/** The analysis of the window that ends on `to`, or null without `to`. */
+function useLinkAnalysis(profileId: string, to: Day | undefined): LinkAnalysis | null {
+  return useStoreQuery({
+    key: ['linkAnalysis', profileId, to],
+    topics: DAILY_TOPICS,
+    load: async (store) =>
+      to
+        ? findLinks(
+            await loadDailyRecords(store, profileId, getTrailingRange(to, LINK_WINDOW_DAYS)),
+          )
+        : null,
+  });
 }
 
 export function useLinkReport(profileId: string, day: Day): LinkReport {
-  return useStoreQuery({
-    key: ['linkReport', profileId, day],
-    topics: DAILY_TOPICS,
-    load: (store) => loadLinkReport(store, profileId, day),
-  });
+  const { analyzedTo, nextAnalysisOn } = getLinkSchedule(useFirstRecordDay(profileId) ?? day, day);
+  const scheduled = useLinkAnalysis(profileId, analyzedTo);
+  // Only the count of missing days follows the current day; findings wait for the schedule.
+  const current = useLinkAnalysis(profileId, scheduled?.missingDayCount === 0 ? undefined : day);
+  if (analyzedTo && scheduled && scheduled.findings.length > 0) {
+    return { status: 'found', findings: scheduled.findings, analyzedTo, nextAnalysisOn };
+  }
+  return { status: 'waiting', missingDayCount: current?.missingDayCount ?? 0, nextAnalysisOn };
 }
