@@ -32,7 +32,7 @@ async function prepareProfile(
   if (heightCm === null) fields.heightsCm = {};
   else if (heightCm !== undefined && heightCm !== (current && getHeightCm(current, today))) {
     fields.heightsCm = {
-      ...((fields.heightsCm as object | undefined) ?? current?.heightsCm),
+      ...(fields.heightsCm ?? current?.heightsCm),
       [today]: heightCm,
     };
   }
