@@ -1,3 +1,5 @@
+import { BEST_SET_STATEMENTS } from './best-set-table';
+
 /** `user_version` counts the applied entries. A released entry is never edited. */
 export const MIGRATIONS: string[][] = [
   [
@@ -26,5 +28,6 @@ export const MIGRATIONS: string[][] = [
     'create index photos_by_status on photos (status)',
     'create table health_exports (record_id text primary key, fingerprint text)',
     'create table preferences (key text primary key, value text not null)',
+    ...BEST_SET_STATEMENTS,
   ],
 ];

@@ -1,5 +1,6 @@
 import type { Day } from '@bht/domain/time';
 import type { Kysely } from 'kysely';
+import type { BestSetRow } from './best-set-table';
 
 export interface RecordRow {
   kind: string;
@@ -26,6 +27,7 @@ export interface PhotoRow {
 }
 
 export interface Tables {
+  best_sets: BestSetRow;
   /** The readings that this phone mirrors to its health platform. */
   health_exports: { record_id: string; fingerprint: string | null };
   photos: PhotoRow;

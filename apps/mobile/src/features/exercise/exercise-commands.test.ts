@@ -203,6 +203,13 @@ describe('history', () => {
     expect(history).toMatchObject([{ day: '2026-04-08' }]);
   });
 
+  test('deleting the best entry makes the runner-up the best set', async () => {
+    const [bestEntry] = await listEntries();
+    await phone.store.write((writer) => writer.delete('exerciseEntry', [bestEntry.id]));
+    const bestSet = await loadBestSet(phone.store, { profileId, defId: 'goblet-squat' });
+    expect(bestSet).toEqual({ day: '2026-04-08', reps: 5, weightKg: 20 });
+  });
+
   test('the best set is the heaviest done one with the most reps', async () => {
     const bestSet = await loadBestSet(phone.store, { profileId, defId: 'goblet-squat' });
     expect(bestSet).toEqual({ day: '2026-04-01', reps: 6, weightKg: 20 });

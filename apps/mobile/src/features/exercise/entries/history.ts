@@ -1,6 +1,5 @@
 import type { ExerciseEntry, SetResult } from '@bht/domain/exercise';
 import type { Day } from '@bht/domain/time';
-import { type NotNull, sql } from 'kysely';
 import type { StoreReader } from '../../../data';
 import { HAS_DONE_STEPS } from './daily-totals';
 
@@ -37,20 +36,16 @@ export async function loadBestSet(
   { profileId, defId, to }: HistoryQuery,
   excludedEntryId = '',
 ): Promise<BestSet | null> {
-  const row = await store
-    .selectRows('exerciseEntry', { profileId, lookupKey: defId, to })
-    .crossJoin(sql`json_each(data, '$.sets')`.as('item'))
-    .where('records.id', '!=', excludedEntryId)
-    .where(sql<boolean>`item.value ->> '$.planned' is not true`)
-    .select([
-      'records.day',
-      sql<number>`item.value ->> '$.reps'`.as('reps'),
-      sql<number>`round(coalesce(item.value ->> '$.weightKg', 0), 3)`.as('weightKg'),
-    ])
-    .$narrowType<{ day: NotNull }>()
-    .orderBy('weightKg', 'desc')
+  const bestSets = store.db
+    .selectFrom('best_sets')
+    .where('profile_id', '=', profileId)
+    .where('def_id', '=', defId)
+    .where('entry_id', '!=', excludedEntryId);
+  const row = await (to ? bestSets.where('day', '<=', to) : bestSets)
+    .select(['day', 'reps', 'weight_kg as weightKg'])
+    .orderBy('weight_kg', 'desc')
     .orderBy('reps', 'desc')
-    .orderBy('records.day')
+    .orderBy('day')
     .limit(1)
     .executeTakeFirst();
   return row ?? null;

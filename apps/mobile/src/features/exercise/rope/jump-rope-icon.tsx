@@ -10,9 +10,9 @@ export const JumpRopeIcon: LucideIcon = forwardRef<Svg, LucideProps>(function Ju
   return (
     <Svg ref={ref} width={size} height={size} viewBox="0 0 24 24">
       <G fill="none" stroke={color} strokeWidth={2} strokeLinecap="round">
-        <Path d="M7 14c0-2-3-3-3-6.5C4 4 8 2 12 2s8 2 8 5.5C20 11 17 12 17 14" />
-        <Rect x={5} y={14} width={4} height={8} rx={2} />
-        <Rect x={15} y={14} width={4} height={8} rx={2} />
+        <Path d="M5 10c0 5 11 4 11 9 0 4-8 4-8 0 0-5 11-4 11-9" />
+        <Rect x={3} y={2} width={4} height={8} rx={2} />
+        <Rect x={17} y={2} width={4} height={8} rx={2} />
       </G>
     </Svg>
   );
