@@ -94,3 +94,12 @@ test('pausing a habit cancels its reminder', async ({ phone }) => {
   await phone.tap('Pause', 'switch');
   await phone.usePanel((panel) => expect(panel).toContainText('Scheduled: 0.'));
 });
+
+test('editing a habit can turn its reminder off', async ({ phone }) => {
+  await phone.tap(/^Morning water 3 of 66/);
+  await phone.tap('Edit habit');
+  await phone.tap('Remind me', 'switch');
+  await phone.tap('Save habit');
+  await expect(phone.findByRole('progressbar', 'Morning water: 3 of 66')).toBeVisible();
+  await phone.usePanel((panel) => expect(panel).toContainText('Scheduled: 0.'));
+});

@@ -12,8 +12,12 @@ export function formatScore(score: number): string {
     .join('');
 }
 
+export function getEmotionLabel(tag: EmotionTag): string {
+  return t(`tag.${tag}`);
+}
+
 export function formatTags(tags: EmotionTag[]): string {
-  return tags.map((tag) => t(`tag.${tag}`)).join(', ');
+  return tags.map(getEmotionLabel).join(', ');
 }
 
 export function formatEmojis(tags: EmotionTag[]): string {

@@ -9,6 +9,7 @@ import { MoodScreen } from './mood-screen';
 import { moodTimelineSource } from './timeline-source';
 import { MOOD_SCORE_METRIC } from './trend-metric';
 
+export { getEmotionLabel } from './format-mood';
 export { loadDailyMoods } from './load-moods';
 
 declare module '../../navigation' {

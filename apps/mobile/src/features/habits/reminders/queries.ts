@@ -1,5 +1,5 @@
 import type { Habit, ReminderPlan } from '@bht/domain/habits';
-import { usePreference, useServices, useStoreQuery } from '../../../data';
+import { useServices, useStoreQuery } from '../../../data';
 import { useSelection } from '../../profiles';
 import { formatDueDays, formatSchedule } from '../format-habits';
 import { t } from '../strings';

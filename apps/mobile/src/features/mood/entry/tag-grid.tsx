@@ -15,6 +15,7 @@ import {
   useTheme,
   useWindowLayout,
 } from '../../../ui';
+import { getEmotionLabel } from '../format-mood';
 import { t } from '../strings';
 
 interface TagTileProps {
@@ -29,7 +30,7 @@ function TagTile({ tag, isSelected, onPress }: TagTileProps): ReactNode {
   return (
     <Touchable
       role="checkbox"
-      aria-label={t(`tag.${tag}`)}
+      aria-label={getEmotionLabel(tag)}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.tile, { width: shouldStackCards ? '25%' : '20%' }]}
@@ -46,7 +47,7 @@ function TagTile({ tag, isSelected, onPress }: TagTileProps): ReactNode {
         variant="micro"
         color={isSelected ? 'strong' : 'muted'}
       >
-        {t(`tag.${tag}`)}
+        {getEmotionLabel(tag)}
       </Text>
       {isSelected && (
         <View style={styles.checkMark}>

@@ -1,6 +1,7 @@
 import { countTags, type EmotionEntry, EMOTIONS } from '@bht/domain/mood';
 import type { ReactNode } from 'react';
 import { Card, Column, ProgressBar, Row, Text } from '../../../ui';
+import { getEmotionLabel } from '../format-mood';
 import { t } from '../strings';
 
 const LISTED_TAG_COUNT = 5;
@@ -21,12 +22,12 @@ export function FrequentFeelings({ entries }: { entries: EmotionEntry[] }): Reac
           </Text>
           <Column grow gap={4}>
             <Row justify="space-between">
-              <Text variant="label">{t(`tag.${tag}`)}</Text>
+              <Text variant="label">{getEmotionLabel(tag)}</Text>
               <Text variant="caption" color="muted">
                 {t('timeCount', { count })}
               </Text>
             </Row>
-            <ProgressBar label={t(`tag.${tag}`)} fraction={count / entries.length} />
+            <ProgressBar label={getEmotionLabel(tag)} fraction={count / entries.length} />
           </Column>
         </Row>
       ))}
