@@ -2,7 +2,6 @@ import {
   copyExerciseFields,
   type ExerciseDef,
   type ExerciseEntry,
-  type ExerciseSet,
   hasDoneSteps,
   resolveMet,
 } from '@bht/domain/exercise';
