@@ -1,1 +1,13 @@
-export interface TransferPorts {}
+import type { RefObject } from 'react';
+
+export type PickedFile =
+  | { status: 'picked'; name: string; bytes: Uint8Array }
+  | { status: 'tooLarge' }
+  | { status: 'canceled' };
+
+export interface TransferPorts {
+  /** Opens the system's file picker. A file of more than `maxBytes` is not read. */
+  pickFile: (maxBytes: number) => Promise<PickedFile>;
+  /** Renders a mounted view as a PNG. */
+  captureView: (viewRef: RefObject<unknown>) => Promise<Uint8Array>;
+}

@@ -13,6 +13,7 @@ import {
   showToast,
   Text,
 } from '../../ui';
+import { SaveBackupCard } from '../transfer';
 import { deleteAccount } from './commands';
 import { describeError } from './describe-error';
 import { t } from './strings';
@@ -63,6 +64,7 @@ export function DeleteAccountScreen(): ReactNode {
         />
       }
     >
+      <SaveBackupCard variant="tint" />
       <Card>
         <Text variant="heading">{t('deletionTitle')}</Text>
         <Text color="muted">{t('deletionScope')}</Text>

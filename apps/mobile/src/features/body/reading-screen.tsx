@@ -10,6 +10,7 @@ import { Button, formatTimestamp, Screen, ScreenHeader } from '../../ui';
 import { DeletedScreen } from '../../ui/feedback/deleted-screen';
 import { useOwnedRecord } from '../profiles';
 import { RecordMenuButton, useRecordActions } from '../records';
+import { ShareIconButton } from '../transfer';
 import { ReadingDetails } from './reading-details';
 import { UNASSIGNED_READINGS } from './scale-readings';
 import { t } from './strings';
@@ -44,7 +45,12 @@ function SavedReadingScreen({
           title={t(isNew ? 'yourReading' : 'reading')}
           subtitle={formatTimestamp(record.measuredAt, today)}
           dismiss={isNew ? 'close' : 'back'}
-          actions={<RecordMenuButton {...target} onEdit={isNew ? openEditor : undefined} />}
+          actions={
+            <>
+              <ShareIconButton profile={profile} day={record.day} />
+              <RecordMenuButton {...target} onEdit={isNew ? openEditor : undefined} />
+            </>
+          }
         />
       }
       footer={

@@ -1,8 +1,9 @@
 import type { UnitSettings } from '@bht/domain/profiles';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, Suspense, useState } from 'react';
 import { useCommand, useSettings } from '../../data';
 import { Button, Column, Screen, Text } from '../../ui';
 import { ProfileFields, UnitPicker, useProfileForm } from '../profiles';
+import { RestoreButton } from '../transfer';
 import { createFirstProfile } from './create-first-profile';
 import { t } from './strings';
 
@@ -35,6 +36,9 @@ export function FirstProfileScreen(): ReactNode {
           />
         }
       />
+      <Suspense>
+        <RestoreButton />
+      </Suspense>
     </Screen>
   );
 }

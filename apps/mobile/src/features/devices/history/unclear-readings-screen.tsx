@@ -8,7 +8,7 @@ import { usePreference, useSettings, useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { EmptyState, formatTimestamp, ListRow, Screen, ScreenHeader } from '../../../ui';
 import { UNASSIGNED_READINGS } from '../../body';
-import { ListSection } from '../list-section';
+import { ListSection } from '../../../ui/layout/list-section';
 import { t } from '../strings';
 import { DateReadingSheet } from './date-reading-sheet';
 import { UNDATED_READINGS, type UndatedReading } from './undated-readings';

@@ -4,7 +4,7 @@ import { useCommand, useStoreQuery } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { Button, ListRow, Screen, ScreenHeader } from '../../../ui';
 import { DeviceFailureState } from '../device-failure-state';
-import { ListSection } from '../list-section';
+import { ListSection } from '../../../ui/layout/list-section';
 import { useAttempt } from '../use-attempt';
 import { loadDrivers } from '../session/load-drivers';
 import { t } from '../strings';

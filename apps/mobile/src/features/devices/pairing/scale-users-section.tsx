@@ -3,7 +3,7 @@ import type { Profile } from '@bht/domain/profiles';
 import { type ReactNode, useState } from 'react';
 import { useCommand } from '../../../data';
 import { ProfileRow, useActiveProfiles } from '../../profiles';
-import { ListSection } from '../list-section';
+import { ListSection } from '../../../ui/layout/list-section';
 import { t } from '../strings';
 import { saveScaleUser } from './commands';
 import { ScaleUserSheet } from './scale-user-sheet';

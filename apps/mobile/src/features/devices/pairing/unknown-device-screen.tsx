@@ -8,7 +8,7 @@ import { Button, Card, ListCard, ListRow, Screen, ScreenHeader, Text } from '../
 import { WeightEntrySheet } from '../../body';
 import { useSelection } from '../../profiles';
 import { DeviceFailureState } from '../device-failure-state';
-import { ListSection } from '../list-section';
+import { ListSection } from '../../../ui/layout/list-section';
 import { useAttempt } from '../use-attempt';
 import { loadDrivers } from '../session/load-drivers';
 import { t } from '../strings';

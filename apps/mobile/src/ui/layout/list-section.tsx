@@ -1,5 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { Column, ListCard, Text } from '../../ui';
+import { Text } from '../display/text';
+import { ListCard } from './card';
+import { Column } from './stack';
 
 /** Renders nothing while it has no rows. */
 export function ListSection({

@@ -1,0 +1,8 @@
+import type { TransferPorts } from '../ports/transfer';
+
+// Base64 and not a temporary file, so that no image of health data is left on disk.
+export const captureView: TransferPorts['captureView'] = async (viewRef) => {
+  const { captureRef } = await import('react-native-view-shot');
+  const base64 = await captureRef(viewRef, { format: 'png', result: 'base64' });
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+};

@@ -1,0 +1,69 @@
+import { getDay } from '@bht/domain/time';
+import type { ReactNode } from 'react';
+import { useCommand } from '../../../data';
+import {
+  Button,
+  ErrorText,
+  formatDay,
+  ListCard,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Sheet,
+  showToast,
+  Text,
+} from '../../../ui';
+import { joinCaption } from '../../../ui/display/join-caption';
+import { t } from '../strings';
+import { useProgress } from '../use-progress';
+import { restoreBackup, type RestorePreview } from './restore-backup';
+
+export function RestoreSheet({
+  preview: { backup, newRecordCount, replacedNames },
+  onClose,
+}: {
+  preview: RestorePreview;
+  onClose: () => void;
+}): ReactNode {
+  const { records, photoIds, missingPhotoCount, invalidRecordCount } = backup;
+  const { fraction, onProgress } = useProgress();
+  const restore = useCommand(restoreBackup, {
+    onSuccess(count) {
+      onClose();
+      showToast(t('restored', { count }));
+    },
+  });
+  return (
+    <Sheet
+      title={t('restoreBackup')}
+      subtitle={t('backupDate', { date: formatDay(getDay(backup.createdAt), 'd MMM yyyy') })}
+      onClose={onClose}
+    >
+      <ListCard>
+        <ListRow
+          title={t('backupHolds')}
+          caption={joinCaption(
+            t('recordCount', { count: records.length }),
+            t('photoCount', { count: photoIds.length }),
+          )}
+        />
+        <ListRow title={t('newToAccount')} caption={t('recordCount', { count: newRecordCount })} />
+      </ListCard>
+      <Text color="muted">{t('restoreMessage')}</Text>
+      {replacedNames.map((name) => (
+        <Notice key={name} message={t('replacesProfile', { name })} />
+      ))}
+      {missingPhotoCount > 0 && <Notice message={t('lacksPhotos', { count: missingPhotoCount })} />}
+      {invalidRecordCount > 0 && (
+        <Notice tone="danger" message={t('invalidRecords', { count: invalidRecordCount })} />
+      )}
+      {restore.isPending && <ProgressBar fraction={fraction} label={t('restoring')} />}
+      <ErrorText message={restore.error ? t('restoreFailed') : undefined} />
+      <Button
+        label={t('restore')}
+        busy={restore.isPending}
+        onPress={() => restore.run({ backup, onProgress })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,108 @@
+import { type BodyRecord, type MeasureRecord, mergeGirths } from '@bht/domain/body';
+import { type Meal, sumMeals } from '@bht/domain/diet';
+import { type ExerciseEntry, hasDoneSteps, SEC_PER_MINUTE, sumEntries } from '@bht/domain/exercise';
+import { countTags, type EmotionEntry, EMOTIONS } from '@bht/domain/mood';
+import type { DisplayUnits } from '@bht/domain/profiles';
+import type { Day } from '@bht/domain/time';
+import type { CsvKind } from '@bht/domain/transfer';
+import { formatQuantity, type QuantityPart, splitQuantity } from '@bht/domain/units';
+import { uniq } from 'es-toolkit/array';
+import type { StoreReader } from '../../../data';
+import { joinCaption } from '../../../ui/display/join-caption';
+import { loadHabitsDone } from '../../habits';
+import { getEmotionLabel } from '../../mood';
+import { listNames, t } from '../strings';
+
+const MAX_NAME_COUNT = 3;
+
+interface Summary {
+  value: QuantityPart[];
+  caption?: string;
+}
+
+export interface CardSection extends Summary {
+  kind: CsvKind;
+}
+
+function summarizeWeight(reading: BodyRecord | null, units: DisplayUnits): Summary | undefined {
+  if (!reading) return undefined;
+  const percent = reading.metrics.bodyFatPct?.toFixed(1);
+  return {
+    value: splitQuantity(reading.weightKg, units.weight),
+    caption: percent && t('bodyFat', { percent }),
+  };
+}
+
+function summarizeGirths(records: MeasureRecord[], units: DisplayUnits): Summary | undefined {
+  const girths = mergeGirths(records);
+  const count = Object.keys(girths).length;
+  if (count === 0) return undefined;
+  if (!girths.waist)
+    return { value: [{ text: String(count), symbol: t('girthCount', { count }) }] };
+  const hip = girths.hip
+    ? t('hip', { length: formatQuantity(girths.hip, units.girth) })
+    : undefined;
+  return { value: splitQuantity(girths.waist, units.girth), caption: joinCaption(t('waist'), hip) };
+}
+
+function summarizeMeals(meals: Meal[]): Summary | undefined {
+  if (meals.length === 0) return undefined;
+  const totals = sumMeals(meals);
+  const mealCount = t('mealCount', { count: meals.length });
+  if (!totals) return { value: [{ text: mealCount, symbol: '' }] };
+  const grams = totals.carbsG?.toFixed(0);
+  return {
+    value: [{ text: totals.kcal.toFixed(0), symbol: t('kcal') }],
+    caption: joinCaption(mealCount, grams && t('carbs', { grams })),
+  };
+}
+
+function summarizeExercise(entries: ExerciseEntry[]): Summary | undefined {
+  const names = uniq(entries.filter(hasDoneSteps).map(({ name }) => name));
+  if (names.length === 0) return undefined;
+  const { activeSec, kcal } = sumEntries(entries);
+  return {
+    value: [
+      { text: Math.max(1, activeSec / SEC_PER_MINUTE).toFixed(0), symbol: t('minutes') },
+      { text: kcal.toFixed(0), symbol: t('kcal') },
+    ],
+    caption: listNames(names, MAX_NAME_COUNT),
+  };
+}
+
+function summarizeMood(entries: EmotionEntry[]): Summary | undefined {
+  const tags = countTags(entries)
+    .slice(0, MAX_NAME_COUNT)
+    .map(({ tag }) => tag);
+  if (tags.length === 0) return undefined;
+  return {
+    value: [{ text: tags.map((tag) => EMOTIONS[tag].emoji).join(' '), symbol: '' }],
+    caption: tags.map(getEmotionLabel).join(', '),
+  };
+}
+
+function summarizeHabits(titles: string[]): Summary | undefined {
+  if (titles.length === 0) return undefined;
+  return {
+    value: [{ text: String(titles.length), symbol: t('done') }],
+    caption: listNames(titles, MAX_NAME_COUNT),
+  };
+}
+
+/** A section for each kind that has records on `day`. No summary reads a memo. */
+export async function loadCardSections(
+  store: StoreReader,
+  { profileId, day, units }: { profileId: string; day: Day; units: DisplayUnits },
+): Promise<CardSection[]> {
+  const filter = { profileId, from: day, to: day };
+  const [habitsDone] = await loadHabitsDone(store, profileId, filter);
+  const summaries: [CsvKind, Summary | undefined][] = [
+    ['bodyRecord', summarizeWeight(await store.findLatest('bodyRecord', filter), units)],
+    ['measureRecord', summarizeGirths(await store.list('measureRecord', filter), units)],
+    ['exerciseEntry', summarizeExercise(await store.list('exerciseEntry', filter))],
+    ['meal', summarizeMeals(await store.list('meal', filter))],
+    ['habitCheck', summarizeHabits(habitsDone?.habits.map(({ title }) => title) ?? [])],
+    ['emotionEntry', summarizeMood(await store.list('emotionEntry', filter))],
+  ];
+  return summaries.flatMap(([kind, summary]) => (summary ? { kind, ...summary } : []));
+}

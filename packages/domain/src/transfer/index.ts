@@ -1,0 +1,14 @@
+export * from './backup/backup-writer';
+export * from './backup/read-backup';
+export { CSV_KINDS, type CsvKind, writeCsv } from './export/write-csv';
+export * from './file-refusal';
+export { FILE_NAME_LENGTH, IMPORT_PAGE_SIZE } from './import-batch';
+export type { ImportRow, RowNotice, RowNotices } from './import/import-row';
+export * from './import/open-import';
+export * from './import/questions';
+export * from './import/read-rows';
+export { findMoodLevel, MOOD_LEVELS, type MoodMeaning } from './plan/mood-meanings';
+export type { DatedRecord, PlanContext, PlannedRecord } from './plan/plan-builder';
+export * from './plan/plan-import';
+export * from './time-slicing';
+export type { NamedFile } from './zip-archive';
