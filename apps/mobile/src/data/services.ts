@@ -4,12 +4,14 @@ import { openSession, type Session } from './session/session';
 import { openStore, type Store } from './store/store';
 import { syncRecords } from './sync/sync-records';
 import { createTaskLoop, type TaskLoop } from './sync/task-loop';
+import { type BatchLoad, createLoadBatcher } from './store/load-batcher';
 
 const SYNC_INTERVAL_MS = 30_000;
 
 /** The ports and the long-lived objects built on them. Commands take this as their first argument. */
 export interface Services extends Ports {
   store: Store;
+  batchLoad: BatchLoad;
   session: Session;
   recordSync: TaskLoop;
   /** Separate from `recordSync`, so that a slow upload never delays records. */
@@ -22,6 +24,7 @@ export async function createServices(ports: Ports): Promise<Services> {
   return {
     ...ports,
     store,
+    batchLoad: createLoadBatcher(),
     session,
     recordSync: createTaskLoop(
       () => syncRecords(store, session.getApi(), ports.clock),
