@@ -14,7 +14,6 @@ export const t = createTranslator({
   removeNamed: 'Remove {{name}}',
   deletedNamed: '{{name}} deleted',
   savedNamed: '{{name}} saved',
-  showMore: 'Show more',
 
   'group.strength': 'Strength',
   'group.aerobic': 'Aerobic',
@@ -41,12 +40,10 @@ export const t = createTranslator({
   stepProgress: '{{doneCount}} of {{totalCount}} done',
   atLoad: '{{sets}} at {{load}}',
 
-  view: 'View',
   day: 'Day',
   week: 'Week',
   routines: 'Routines',
   workout: 'Workout',
-  pickDay: 'Pick a day',
   dayTotals: 'Day totals',
   minutesByPart: 'Minutes by body part',
   estimated: 'estimated',

@@ -3,8 +3,16 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { useEntity, useToday } from '../../data';
 import { type Routes, useNavigator } from '../../navigation';
-import { EmptyState, formatFullDay, ListCard, ListRow, Screen, ScreenHeader } from '../../ui';
-import { DeletedScreen } from '../../ui/feedback/deleted-screen';
+import {
+  DeletedScreen,
+  EmptyState,
+  formatFullDay,
+  joinCaption,
+  ListCard,
+  ListRow,
+  Screen,
+  ScreenHeader,
+} from '../../ui';
 import { RecordMenuButton } from '../records';
 import { getHabitGlyph } from './habit-glyphs';
 import { useHabitProgress } from './queries';
@@ -20,7 +28,7 @@ export function HabitDayScreen({ profileId, day }: Routes['HabitDay']): ReactNod
     .map(({ habit }) => habit);
   if (!profile) return <DeletedScreen title={t('habitsDone')} />;
 
-  const subtitle = t('subtitle', { name: profile.name, day: formatFullDay(day, today) });
+  const subtitle = joinCaption(profile.name, formatFullDay(day, today));
   return (
     <Screen tone="habit" header={<ScreenHeader title={t('habitsDone')} subtitle={subtitle} />}>
       {doneHabits.length === 0 ? (

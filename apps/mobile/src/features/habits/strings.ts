@@ -2,7 +2,6 @@ import { createTranslator } from '../../ui/translator';
 
 export const t = createTranslator({
   title: 'Habits',
-  subtitle: '{{name}} · {{day}}',
   emptyTitle: 'No habits yet',
   emptyMessage: 'Small things, done most days, add up.',
   historyTitle: 'A habit’s history shows here',

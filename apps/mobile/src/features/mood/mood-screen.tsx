@@ -2,7 +2,15 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, startTransition, useState } from 'react';
 import { useNavigator } from '../../navigation';
-import { Button, EmptyState, formatFullDay, Screen, ScreenHeader, Segmented } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  formatFullDay,
+  joinCaption,
+  Screen,
+  ScreenHeader,
+  Segmented,
+} from '../../ui';
 import { ProfileAvatarButton, useSelection } from '../profiles';
 import { CalendarView } from './history/calendar-view';
 import { GraphView } from './history/graph-view';
@@ -27,7 +35,7 @@ export function MoodScreen(): ReactNode {
   const header = (
     <ScreenHeader
       title={t('title')}
-      subtitle={t('subtitle', { name: profile.name, time: formatFullDay(day, today) })}
+      subtitle={joinCaption(profile.name, formatFullDay(day, today))}
       actions={<ProfileAvatarButton />}
     />
   );

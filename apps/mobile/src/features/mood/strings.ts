@@ -3,7 +3,6 @@ import { createTranslator } from '../../ui/translator';
 export const t = createTranslator({
   title: 'Mood',
   prompt: 'How does today feel? Pick a face or two.',
-  subtitle: '{{name}} · {{time}}',
   petTitle: 'Mood is for people',
   petMessage: 'Switch to a person to see or add their moods.',
   addMood: 'Add mood',

@@ -6,6 +6,7 @@ import { Touchable } from '../buttons/touchable';
 import { Text } from '../display/text';
 import { Row } from '../layout/stack';
 import { useTheme } from '../theme/theme';
+import { GUTTER } from '../theme/tokens';
 import { formatDay } from './format-dates';
 
 const MAX_BAR_HEIGHT = 120;
@@ -73,7 +74,7 @@ export function WeekBars({
 }
 
 const styles = StyleSheet.create({
-  bars: { marginTop: 12, marginHorizontal: -14 },
+  bars: { marginTop: 12, marginHorizontal: -GUTTER },
   day: { flex: 1, alignItems: 'center', gap: 2 },
   plot: {
     height: MAX_BAR_HEIGHT,

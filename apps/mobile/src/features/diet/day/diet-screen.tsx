@@ -1,4 +1,3 @@
-import Calendar from 'lucide-react-native/icons/calendar-days';
 import Camera from 'lucide-react-native/icons/camera';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,18 +6,15 @@ import { type ReactNode, startTransition, useState } from 'react';
 import { useNavigator } from '../../../navigation';
 import {
   Button,
-  CalendarSheet,
-  Column,
   EmptyState,
   formatFullDay,
   HEIGHT,
   IconButton,
-  Row,
+  joinCaption,
   Screen,
   ScreenHeader,
-  Segmented,
+  ViewBar,
 } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
 import { ProfileAvatarButton, useSelection } from '../../profiles';
 import { t } from '../strings';
 import { WeekView } from '../week/week-view';
@@ -32,8 +28,7 @@ export function DietScreen(): ReactNode {
   const { open } = useNavigator();
   const { profile, day, today, selectDay } = useSelection();
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
-  const [sheet, setSheet] = useState<'calendar' | 'photo'>();
-  const closeSheet = (): void => setSheet(undefined);
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const selectView = (nextView: typeof view): void => startTransition(() => setView(nextView));
 
   const header = (
@@ -66,28 +61,27 @@ export function DietScreen(): ReactNode {
         fill="tint"
         size={HEIGHT.button}
         label={t('addPhotoMeal')}
-        onPress={() => setSheet('photo')}
+        onPress={() => setIsAddingPhoto(true)}
       />
       <Button grow icon={Plus} label={t('addFood')} onPress={() => open('AddFood', owner)} />
     </>
   );
   return (
     <Screen tone="diet" header={header} footer={footer}>
-      <Row gap={8}>
-        <Column grow>
-          <Segmented label={t('view')} options={VIEW_OPTIONS} value={view} onChange={selectView} />
-        </Column>
-        <IconButton icon={Calendar} label={t('pickDay')} onPress={() => setSheet('calendar')} />
-      </Row>
+      <ViewBar
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={selectView}
+        day={day}
+        today={today}
+        onSelectDay={selectDay}
+      />
       {view === 'day' ? (
         <DayView profile={profile} day={day} />
       ) : (
         <WeekView onDayOpened={() => selectView('day')} />
       )}
-      {sheet === 'calendar' && (
-        <CalendarSheet value={day} today={today} onSelect={selectDay} onClose={closeSheet} />
-      )}
-      {sheet === 'photo' && <PhotoMealSheet {...owner} onClose={closeSheet} />}
+      {isAddingPhoto && <PhotoMealSheet {...owner} onClose={() => setIsAddingPhoto(false)} />}
     </Screen>
   );
 }

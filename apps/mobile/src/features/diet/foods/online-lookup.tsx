@@ -3,8 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 import { type Services, useCommand } from '../../../data';
 import type { OnlineProduct } from '../../../ports/food-lookup';
-import { Button, ListCard, ListRow, Notice, Row, Text } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
+import { Button, joinCaption, ListCard, ListRow, Notice, Row, Text } from '../../../ui';
 import { formatKcal } from '../format-diet';
 import { t } from '../strings';
 

@@ -1,7 +1,6 @@
 import { getItemTotals, listServings, type MealItem } from '@bht/domain/diet';
 import { type ReactNode, useState } from 'react';
-import { ListCard, ListRow } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
+import { joinCaption, ListCard, ListRow } from '../../../ui';
 import { useItemFoods } from '../foods/queries';
 import { formatAmount, formatCarbs } from '../format-diet';
 import { KcalStat } from '../kcal-stat';

@@ -2,9 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../data';
 import { type Routes, useNavigator } from '../../../navigation';
-import { Button, formatTimestamp, Screen, ScreenHeader } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
-import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
+import {
+  Button,
+  DeletedScreen,
+  formatTimestamp,
+  joinCaption,
+  Screen,
+  ScreenHeader,
+} from '../../../ui';
 import { useOwnedRecord } from '../../profiles';
 import { RecordMenuButton } from '../../records';
 import { t } from '../strings';

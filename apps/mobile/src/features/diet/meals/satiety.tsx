@@ -1,7 +1,7 @@
 import { type Satiety, SATIETY_LEVELS } from '@bht/domain/diet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, RADIUS, Row, Text, Touchable, useTheme } from '../../../ui';
+import { LevelPicker, RADIUS, Row, Text, useTheme } from '../../../ui';
 import { t } from '../strings';
 
 function describeSatiety(value: Satiety | undefined): string {
@@ -42,45 +42,19 @@ interface SatietyCardProps {
 }
 
 export function SatietyCard({ value, onChange }: SatietyCardProps): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Card gap={12}>
-      <Row justify="space-between">
-        <Text variant="row">{t('satiety')}</Text>
-        <Text variant="label" color={value ? 'strong' : 'muted'}>
-          {describeSatiety(value)}
-        </Text>
-      </Row>
-      <Row role="radiogroup" aria-label={t('satiety')} gap={6}>
-        {SATIETY_LEVELS.map((level) => {
-          const isSelected = level === value;
-          return (
-            <Touchable
-              key={level}
-              role="radio"
-              aria-checked={isSelected}
-              aria-label={`${level}, ${describeSatiety(level)}`}
-              onPress={() => onChange(isSelected ? undefined : level)}
-              style={[styles.tile, { backgroundColor: isSelected ? colors.strong : colors.tint }]}
-            >
-              <Text variant="row" color={isSelected ? 'on' : 'strong'}>
-                {level}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Row>
-    </Card>
+    <LevelPicker
+      label={t('satiety')}
+      levels={SATIETY_LEVELS}
+      value={value}
+      placeholder={t('notRated')}
+      describeLevel={describeSatiety}
+      getAccessibleName={(level) => `${level}, ${describeSatiety(level)}`}
+      onSelect={(level) => onChange(level === value ? undefined : level)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   dot: { width: 9, height: 9, borderRadius: RADIUS.full },
-  tile: {
-    flex: 1,
-    minHeight: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.tile,
-  },
 });

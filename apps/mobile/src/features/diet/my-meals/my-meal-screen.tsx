@@ -22,9 +22,9 @@ import {
   showToast,
   Text,
   TextField,
+  useDiscardGuard,
   useFormField,
 } from '../../../ui';
-import { useDiscardGuard } from '../../../ui/feedback/discard-guard';
 import { useDeleteWithUndo } from '../foods/use-delete-with-undo';
 import { formatCarbs } from '../format-diet';
 import { ItemList } from '../items/item-list';

@@ -5,9 +5,14 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, startTransition, useState } from 'react';
 import { useEntity, useServices, useToday } from '../../../data';
 import type { Routes } from '../../../navigation';
-import { formatTimestamp, IconButton, Screen, ScreenHeader } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
-import { useDiscardGuard } from '../../../ui/feedback/discard-guard';
+import {
+  formatTimestamp,
+  IconButton,
+  joinCaption,
+  Screen,
+  ScreenHeader,
+  useDiscardGuard,
+} from '../../../ui';
 import type { Portion } from '../meals/log-commands';
 import { MealTimeSheet } from '../meals/meal-time-sheet';
 import { useRecentMeals } from '../meals/queries';

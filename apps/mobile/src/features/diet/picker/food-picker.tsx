@@ -1,13 +1,15 @@
 import type { Food, MealSlot } from '@bht/domain/diet';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useCommand } from '../../../data';
+import { IconButton, SearchField } from '../../../ui';
 import { findFoodByBarcode } from '../foods/commands';
 import { FoodFormSheet, type FoodFormSubject } from '../foods/food-form-sheet';
 import { useFoodUnit } from '../items/use-food-unit';
+import { t } from '../strings';
 import { PickerContext } from './picker-context';
 import { PickerLists } from './picker-lists';
 import { ScannerCard } from './scanner-card';
-import { SearchBar } from './search-bar';
 import type { FoodSelection } from './use-food-selection';
 import { usePickerFoods } from './use-picker-foods';
 
@@ -65,11 +67,17 @@ export function FoodPicker({
         <ScannerCard onBarcode={findBarcode.run} onClose={() => setIsScanning(false)} />
       ) : (
         <>
-          <SearchBar
-            value={searchText}
-            onChange={setSearchText}
-            onScan={() => setIsScanning(true)}
-          />
+          <SearchField label={t('search')} value={searchText} onChange={setSearchText}>
+            {searchText === '' && (
+              <IconButton
+                icon={ScanBarcode}
+                fill="strong"
+                size={48}
+                label={t('scanBarcode')}
+                onPress={() => setIsScanning(true)}
+              />
+            )}
+          </SearchField>
           <PickerLists search={search} />
         </>
       )}

@@ -1,7 +1,6 @@
 import { isValidItem, type MealItem, sumItems } from '@bht/domain/diet';
 import type { ReactNode } from 'react';
-import { Button, Column, Text, useWindowLayout } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
+import { Button, Column, joinCaption, Text, useWindowLayout } from '../../../ui';
 import { formatCarbs } from '../format-diet';
 import { KcalStat } from '../kcal-stat';
 import { t } from '../strings';

@@ -6,10 +6,7 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactNode } from 'react';
 import { useStoreQuery } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import { Card, Divider, ListCard, ListRow, Text } from '../../../ui';
-import { WeekBars } from '../../../ui/dates/week-bars';
-import { WeekStepper } from '../../../ui/dates/week-stepper';
-import { joinCaption } from '../../../ui/display/join-caption';
+import { joinCaption, ListCard, ListRow, Text, WeekCard } from '../../../ui';
 import { useSelection } from '../../profiles';
 import { formatKcal } from '../format-diet';
 import { MacroRow } from '../items/macro-row';
@@ -48,28 +45,25 @@ export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNod
 
   return (
     <>
-      <Card role="group" aria-label={t('week')}>
+      <WeekCard
+        range={range}
+        today={today}
+        getValue={(barDay) => dailyTotals.find((totals) => totals.day === barDay)?.kcal}
+        unit={KCAL_UNIT}
+        emptyLabel={t('nothingYet')}
+        target={targetKcal}
+        caption={
+          targetKcal === undefined ? undefined : t('targetLine', { target: formatKcal(targetKcal) })
+        }
+        onSelect={openDay}
+        onChangeWeek={selectDay}
+      >
         <Text variant="caption" color="muted">
           {average ? averageCaption : t('emptyWeek')}
         </Text>
         <KcalStat variant="display" kcal={average?.kcal} />
         {average && <MacroRow nutrients={average} />}
-        <WeekBars
-          range={range}
-          getValue={(barDay) => dailyTotals.find((totals) => totals.day === barDay)?.kcal}
-          unit={KCAL_UNIT}
-          emptyLabel={t('nothingYet')}
-          target={targetKcal}
-          onSelect={openDay}
-        />
-        {targetKcal !== undefined && (
-          <Text variant="caption" color="muted" align="center">
-            {t('targetLine', { target: formatKcal(targetKcal) })}
-          </Text>
-        )}
-        <Divider />
-        <WeekStepper range={range} today={today} onSelect={selectDay} />
-      </Card>
+      </WeekCard>
       <ListCard>
         <ListRow
           icon={ChartColumn}

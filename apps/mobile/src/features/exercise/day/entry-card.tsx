@@ -6,8 +6,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useCommand } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import { Button, Card, HEIGHT, Icon, IconButton, Row, Text, Touchable } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
+import {
+  Button,
+  Card,
+  HEIGHT,
+  Icon,
+  IconButton,
+  joinCaption,
+  Row,
+  Text,
+  Touchable,
+} from '../../../ui';
 import { markStep, repeatLastSet } from '../entries/workout-commands';
 import { formatDuration, formatJumps, formatTotals } from '../format-exercise';
 import { t } from '../strings';

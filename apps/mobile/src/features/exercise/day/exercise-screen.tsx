@@ -1,20 +1,9 @@
 import type { Day } from '@bht/domain/time';
-import Calendar from 'lucide-react-native/icons/calendar-days';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, startTransition, useState } from 'react';
 import { useNavigator } from '../../../navigation';
-import {
-  Button,
-  CalendarSheet,
-  Column,
-  EmptyState,
-  IconButton,
-  Row,
-  Screen,
-  ScreenHeader,
-  Segmented,
-} from '../../../ui';
+import { Button, EmptyState, Screen, ScreenHeader, ViewBar } from '../../../ui';
 import { ProfileAvatarButton, useSelection } from '../../profiles';
 import { RoutineList } from '../routines/routine-list';
 import { t } from '../strings';
@@ -31,7 +20,6 @@ export function ExerciseScreen(): ReactNode {
   const { profile, day, today, selectDay } = useSelection();
   const subtitle = useDaySubtitle(profile.id, day);
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const selectView = (nextView: typeof view): void => startTransition(() => setView(nextView));
 
   function showDay(shownDay: Day): void {
@@ -67,24 +55,18 @@ export function ExerciseScreen(): ReactNode {
   );
   return (
     <Screen tone="exercise" header={header} footer={footer}>
-      <Row gap={8}>
-        <Column grow>
-          <Segmented label={t('view')} options={VIEW_OPTIONS} value={view} onChange={selectView} />
-        </Column>
-        <IconButton icon={Calendar} label={t('pickDay')} onPress={() => setIsCalendarOpen(true)} />
-      </Row>
+      <ViewBar
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={selectView}
+        day={day}
+        today={today}
+        onSelectDay={view === 'week' ? selectDay : showDay}
+      />
       {view === 'day' && <DayView profile={profile} day={day} emptyAction={routinesButton} />}
       {view === 'week' && <WeekView onOpenDay={showDay} />}
       {view === 'routines' && (
         <RoutineList profileId={profileId} day={today} onStarted={() => showDay(today)} />
-      )}
-      {isCalendarOpen && (
-        <CalendarSheet
-          value={day}
-          today={today}
-          onSelect={view === 'week' ? selectDay : showDay}
-          onClose={() => setIsCalendarOpen(false)}
-        />
       )}
     </Screen>
   );

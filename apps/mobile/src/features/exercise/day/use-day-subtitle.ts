@@ -1,7 +1,6 @@
 import type { Day } from '@bht/domain/time';
 import { useEntities, useToday } from '../../../data';
-import { formatFullDay } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
+import { formatFullDay, joinCaption } from '../../../ui';
 
 /** "Maya · Today, Fri 15 May". */
 export function useDaySubtitle(profileId: string, day: Day): string {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useEntity } from '../../../data';
-import { Screen, ScreenHeader } from '../../../ui';
-import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
+import { DeletedScreen, Screen, ScreenHeader } from '../../../ui';
 import { type ProfileDay, useDayEntries } from '../entries/queries';
 import { t } from '../strings';
 import { DayFooter } from './day-footer';

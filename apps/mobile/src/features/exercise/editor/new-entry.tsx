@@ -5,8 +5,15 @@ import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import { type ReactNode, useState } from 'react';
 import { useServices, useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import { Button, formatShortDay, ListCard, ListRow, Screen, ScreenHeader } from '../../../ui';
-import { useDiscardGuard } from '../../../ui/feedback/discard-guard';
+import {
+  Button,
+  formatShortDay,
+  ListCard,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  useDiscardGuard,
+} from '../../../ui';
 import { useUnits } from '../../profiles';
 import { useDaySubtitle } from '../day/use-day-subtitle';
 import { useShowWorkout } from '../day/use-show-workout';

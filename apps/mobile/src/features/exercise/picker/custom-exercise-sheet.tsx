@@ -18,6 +18,7 @@ import { useCommand } from '../../../data';
 import {
   Button,
   Chip,
+  DiscardSheet,
   Field,
   NumberField,
   Row,
@@ -27,7 +28,6 @@ import {
   TextField,
   useFormField,
 } from '../../../ui';
-import { DiscardSheet } from '../../../ui/feedback/discard-guard';
 import { deleteRecords, restoreRecords } from '../../records';
 import { t } from '../strings';
 import { saveCustomExercise } from './commands';

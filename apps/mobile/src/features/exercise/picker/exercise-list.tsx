@@ -1,15 +1,13 @@
 import type { ExerciseDef } from '@bht/domain/exercise';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
-import { Button, EmptyState, IconButton, ListCard, ListRow } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
+import type { ReactNode } from 'react';
+import { EmptyState, IconButton, joinCaption, ListRow, PagedListCard } from '../../../ui';
 import { formatBodyParts } from '../format-exercise';
 import { GROUP_ICONS } from '../group-icons';
 import { t } from '../strings';
 
 const FIRST_PAGE_SIZE = 20;
-const NEXT_PAGE_SIZE = 50;
 
 interface ExerciseListProps {
   defs: ExerciseDef[];
@@ -18,12 +16,14 @@ interface ExerciseListProps {
 }
 
 export function ExerciseList({ defs, onPick, onEditCustom }: ExerciseListProps): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   if (defs.length === 0)
     return <EmptyState icon={Search} title={t('noMatchTitle')} message={t('noMatchMessage')} />;
   return (
-    <ListCard role="group" aria-label={t('exercises')}>
-      {defs.slice(0, visibleCount).map((def) => (
+    <PagedListCard
+      label={t('exercises')}
+      items={defs}
+      firstPageSize={FIRST_PAGE_SIZE}
+      renderItem={(def) => (
         <ListRow
           key={def.id}
           icon={GROUP_ICONS[def.group]}
@@ -41,14 +41,7 @@ export function ExerciseList({ defs, onPick, onEditCustom }: ExerciseListProps):
             )
           }
         />
-      ))}
-      {defs.length > visibleCount && (
-        <Button
-          variant="plain"
-          label={t('showMore')}
-          onPress={() => setVisibleCount(visibleCount + NEXT_PAGE_SIZE)}
-        />
       )}
-    </ListCard>
+    />
   );
 }

@@ -11,10 +11,9 @@ import {
 } from '@bht/domain/exercise';
 import { union } from 'es-toolkit/array';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useServices } from '../../../data';
-import { Column, IconButton, Input, Row, Segmented } from '../../../ui';
+import { IconButton, SearchField, Segmented } from '../../../ui';
 import { ChipScroller } from '../fields/chip-scroller';
 import { t } from '../strings';
 import { CustomExerciseSheet } from './custom-exercise-sheet';
@@ -76,20 +75,7 @@ export function ExercisePicker({
 
   return (
     <>
-      <Row gap={8}>
-        <Column grow>
-          <Input
-            selectTextOnFocus={isSearching}
-            autoCorrect={false}
-            clearButtonMode="while-editing"
-            enterKeyHint="search"
-            icon={Search}
-            label={t('search')}
-            placeholder={t('search')}
-            value={query}
-            onChange={setQuery}
-          />
-        </Column>
+      <SearchField label={t('search')} value={query} onChange={setQuery}>
         <IconButton
           icon={Plus}
           fill="strong"
@@ -97,7 +83,7 @@ export function ExercisePicker({
           label={t('createExercise')}
           onPress={createCustomExercise}
         />
-      </Row>
+      </SearchField>
       {!isSearching && (
         <>
           {shortcuts}

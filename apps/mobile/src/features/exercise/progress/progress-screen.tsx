@@ -7,16 +7,16 @@ import { useEntity, useToday } from '../../../data';
 import { type Routes, useNavigator } from '../../../navigation';
 import {
   Button,
+  DeletedScreen,
   EmptyState,
   formatRelativeDay,
+  joinCaption,
   ListCard,
   ListRow,
   Screen,
   ScreenHeader,
   SectionHeading,
 } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
-import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
 import { useUnits } from '../../profiles';
 import { TrendPanel } from '../../trends';
 import { useBestSet, useHistory } from '../entries/queries';

@@ -5,8 +5,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
-import { Button, IconButton, Screen, ScreenHeader, TextField, useFormField } from '../../../ui';
-import { useDiscardGuard } from '../../../ui/feedback/discard-guard';
+import {
+  Button,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  TextField,
+  useDiscardGuard,
+  useFormField,
+} from '../../../ui';
 import { useRecordActions } from '../../records';
 import { t } from '../strings';
 import { saveRoutine } from './commands';

@@ -12,13 +12,13 @@ import {
   Column,
   EmptyState,
   IconButton,
+  joinCaption,
   ListCard,
   ListRow,
   Row,
   SectionHeading,
   Text,
 } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
 import type { ProfileDay } from '../entries/queries';
 import { useExerciseDefs } from '../picker/queries';
 import { t } from '../strings';

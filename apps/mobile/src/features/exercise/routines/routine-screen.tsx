@@ -2,7 +2,7 @@ import { listStarterItems, type Routine, STARTER_ROUTINES } from '@bht/domain/ex
 import { type ReactNode, useState } from 'react';
 import { useEntity, useServices } from '../../../data';
 import type { Routes } from '../../../navigation';
-import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
+import { DeletedScreen } from '../../../ui';
 import { useOwnedRecord } from '../../profiles';
 import { t } from '../strings';
 import { RoutineEditor } from './routine-editor';

@@ -5,9 +5,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
 import { useEntities } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import { Card, Divider, ListCard, ListRow, SectionHeading, Text } from '../../../ui';
-import { WeekBars } from '../../../ui/dates/week-bars';
-import { WeekStepper } from '../../../ui/dates/week-stepper';
+import { Card, ListCard, ListRow, SectionHeading, Text, WeekCard } from '../../../ui';
 import { useSelection } from '../../profiles';
 import { HeatBar } from '../day/heat-bar';
 import { TotalsRow } from '../day/totals-row';
@@ -31,21 +29,20 @@ export function WeekView({ onOpenDay }: { onOpenDay: (day: Day) => void }): Reac
 
   return (
     <>
-      <Card role="group" aria-label={t('week')}>
+      <WeekCard
+        range={range}
+        today={today}
+        getValue={(barDay) => activeSecByDay.get(barDay)}
+        unit={MINUTES_UNIT}
+        emptyLabel={t('noExercise')}
+        onSelect={onOpenDay}
+        onChangeWeek={selectDay}
+      >
         <Text variant="caption" color="muted">
           {t('activeDays', { count: activeSecByDay.size })}
         </Text>
         <TotalsRow entries={entries} />
-        <WeekBars
-          range={range}
-          getValue={(barDay) => activeSecByDay.get(barDay)}
-          unit={MINUTES_UNIT}
-          emptyLabel={t('noExercise')}
-          onSelect={onOpenDay}
-        />
-        <Divider />
-        <WeekStepper range={range} today={today} onSelect={selectDay} />
-      </Card>
+      </WeekCard>
       <Card gap={12}>
         <Text variant="row">{t('minutesByPart')}</Text>
         <HeatBar entries={entries} />

@@ -4,8 +4,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useEntities } from '../../../data';
 import { type Routes, useNavigator } from '../../../navigation';
-import { EmptyState, IconButton, Row, Screen, ScreenHeader, Text } from '../../../ui';
-import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
+import {
+  DeletedScreen,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../ui';
 import { useOwnedRecord, useSelection } from '../../profiles';
 import { t } from '../strings';
 import { HabitActions } from './habit-actions';

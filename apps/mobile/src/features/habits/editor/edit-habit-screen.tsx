@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { Routes } from '../../../navigation';
-import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
+import { DeletedScreen } from '../../../ui';
 import { pickChangedValues } from '../../../ui/fields/changed-values';
 import { useOwnedRecord } from '../../profiles';
 import { updateHabit } from '../commands';

@@ -14,9 +14,9 @@ import {
   ScreenHeader,
   SwitchRow,
   TextField,
+  useDiscardGuard,
   useFormField,
 } from '../../../ui';
-import { useDiscardGuard } from '../../../ui/feedback/discard-guard';
 import { PermissionNotice } from '../reminders/reminder-notices';
 import { useNotificationPermission } from '../reminders/use-notification-permission';
 import { t } from '../strings';

@@ -3,7 +3,7 @@ import type { Profile } from '@bht/domain/profiles';
 import { type ReactNode, useState } from 'react';
 import { useCommand } from '../../../data';
 import { type Routes, useNavigator } from '../../../navigation';
-import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
+import { DeletedScreen } from '../../../ui';
 import { pickChangedValues } from '../../../ui/fields/changed-values';
 import { useOwnedRecord } from '../../profiles';
 import { RecordMenuButton } from '../../records';

@@ -1,4 +1,4 @@
-import { MEMO_LENGTH } from '@bht/domain/mood';
+import { INTENSITIES, MEMO_LENGTH } from '@bht/domain/mood';
 import { timestampSchema } from '@bht/domain/time';
 import { countCharacters } from '@bht/domain/validation';
 import type { ReactNode } from 'react';
@@ -6,6 +6,8 @@ import { useServices, useToday } from '../../../data';
 import {
   Button,
   formatTimestamp,
+  joinCaption,
+  LevelPicker,
   Notice,
   Screen,
   ScreenHeader,
@@ -15,7 +17,6 @@ import {
 } from '../../../ui';
 import { t } from '../strings';
 import { SupportLink } from '../support-link';
-import { IntensityPicker } from './intensity-picker';
 import { TagGrid } from './tag-grid';
 import { type MoodFormValues, useMoodForm } from './use-mood-form';
 
@@ -56,7 +57,7 @@ export function MoodEditor({
         <ScreenHeader
           dismiss="close"
           title={t('title')}
-          subtitle={t('subtitle', { name: profileName, time })}
+          subtitle={joinCaption(profileName, time)}
           actions={headerActions}
         />
       }
@@ -72,7 +73,14 @@ export function MoodEditor({
         />
       )}
       <TagGrid value={tags.value} error={tags.error} onChange={tags.onChange} />
-      <IntensityPicker value={intensity.value} onChange={intensity.onChange} />
+      <LevelPicker
+        label={t('intensity')}
+        levels={INTENSITIES}
+        value={intensity.value}
+        describeLevel={(level) => t(`intensity.${level}`)}
+        getAccessibleName={(level) => t('intensityLevel', { level })}
+        onSelect={intensity.onChange}
+      />
       <TextField
         {...memo}
         multiline

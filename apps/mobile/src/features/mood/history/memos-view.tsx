@@ -1,8 +1,7 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, startTransition, useDeferredValue, useState } from 'react';
 import { useStoreQuery } from '../../../data';
-import { Button, EmptyState, formatTimestamp, Input, Text } from '../../../ui';
+import { Button, EmptyState, formatTimestamp, SearchField, Text } from '../../../ui';
 import { useSelection } from '../../profiles';
 import { searchMemos } from '../load-moods';
 import { t } from '../strings';
@@ -24,15 +23,7 @@ export function MemosView(): ReactNode {
 
   return (
     <>
-      <Input
-        icon={Search}
-        label={t('searchMemos')}
-        placeholder={t('searchMemos')}
-        returnKeyType="search"
-        autoCorrect={false}
-        value={text}
-        onChange={setText}
-      />
+      <SearchField label={t('searchMemos')} value={text} onChange={setText} />
       {matchCount === 0 ? (
         <EmptyState
           icon={NotebookPen}

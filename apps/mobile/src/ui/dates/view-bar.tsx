@@ -1,0 +1,42 @@
+import type { Day } from '@bht/domain/time';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { type ReactNode, useState } from 'react';
+import { IconButton } from '../buttons/icon-button';
+import { type ChoiceProps, Segmented } from '../buttons/segmented';
+import { Column, Row } from '../layout/stack';
+import { t } from '../strings';
+import { CalendarSheet } from './calendar-sheet';
+
+interface ViewBarProps<View> extends Omit<ChoiceProps<View>, 'label'> {
+  day: Day;
+  today: Day;
+  onSelectDay: (day: Day) => void;
+}
+
+/** Switches between the views of a log, with a calendar button beside it. */
+export function ViewBar<View>({
+  day,
+  today,
+  onSelectDay,
+  ...views
+}: ViewBarProps<View>): ReactNode {
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  return (
+    <>
+      <Row gap={8}>
+        <Column grow>
+          <Segmented {...views} label={t('view')} />
+        </Column>
+        <IconButton icon={Calendar} label={t('pickDay')} onPress={() => setIsCalendarOpen(true)} />
+      </Row>
+      {isCalendarOpen && (
+        <CalendarSheet
+          value={day}
+          today={today}
+          onSelect={onSelectDay}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </>
+  );
+}
