@@ -1,10 +1,15 @@
 import type { MyMeal } from '@bht/domain/diet';
+import { mergeFields, mergeItems } from '@bht/domain/edits';
 import type { Services } from '../../../data';
 
-/** Creates a meal unless `id` is set. */
+/** Writes only what differs from `original`, so that what synced while the form was open is kept. */
 export function saveMyMeal(
-  { store, generateId }: Services,
-  { id = generateId(), ...fields }: Omit<MyMeal, 'id'> & { id?: string },
+  { store }: Services,
+  { original, edited }: { original: MyMeal; edited: Omit<MyMeal, 'id'> },
 ): Promise<void> {
-  return store.write((writer) => writer.upsert('myMeal', [{ ...fields, id }]));
+  return store.write(async (writer) => {
+    const stored = (await writer.find('myMeal', original.id)) ?? original;
+    const items = mergeItems(original.items, edited.items, stored.items);
+    await writer.upsert('myMeal', [{ ...mergeFields(original, edited, stored), items }]);
+  });
 }

@@ -10,7 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useCommand } from '../../../data';
+import { useCommand, useServices } from '../../../data';
 import type { Routes } from '../../../navigation';
 import {
   Button,
@@ -38,10 +38,12 @@ const formSchema = myMealSchema.extend({ items: myMealSchema.shape.items.min(1) 
 
 export function MyMealScreen({ myMealId, initialItems = [] }: Routes['MyMeal']): ReactNode {
   const stored = useMyMeals().find(({ id }) => id === myMealId);
+  const { generateId } = useServices();
+  const [original] = useState(() => stored ?? { id: generateId(), name: '', items: initialItems });
   const [isPicking, setIsPicking] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { name: stored?.name ?? '', items: stored?.items ?? initialItems },
+    defaultValues: { name: original.name, items: original.items },
   });
   const name = useFormField(control, 'name', t('nameError', MY_MEAL_NAME_LENGTH));
   const items = useFormField(control, 'items', t('myMealItemsError', { max: MAX_MEAL_ITEM_COUNT }));
@@ -50,13 +52,12 @@ export function MyMealScreen({ myMealId, initialItems = [] }: Routes['MyMeal']):
   const { discardPrompt, closeScreen } = useDiscardGuard(formState.isDirty || isPicking);
   const deleteMyMeal = useDeleteWithUndo('myMeal', closeScreen);
   const save = useCommand(saveMyMeal, {
-    onSuccess(_result, saved) {
-      showToast(t('myMealSaved', { name: saved.name }));
+    onSuccess(_result, { edited }) {
+      showToast(t('myMealSaved', { name: edited.name }));
       closeScreen();
     },
   });
-  const submitForm = (): void =>
-    void handleSubmit((values) => save.run({ ...values, id: myMealId }))();
+  const submitForm = (): void => void handleSubmit((edited) => save.run({ original, edited }))();
 
   function addItems(pickedItems: MealItem[]): void {
     items.onChange([...items.value, ...pickedItems]);

@@ -1,3 +1,4 @@
+import { mergeFields, mergeItems } from '@bht/domain/edits';
 import {
   copyExerciseFields,
   type ExerciseDef,
@@ -7,7 +8,6 @@ import {
 } from '@bht/domain/exercise';
 import { getDay, type Timestamp } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../../data';
-import { mergeFields, mergeItems } from '../merge-edits';
 import { findBodyWeightKg, refreshBodyWeights } from './body-weight';
 import { toStartFields } from './start-time';
 

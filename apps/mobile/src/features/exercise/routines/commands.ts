@@ -1,3 +1,4 @@
+import { mergeFields, mergeItems } from '@bht/domain/edits';
 import {
   type ExerciseDef,
   findCatalogExercise,
@@ -13,7 +14,6 @@ import { range } from 'es-toolkit/math';
 import type { Services, StoreReader } from '../../../data';
 import { insertEntry } from '../entries/entry-commands';
 import { loadHistory } from '../entries/history';
-import { mergeFields, mergeItems } from '../merge-edits';
 
 /** Writes only what differs from `original`, so that what synced while the form was open is kept. */
 export function saveRoutine(

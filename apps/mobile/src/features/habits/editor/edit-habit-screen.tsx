@@ -1,7 +1,7 @@
+import { pickChangedValues } from '@bht/domain/edits';
 import { type ReactNode, useState } from 'react';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
-import { pickChangedValues } from '../../../ui/fields/changed-values';
 import { useOwnedRecord } from '../../profiles';
 import { updateHabit } from '../commands';
 import { t } from '../strings';

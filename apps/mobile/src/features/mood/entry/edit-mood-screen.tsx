@@ -1,10 +1,10 @@
+import { pickChangedValues } from '@bht/domain/edits';
 import type { EmotionEntry } from '@bht/domain/mood';
 import type { Profile } from '@bht/domain/profiles';
 import { type ReactNode, useState } from 'react';
 import { useCommand } from '../../../data';
 import { type Routes, useNavigator } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
-import { pickChangedValues } from '../../../ui/fields/changed-values';
 import { useOwnedRecord } from '../../profiles';
 import { RecordMenuButton } from '../../records';
 import { t } from '../strings';

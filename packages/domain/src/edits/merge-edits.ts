@@ -1,5 +1,14 @@
 import { differenceBy } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+
+/** The patch to save for a form. Saving every value would revert edits that synced in while it was open. */
+export function pickChangedValues<Values extends object>(
+  initialValues: Values,
+  values: Partial<Values>,
+): Partial<Values> {
+  return pickBy(values, (value, name) => !isEqual(value, initialValues[name as keyof Values]));
+}
 
 /** Applies to `stored` only the values in which `edited` differs from `original`. */
 export function mergeFields<Fields extends object>(
@@ -7,10 +16,7 @@ export function mergeFields<Fields extends object>(
   edited: Partial<Fields>,
   stored: Fields,
 ): Fields {
-  return {
-    ...stored,
-    ...pickBy(edited, (value, name) => value !== original[name as keyof Fields]),
-  };
+  return { ...stored, ...pickChangedValues(original, edited) };
 }
 
 /** `mergeFields` for each item, in the edited order. It keeps both sides' additions and removals. */
