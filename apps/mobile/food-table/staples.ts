@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { splitWords } from '@bht/domain/diet';
+import { splitWords } from '@bht/domain/search';
 import { difference, intersection, keyBy, memoize, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { FOOD_TIERS } from '../src/adapters/food-table-schema';

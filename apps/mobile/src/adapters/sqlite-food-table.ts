@@ -1,4 +1,5 @@
-import type { Food, SearchTerm, Serving } from '@bht/domain/diet';
+import type { Food, Serving } from '@bht/domain/diet';
+import type { SearchTerm } from '@bht/domain/search';
 import { type Dialect, Kysely, type RawBuilder, sql } from 'kysely';
 import { toSqlList } from '../data/database/record-table';
 import type { FoodTable } from '../ports/food-lookup';

@@ -1,4 +1,5 @@
-import type { Food, FoodFacts, SearchTerm } from '@bht/domain/diet';
+import type { Food, FoodFacts } from '@bht/domain/diet';
+import type { SearchTerm } from '@bht/domain/search';
 
 /** Finds foods. A result has at least `name`, `kcalPer100g` and `carbsPer100g` by default. */
 export interface FoodLookup<Result = FoodFacts> {

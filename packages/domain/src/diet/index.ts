@@ -11,5 +11,3 @@ export * from './meal-times';
 export * from './nutrients';
 export * from './search/name-index';
 export * from './search/search-queries';
-export { createQueryMatcher, type SearchTerm } from './search/search-terms';
-export * from './search/split-words';

@@ -1,6 +1,5 @@
 import { sortBy, uniq } from 'es-toolkit/array';
-import { createQueryMatcher, resolveTerm } from '../diet/search/search-terms';
-import { splitWords } from '../diet/search/split-words';
+import { createQueryMatcher, resolveTerm, splitWords } from '../search';
 import type { ExerciseDef } from './exercise-def';
 
 const ABBREVIATIONS = new Map([

@@ -1,9 +1,4 @@
-import { deburr } from 'es-toolkit/string';
-
-// iOS types a curly apostrophe where other keyboards type a straight one.
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase().replaceAll('’', "'");
-}
+import { normalizeText } from '../search';
 
 /** Matches a memo that contains every word of `query`, ignoring order, case and accents. */
 export function createMemoMatcher(query: string): (memo: string) => boolean {

@@ -125,6 +125,7 @@ export const t = createTranslator({
   noFavoritesMessage: 'Pick any food and tap Favorite to keep it here.',
   noResultsTitle: 'No food found',
   noResultsMessage: 'Enter “{{text}}” by hand or look it up online, and it will be here next time.',
+  similarSpelling: 'Nothing is called “{{text}}”. These are spelled similarly.',
   byHand: 'By hand',
   enterByHand: 'Enter a food by hand',
 

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { splitWords } from './split-words';
+import { splitWords } from '../../search';
 import { SYNONYMS } from './synonyms';
 
 /**

@@ -1,7 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { resolveTerm, type SearchTerm } from './search-terms';
-import { splitWords } from './split-words';
+import { resolveTerm, type SearchTerm, splitWords } from '../../search';
 
 const MAX_WORD_COUNT = 12;
 const MIN_JOINED_WORD_LENGTH = 3;

@@ -1,4 +1,4 @@
-import { splitWords } from '../../diet/search/split-words';
+import { splitWords } from '../../search';
 import type { BodyPart, ExerciseDef } from '../exercise-def';
 import { COMPENDIUM_METS, type CompendiumCode } from './compendium-mets';
 

@@ -34,6 +34,8 @@ describe.each(
       chikcen: 'Chicken breast, cooked',
       avacado: 'Avocado',
       peanutbutter: 'Peanut butter',
+      xhicken: 'Chicken breast, cooked',
+      rbead: 'White bread',
       cofee: 'Coffee, black',
       cauliflw: 'Cauliflower',
     },
@@ -57,7 +59,7 @@ describe.each(
   });
 });
 
-test.each(['', '  ', '%', '"*', '🍌', 'zzqxv', 'banana zzqxv'])(
+test.each(['', '  ', '%', '"*', '🍌', 'zzqxv', 'banana zzqxv', 'scone', 'scones', 'boba'])(
   '"%s" finds nothing',
   async (text) => {
     expect(await searchNames(text)).toEqual([]);
@@ -71,6 +73,15 @@ test.each([
   ['김치', '김치찌개'],
 ])('"%s" finds the own food %s first', async (text, name) => {
   expect((await searchNames(text, [buildFood({ name })]))[0]).toBe(name);
+});
+
+test.each([
+  ['pasty', true],
+  ['pasta', false],
+  ['past', false],
+])('the matches for "%s" have isCorrected %s', async (text, expected) => {
+  const lookup = await LocalFoodLookup.create(table, []);
+  expect((await lookup.findMatches(text)).isCorrected).toBe(expected);
 });
 
 test('a known word is not corrected to an own food', async () => {

@@ -1,15 +1,15 @@
-import {
-  createQueryMatcher,
-  type Food,
-  indexNames,
-  listSearchQueries,
-  normalizeBarcode,
-  type SearchTerm,
-} from '@bht/domain/diet';
+import { type Food, indexNames, listSearchQueries, normalizeBarcode } from '@bht/domain/diet';
+import { createQueryMatcher, type SearchTerm } from '@bht/domain/search';
 import { union, unionBy } from 'es-toolkit/array';
 import type { FoodLookup, FoodTable } from '../../../ports/food-lookup';
 
 const MAX_BUNDLED_RESULT_COUNT = 60;
+
+export interface FoodMatches {
+  foods: Food[];
+  /** The foods match a similar spelling, and not the typed text. */
+  isCorrected: boolean;
+}
 
 /** Finds the user's foods and the bundled ones, without a network. */
 export class LocalFoodLookup implements FoodLookup<Food> {
@@ -43,11 +43,16 @@ export class LocalFoodLookup implements FoodLookup<Food> {
   }
 
   async search(text: string): Promise<Food[]> {
+    return (await this.findMatches(text)).foods;
+  }
+
+  async findMatches(text: string): Promise<FoodMatches> {
     for (const query of listSearchQueries(text, this.vocabulary)) {
       const foods = await this.runQuery(query);
-      if (foods.length > 0) return foods;
+      if (foods.length > 0)
+        return { foods, isCorrected: query.some(({ isCorrected }) => isCorrected) };
     }
-    return [];
+    return { foods: [], isCorrected: false };
   }
 
   private async runQuery(query: SearchTerm[]): Promise<Food[]> {

@@ -40,7 +40,7 @@ export function FoodPicker({
 
   const text = searchText.trim();
   const latestSearch = useMemo(
-    () => (text === '' ? undefined : { text, results: foods.lookup.search(text) }),
+    () => (text === '' ? undefined : { text, results: foods.lookup.findMatches(text) }),
     [foods, text],
   );
   // Deferred, so that the previous results stay on screen until the next ones have loaded.

@@ -1,8 +1,8 @@
-import type { Food } from '@bht/domain/diet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode, use } from 'react';
-import { Button, EmptyState } from '../../../ui';
+import { Button, EmptyState, Notice } from '../../../ui';
+import type { FoodMatches } from '../lookup/local-food-lookup';
 import { t } from '../strings';
 import { BrowseTabs } from './browse-tabs';
 import { FoodList } from './food-list';
@@ -10,12 +10,12 @@ import { usePicker } from './picker-context';
 
 interface FoodSearch {
   text: string;
-  results: Promise<Food[]>;
+  results: Promise<FoodMatches>;
 }
 
 function SearchResults({ text, results }: FoodSearch): ReactNode {
   const { openFoodForm } = usePicker();
-  const foods = use(results);
+  const { foods, isCorrected } = use(results);
   const manualEntryButton = (
     <Button
       variant={foods.length > 0 ? 'plain' : 'tint'}
@@ -26,6 +26,7 @@ function SearchResults({ text, results }: FoodSearch): ReactNode {
   );
   return foods.length > 0 ? (
     <>
+      {isCorrected && <Notice message={t('similarSpelling', { text })} />}
       <FoodList label={t('results')} foods={foods} pinsPicks />
       {manualEntryButton}
     </>

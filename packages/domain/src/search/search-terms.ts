@@ -3,6 +3,8 @@ import { distance } from 'fastest-levenshtein';
 
 const MIN_INFLECTED_WORD_LENGTH = 3;
 const MIN_TYPO_WORD_LENGTH = 4;
+// A shorter word with another first letter is usually another word, as "cone" is for "scone".
+const MIN_FIRST_LETTER_TYPO_WORD_LENGTH = 6;
 
 const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
   [/$/, 's'],
@@ -21,6 +23,8 @@ export interface SearchTerm {
   wholeWords: string[];
   /** Longer words that it starts. */
   completions: string[];
+  /** The typed word is not indexed, and these words are one typo away from it. */
+  isCorrected?: boolean;
 }
 
 function listWordForms(word: string): string[] {
@@ -40,7 +44,11 @@ function isTransposition(typed: string, word: string): boolean {
 function isOneTypoAway(typed: string, word: string): boolean {
   if (Math.abs(typed.length - word.length) > 1) return false;
   const editCount = distance(typed, word);
-  return editCount === 1 || (editCount === 2 && isTransposition(typed, word));
+  if (editCount !== 1) return editCount === 2 && isTransposition(typed, word);
+  return (
+    word.startsWith(typed.charAt(0)) ||
+    Math.min(typed.length, word.length) >= MIN_FIRST_LETTER_TYPO_WORD_LENGTH
+  );
 }
 
 function correctTypo(typed: string, vocabulary: string[]): SearchTerm {
@@ -49,6 +57,7 @@ function correctTypo(typed: string, vocabulary: string[]): SearchTerm {
     word.startsWith(typed.charAt(0)) &&
     [0, 1].some((extra) => isOneTypoAway(typed, word.slice(0, typed.length + extra)));
   return {
+    isCorrected: true,
     wholeWords: corrections.flatMap(listWordForms),
     // A short prefix with one letter changed would start too many unrelated words.
     completions:
