@@ -9,12 +9,12 @@ type ExerciseRow = [
   ...aliases: string[],
 ];
 
+export interface ExerciseSection extends Pick<ExerciseDef, 'group' | 'tracking'> {
+  rows: ExerciseRow[];
+}
+
 /** Records refer to the id, which is the slug of `name`. Never edit a released name: add an alias. */
-export function defineExercises(
-  group: ExerciseDef['group'],
-  tracking: ExerciseDef['tracking'],
-  rows: ExerciseRow[],
-): ExerciseDef[] {
+export function defineExercises({ group, tracking, rows }: ExerciseSection): ExerciseDef[] {
   return rows.map(([compendiumCode, bodyParts, name, ...aliases]) => ({
     id: splitWords(name).join('-'),
     name,

@@ -1,29 +1,37 @@
+import { once } from 'es-toolkit/function';
 import type { Catalog } from '../../catalog';
 import { type ExerciseDef, exerciseDefSchema } from '../exercise-def';
 import { AEROBIC_EXERCISES } from './aerobic';
 import { BODYWEIGHT_EXERCISES } from './bodyweight';
+import { defineExercises } from './define-exercises';
 import { HOLDS } from './holds';
 import { LOWER_BODY_LIFTS } from './lower-body-lifts';
 import { SPORTS } from './sports';
 import { UPPER_BODY_LIFTS } from './upper-body-lifts';
 
+const SECTIONS = [
+  UPPER_BODY_LIFTS,
+  LOWER_BODY_LIFTS,
+  BODYWEIGHT_EXERCISES,
+  HOLDS,
+  AEROBIC_EXERCISES,
+  SPORTS,
+];
+
+// Built on first use, so that starting the app does not pay for them.
+const listExercises = once(() => SECTIONS.flatMap(defineExercises));
+const getExercisesById = once(() => new Map(listExercises().map((def) => [def.id, def])));
+
 export const EXERCISE_CATALOG: Catalog<ExerciseDef> = {
   path: 'exercises',
   schema: exerciseDefSchema,
-  bundledItems: [
-    ...UPPER_BODY_LIFTS,
-    ...LOWER_BODY_LIFTS,
-    ...BODYWEIGHT_EXERCISES,
-    ...HOLDS,
-    ...AEROBIC_EXERCISES,
-    ...SPORTS,
-  ],
+  get bundledItems() {
+    return listExercises();
+  },
 };
 
-const EXERCISES_BY_ID = new Map(EXERCISE_CATALOG.bundledItems.map((def) => [def.id, def]));
-
 export function findCatalogExercise(defId: string): ExerciseDef | undefined {
-  return EXERCISES_BY_ID.get(defId);
+  return getExercisesById().get(defId);
 }
 
 /** For an id that is a constant in code. Throws if the catalogue lacks it. */
