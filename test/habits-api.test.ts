@@ -99,6 +99,46 @@ describe('REST', () => {
     });
   });
 
+  test("the spec's check-off, a new count with lastDoneOn, counts the day once", async () => {
+    const { api, habitUrl, postCheck } = await createAccount();
+    const patch = { count: 4, lastDoneOn: '2026-05-15' };
+    expect((await api.patch(habitUrl, patch)).body).toMatchObject(patch);
+    expect((await postCheck('2026-05-15')).status).toBe(409);
+  });
+
+  test.each(['2026-05-14', '2999-01-01'])(
+    'lastDoneOn %s is refused after a check on 2026-05-15',
+    async (lastDoneOn) => {
+      const { api, habitUrl, postCheck } = await createAccount();
+      await postCheck('2026-05-15');
+      expect(await api.patch(habitUrl, { lastDoneOn })).toMatchObject({
+        status: 400,
+        body: { message: expect.stringMatching(/^lastDoneOn: /) },
+      });
+    },
+  );
+
+  test("deleting a habit deletes its checks, and no other habit's", async () => {
+    const { api, habit, habitUrl, postCheck } = await createAccount();
+    await postCheck('2026-05-15');
+    const { body: otherHabit } = await api.post('/habits', {
+      profileId: habit.profileId,
+      title: 'Read',
+      lastDoneOn: '2026-05-15',
+    });
+    await api.delete(habitUrl);
+    expect((await api.get('/habit-checks')).body.items).toMatchObject([{ habitId: otherHabit.id }]);
+  });
+
+  test('a moved habit keeps its count when its previous owner is deleted', async () => {
+    const { api, habit, habitUrl, postCheck } = await createAccount();
+    await postCheck('2026-05-15');
+    const { body: spouse } = await api.post('/profiles', { name: 'Sam', type: 'spouse' });
+    await api.patch(habitUrl, { profileId: spouse.id });
+    await api.delete(`/profiles/${habit.profileId}`);
+    expect((await api.get(habitUrl)).body.count).toBe(4);
+  });
+
   test('the date of a check cannot be changed', async () => {
     const { api, postCheck } = await createAccount();
     const { body: check } = await postCheck('2026-05-15');

@@ -63,6 +63,11 @@ async function saveEntity(
   const record = applyRequestEdit(stored, { kind, id, patch, nowMs: Date.now() });
   await assertReferencesExist(scope, kind, stored, record);
   await writeRecords(scope, [record]);
+  await getRepresentation(kind).afterWrite?.(
+    scope,
+    decodeEntity(kind, id, record.data ?? {}),
+    fields,
+  );
   return presentRecord(scope, kind, record);
 }
 
@@ -91,4 +96,5 @@ export async function updateEntity(
 
 export async function deleteEntity(scope: LockedAccountScope, key: EntityKey): Promise<void> {
   await writeRecords(scope, [createTombstone(await selectLiveRecord(scope, key))]);
+  await getRepresentation(key.kind).afterDelete?.(scope, key.id);
 }

@@ -1,6 +1,6 @@
 import type { Entity, EntityKind } from '@bht/domain/entities';
 import type { z } from 'zod';
-import type { AccountScope } from '../../database/account-scope';
+import type { AccountScope, LockedAccountScope } from '../../database/account-scope';
 
 export type Fields = Record<string, unknown>;
 
@@ -18,6 +18,10 @@ export interface Representation<Kind extends EntityKind> {
     fields: Fields,
     current: Entity<Kind> | undefined,
   ): Promise<Fields>;
+  /** Updates the records that depend on `entity`. `fields` are the request's. */
+  afterWrite?(scope: LockedAccountScope, entity: Entity<Kind>, fields: Fields): Promise<void>;
+  /** Deletes the records that depend on the entity. */
+  afterDelete?(scope: LockedAccountScope, id: string): Promise<void>;
   /** The ids in `entity` that must exist in the account. `profileId` is always checked. */
   listReferences?(entity: Entity<Kind>): { field: string; kind: EntityKind; id: string }[];
   /** Read-only response fields. */

@@ -6,22 +6,15 @@ import {
   type HabitCheck,
   habitSchema,
 } from '@bht/domain/habits';
-import { type Day, DAYS_PER_WEEK } from '@bht/domain/time';
+import { type Day, DAYS_PER_WEEK, daySchema } from '@bht/domain/time';
 import { idSchema } from '@bht/domain/validation';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { AccountScope } from '../../../database/account-scope';
 import { ApiError } from '../../../http/api-error';
+import { assertNotInFuture } from '../future-dates';
 import type { Fields, Representations } from '../representation';
-import { selectEntities, selectRows } from '../select-entities';
-
-interface CheckTotal {
-  habitId: string;
-  checkCount: number;
-  lastDoneOn: string;
-}
-
-const HABIT_ID = sql<string>`data ->> 'habitId'`;
+import { selectEntities } from '../select-entities';
+import { deleteChecks, moveChecks, selectCheckTotals, writeDoneCheck } from './habit-checks';
 
 /** Sunday is 0 in JavaScript and 7 in ISO 8601, so a request may use either. */
 const requestWeekdaySchema = z
@@ -29,23 +22,6 @@ const requestWeekdaySchema = z
   .min(0)
   .max(DAYS_PER_WEEK)
   .transform((weekday) => weekday || DAYS_PER_WEEK);
-
-function selectCheckTotals(scope: AccountScope, habits: Habit[]): Promise<CheckTotal[]> {
-  return selectRows(scope, 'habitCheck', {})
-    .where(
-      HABIT_ID,
-      'in',
-      habits.map(({ id }) => id),
-    )
-    .where(sql`data ->> 'done'`, '=', 'true')
-    .select([
-      HABIT_ID.as('habitId'),
-      sql<number>`count(*)::int`.as('checkCount'),
-      sql<string>`max(data ->> 'date')`.as('lastDoneOn'),
-    ])
-    .groupBy(HABIT_ID)
-    .execute();
-}
 
 async function deriveProgress(scope: AccountScope, habits: Habit[]): Promise<Fields[]> {
   const totals = await selectCheckTotals(scope, habits);
@@ -61,12 +37,18 @@ async function deriveProgress(scope: AccountScope, habits: Habit[]): Promise<Fie
 /** Stores the part of a requested `count` that the habit's checks do not account for. */
 async function prepareHabit(
   scope: AccountScope,
-  { count, ...fields }: Fields,
+  { count, lastDoneOn, ...fields }: Fields,
   current: Habit | undefined,
 ): Promise<Fields> {
-  if (typeof count !== 'number') return fields;
   const [total] = current ? await selectCheckTotals(scope, [current]) : [];
-  const checkCount = total?.checkCount ?? 0;
+  const addsCheck = typeof lastDoneOn === 'string' && lastDoneOn !== total?.lastDoneOn;
+  assertNotInFuture({ lastDoneOn }, 'lastDoneOn');
+  if (addsCheck && total && lastDoneOn < total.lastDoneOn) {
+    const message = `lastDoneOn: Expected ${total.lastDoneOn}, the latest done check, or a later date`;
+    throw new ApiError(400, 'invalid_request', message);
+  }
+  if (typeof count !== 'number') return fields;
+  const checkCount = (total?.checkCount ?? 0) + (addsCheck ? 1 : 0);
   if (count < checkCount) {
     const message = `count: Expected at least ${checkCount}, the number of done checks`;
     throw new ApiError(400, 'invalid_request', message);
@@ -95,9 +77,15 @@ export const HABITS_REPRESENTATIONS: Representations = {
     defaults: { icon: DEFAULT_HABIT_ICON, reminderDays: [], paused: false },
     inputShape: {
       count: habitSchema.shape.initialCount,
+      lastDoneOn: daySchema.optional(),
       reminderDays: z.array(requestWeekdaySchema).max(DAYS_PER_WEEK),
     },
     prepareWrite: prepareHabit,
+    async afterWrite(scope, habit, { profileId, lastDoneOn }) {
+      if (profileId) await moveChecks(scope, habit);
+      if (lastDoneOn) await writeDoneCheck(scope, habit, lastDoneOn as Day);
+    },
+    afterDelete: deleteChecks,
     derivedShape: { count: z.int(), lastDoneOn: z.iso.date().optional() },
     deriveFields: deriveProgress,
   },
