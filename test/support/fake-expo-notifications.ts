@@ -1,11 +1,15 @@
 import { vi } from 'vitest';
 
 /** The part of expo-notifications that the adapter calls, written from the library's types. */
-export function createFakeExpoNotifications({ launchResponse = null, permission } = {}) {
+export function createFakeExpoNotifications({
+  launchResponse = null,
+  permission,
+  isChannelBlocked,
+} = {}) {
   const pending = new Map();
   let lastResponse = launchResponse;
   const library = {
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { NONE: 2, HIGH: 6 },
     PermissionStatus: { GRANTED: 'granted' },
     SchedulableTriggerInputTypes: {
       CALENDAR: 'calendar',
@@ -15,6 +19,7 @@ export function createFakeExpoNotifications({ launchResponse = null, permission 
     },
     setNotificationHandler: vi.fn(),
     setNotificationChannelAsync: vi.fn(),
+    getNotificationChannelAsync: async () => ({ importance: isChannelBlocked ? 2 : 6 }),
     setNotificationCategoryAsync: vi.fn(),
     dismissNotificationAsync: vi.fn().mockResolvedValue(),
     dismissAllNotificationsAsync: vi.fn(),

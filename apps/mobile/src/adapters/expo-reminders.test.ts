@@ -90,6 +90,14 @@ test.each([
   expect(await createAdapter('android', { permission }).reminders.getPermission()).toBe(expected);
 });
 
+test('a blocked Android channel is a denied permission', async () => {
+  const { reminders } = createAdapter('android', {
+    permission: { status: 'granted', canAskAgain: true },
+    isChannelBlocked: true,
+  });
+  expect(await reminders.getPermission()).toBe('denied');
+});
+
 test.each([
   ['ios', 1_778_871_600],
   ['android', 1_778_871_600_000],

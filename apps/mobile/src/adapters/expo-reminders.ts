@@ -47,11 +47,19 @@ export function createReminders(
     await task().finally(() => mutex.release());
   }
 
-  function toPermission({
+  /** Android lets the user turn off one channel while the app's permission stays granted. */
+  async function isChannelBlocked(): Promise<boolean> {
+    if (platform !== 'android') return false;
+    const channel = await library.getNotificationChannelAsync(CHANNEL_ID);
+    return channel?.importance === library.AndroidImportance.NONE;
+  }
+
+  async function resolvePermission({
     status,
     canAskAgain,
-  }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-    if (status === library.PermissionStatus.GRANTED) return 'granted';
+  }: ExpoNotifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
+    if (status === library.PermissionStatus.GRANTED)
+      return (await isChannelBlocked()) ? 'denied' : 'granted';
     // Android 13 reports `denied` before the first prompt, so `status` cannot tell the two apart.
     return canAskAgain ? 'undetermined' : 'denied';
   }
@@ -102,10 +110,10 @@ export function createReminders(
   }
 
   return {
-    getPermission: async () => toPermission(await library.getPermissionsAsync()),
+    getPermission: async () => resolvePermission(await library.getPermissionsAsync()),
     async requestPermission() {
       await createChannel();
-      return toPermission(await library.requestPermissionsAsync());
+      return resolvePermission(await library.requestPermissionsAsync());
     },
     replaceAll: (requests) => runExclusive(() => replaceRequests(requests)),
     clear: () =>
