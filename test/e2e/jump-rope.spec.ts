@@ -74,6 +74,24 @@ test('a dropped link offers to keep the count', async ({ account, openHome }) =>
   await expectSavedEntry(phone, account, { jumps: 12, durationSec: 6 });
 });
 
+test('an unsaved count survives a restart, and is offered until it is saved', async ({
+  account,
+  openHome,
+}) => {
+  const phone = await openHome();
+  await setUpRope(phone, ['Rope behavior', 'Drops']);
+  await openRope(phone, 'Free');
+  await phone.tap('Start');
+  await expect(phone.findText('You can keep the count so far')).toBeVisible();
+
+  await phone.page.reload();
+  await expect(phone.findText('12 jumps are not saved yet')).toBeVisible();
+  await phone.tap('Review');
+
+  await expectSavedEntry(phone, account, { mode: 'free', jumps: 12, durationSec: 6 });
+  await expect(phone.findText('not saved yet')).toBeHidden();
+});
+
 test('denied Bluetooth offers Settings and a typed count', async ({ account, openHome }) => {
   const phone = await openHome();
   await phone.setPanelSwitch('Allow Bluetooth', false);

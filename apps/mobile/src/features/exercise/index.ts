@@ -8,7 +8,9 @@ import { EditEntryScreen, LogExerciseScreen } from './editor/entry-screens';
 import { ExerciseCard } from './exercise-card';
 import { AddExerciseScreen } from './picker/add-exercise-screen';
 import { ProgressScreen } from './progress/progress-screen';
+import { DraftCleaner } from './rope/draft-cleaner';
 import { JumpRopeScreen } from './rope/jump-rope-screen';
+import { UnsavedCountNotice } from './rope/unsaved-count-notice';
 import { RoutineScreen } from './routines/routine-screen';
 import { exerciseTimelineSource } from './timeline-source';
 import { KCAL_METRIC, MINUTES_METRIC } from './trend-metrics';
@@ -42,8 +44,12 @@ export const exerciseFeature: Feature = {
     Routine: RoutineScreen,
     JumpRope: JumpRopeScreen,
   },
-  homeCards: [{ id: 'exercise', section: 'grid', appliesToPets: false, Component: ExerciseCard }],
+  homeCards: [
+    { id: 'unsavedRopeCount', section: 'top', appliesToPets: false, Component: UnsavedCountNotice },
+    { id: 'exercise', section: 'grid', appliesToPets: false, Component: ExerciseCard },
+  ],
   timelineSources: [exerciseTimelineSource],
   trendMetrics: [MINUTES_METRIC, KCAL_METRIC],
   settingsRows: [{ id: 'exerciseCredits', section: 'help', Component: CreditsRow }],
+  Background: DraftCleaner,
 };

@@ -187,6 +187,10 @@ export const t = createTranslator({
   finish: 'Finish',
   targetReached: 'Target reached. Well done!',
   ropeDropped: 'The connection dropped. You can keep the count so far.',
+  ropeInterrupted: 'The app closed before this workout was saved. You can keep the count so far.',
+  unsavedJumps_one: '1 jump is not saved yet.',
+  unsavedJumps_other: '{{count}} jumps are not saved yet.',
+  reviewCount: 'Review',
   correctCount: 'Correct the count if the rope missed some.',
   discardCount: 'Discard and start again',
 

@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 import { buildProfile } from '../../../../../test/support/entities';
 import { buildEmotionEntry } from '../../../../../test/support/mood-entities';
 import { createTestPhone } from '../../../../../test/support/test-phone';
+import { deleteOrphanedDrafts, saveDraft } from '../../data/store/drafts';
 import { createEntry } from './entry/commands';
-import { deleteOrphanedDrafts, MOOD_DRAFTS, saveDraft } from './entry/drafts';
+import { MOOD_DRAFTS } from './entry/drafts';
 import { loadDailyMoods, searchMemos } from './load-moods';
 
 const DRAFT = { tags: [], intensity: 3, memo: 'Half a thought' };
@@ -36,7 +37,7 @@ test.each([
 
 test('saving an entry deletes its draft', async () => {
   const { phone, store, profileId } = await createMoodPhone();
-  await saveDraft(phone, { draftId: profileId, draft: DRAFT });
+  await saveDraft(phone, MOOD_DRAFTS, profileId, DRAFT);
   await createEntry(phone, buildEmotionEntry(profileId));
   expect(await store.getPreference(MOOD_DRAFTS)).toEqual({});
 });
@@ -46,8 +47,8 @@ test('only the draft of a deleted profile is removed as orphaned', async () => {
   const samId = await store.write((writer) =>
     writer.create('profile', buildProfile({ name: 'Sam' })),
   );
-  for (const draftId of [profileId, samId]) await saveDraft(phone, { draftId, draft: DRAFT });
+  for (const draftId of [profileId, samId]) await saveDraft(phone, MOOD_DRAFTS, draftId, DRAFT);
   await store.write((writer) => writer.delete('profile', [samId]));
-  await deleteOrphanedDrafts(phone);
+  await deleteOrphanedDrafts(phone, MOOD_DRAFTS);
   expect(await store.getPreference(MOOD_DRAFTS)).toEqual({ [profileId]: DRAFT });
 });

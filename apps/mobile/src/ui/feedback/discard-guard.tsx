@@ -36,7 +36,7 @@ interface DiscardGuard {
 }
 
 /** Asks before the screen closes while `hasUnsavedInput`, by any button or gesture. */
-export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -52,6 +52,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
         onClose={() => setBlockedAction(undefined)}
         onDiscard={() => {
           setBlockedAction(undefined);
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         }}
       />

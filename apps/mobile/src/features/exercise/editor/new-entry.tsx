@@ -17,6 +17,7 @@ import {
 import { useUnits } from '../../profiles';
 import { useDaySubtitle } from '../day/use-day-subtitle';
 import { useShowWorkout } from '../day/use-show-workout';
+import { logEntry } from '../entries/entry-commands';
 import { useHistory } from '../entries/queries';
 import { useLogEntry } from '../entries/use-log-entry';
 import { formatTotals, formatWork } from '../format-exercise';
@@ -46,7 +47,7 @@ export function NewEntry({ profile, day, def, durationSec }: NewEntryProps): Rea
   const form = useEntryForm(initial, def.tracking);
   const { discardPrompt, closeScreen } = useDiscardGuard(form.formState.isDirty);
   const showWorkout = useShowWorkout();
-  const log = useLogEntry(({ planned, startedAt }) => {
+  const log = useLogEntry(logEntry, ({ planned, startedAt }) => {
     closeScreen();
     if (planned) showWorkout({ profileId, day: getDay(startedAt) });
   });

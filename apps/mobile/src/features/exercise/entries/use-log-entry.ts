@@ -2,12 +2,15 @@ import { type Command, useCommand } from '../../../data';
 import { showToast } from '../../../ui';
 import { deleteRecords } from '../../records';
 import { t } from '../strings';
-import { logEntry, type NewEntry } from './entry-commands';
+import type { logEntry, NewEntry } from './entry-commands';
 
-/** Saves a new entry, and offers Undo unless it is only planned. */
-export function useLogEntry(onSaved: (entry: NewEntry) => void): Command<NewEntry> {
+/** Saves a new entry with `command`, and offers Undo unless it is only planned. */
+export function useLogEntry(
+  command: typeof logEntry,
+  onSaved: (entry: NewEntry) => void,
+): Command<NewEntry> {
   const undo = useCommand(deleteRecords);
-  return useCommand(logEntry, {
+  return useCommand(command, {
     onSuccess(entryId, entry) {
       if (!entry.planned) {
         showToast(t('savedNamed', { name: entry.def.name }), {

@@ -1,12 +1,14 @@
 import type { RopeGoal } from '@bht/domain/devices';
 import type { RopeMode } from '@bht/domain/exercise';
-import { createTimestamp, type Timestamp } from '@bht/domain/time';
+import { createTimestamp, getDay, type Timestamp } from '@bht/domain/time';
 import { type ReactNode, useState } from 'react';
 import { useServices, useToday } from '../../../data';
+import { useDraft } from '../../../data/hooks/use-drafts';
 import type { Routes } from '../../../navigation';
 import { ScreenHeader } from '../../../ui';
 import { useDaySubtitle } from '../day/use-day-subtitle';
 import { t } from '../strings';
+import { ROPE_DRAFTS } from './drafts';
 import { LiveRope } from './live-rope';
 import { RopeResultForm } from './rope-result-form';
 import { RopeSetup } from './rope-setup';
@@ -19,8 +21,17 @@ type RopeStep =
 
 export function JumpRopeScreen({ profileId }: Routes['JumpRope']): ReactNode {
   const { clock } = useServices();
-  const subtitle = useDaySubtitle(profileId, useToday());
-  const [step, setStep] = useState<RopeStep>({ name: 'setup' });
+  const today = useToday();
+  const [draft, setDraft] = useDraft(ROPE_DRAFTS, profileId);
+  const [step, setStep] = useState<RopeStep>(
+    draft
+      ? { ...draft, name: 'result', result: { ...draft.count, ending: 'interrupted' } }
+      : { name: 'setup' },
+  );
+  const subtitle = useDaySubtitle(
+    profileId,
+    step.name === 'setup' ? today : getDay(step.startedAt),
+  );
   const header = <ScreenHeader dismiss="close" title={t('jumpRope')} subtitle={subtitle} />;
   const getNow = (): Timestamp => createTimestamp(clock.now());
   const enterByHand = (): void => setStep({ name: 'result', startedAt: getNow() });
@@ -39,6 +50,7 @@ export function JumpRopeScreen({ profileId }: Routes['JumpRope']): ReactNode {
         <LiveRope
           header={header}
           goal={step.goal}
+          onCount={(count) => setDraft({ startedAt: step.startedAt, mode: step.goal.mode, count })}
           onEnd={(result) =>
             setStep({ name: 'result', startedAt: step.startedAt, mode: step.goal.mode, result })
           }
@@ -53,7 +65,11 @@ export function JumpRopeScreen({ profileId }: Routes['JumpRope']): ReactNode {
           startedAt={step.startedAt}
           mode={step.mode}
           result={step.result}
-          onRestart={() => setStep({ name: 'setup' })}
+          onDiscard={() => setDraft(null)}
+          onRestart={() => {
+            setDraft(null);
+            setStep({ name: 'setup' });
+          }}
         />
       );
   }

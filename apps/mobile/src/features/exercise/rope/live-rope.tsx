@@ -9,14 +9,13 @@ import { DeviceFailureState } from '../../devices';
 import { formatClock } from '../format-exercise';
 import { t } from '../strings';
 import { RopeDial } from './rope-dial';
-import { type RopeResult, useRopeWorkout } from './use-rope-workout';
+import { type RopeListeners, useRopeWorkout } from './use-rope-workout';
 
 const JUMPS_PER_FREE_LAP = 100;
 
-interface LiveRopeProps {
+interface LiveRopeProps extends RopeListeners {
   header: ReactNode;
   goal: RopeGoal;
-  onEnd: (result: RopeResult) => void;
   onEnterByHand: () => void;
 }
 
@@ -42,9 +41,15 @@ function LiveFigure({ label, value }: { label: string; value: string | number })
   );
 }
 
-export function LiveRope({ header, goal, onEnd, onEnterByHand }: LiveRopeProps): ReactNode {
+export function LiveRope({
+  header,
+  goal,
+  onCount,
+  onEnd,
+  onEnterByHand,
+}: LiveRopeProps): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { count, isConnected, failure, retry } = useRopeWorkout(goal, onEnd);
+  const { count, isConnected, failure, retry } = useRopeWorkout(goal, { onCount, onEnd });
   const finishWorkout = (): void => onEnd({ ...count, ending: 'finished' });
   // Leaving mid-workout shows the result instead of losing it.
   usePreventRemove(count.jumps > 0, finishWorkout);

@@ -18,6 +18,7 @@ import { useLogEntry } from '../entries/use-log-entry';
 import { typedDurationSchema } from '../fields/form-schemas';
 import { CountField, DurationField } from '../fields/number-fields';
 import { t } from '../strings';
+import { logRopeEntry } from './commands';
 import type { RopeResult } from './use-rope-workout';
 
 const formSchema = z.object({
@@ -32,12 +33,15 @@ interface RopeResultFormProps {
   /** Both are absent for a count that is typed. */
   mode?: RopeMode;
   result?: RopeResult;
+  /** Called when the user leaves the screen without saving. */
+  onDiscard: () => void;
   onRestart: () => void;
 }
 
 export function RopeResultForm({
   header,
   result,
+  onDiscard,
   onRestart,
   ...entryFields
 }: RopeResultFormProps): ReactNode {
@@ -49,8 +53,9 @@ export function RopeResultForm({
   const duration = useFormField(control, 'durationSec');
   const { discardPrompt, closeScreen } = useDiscardGuard(
     formState.isDirty || Boolean(result?.jumps),
+    onDiscard,
   );
-  const log = useLogEntry(closeScreen);
+  const log = useLogEntry(logRopeEntry, closeScreen);
   const submitForm = handleSubmit((count) =>
     log.run({ ...entryFields, ...count, def: getCatalogExercise(JUMP_ROPE_ID), sets: [] }),
   );
@@ -65,6 +70,7 @@ export function RopeResultForm({
         <Notice icon={Trophy} tone="exercise" message={t('targetReached')} />
       )}
       {result?.ending === 'dropped' && <Notice icon={BluetoothOff} message={t('ropeDropped')} />}
+      {result?.ending === 'interrupted' && <Notice message={t('ropeInterrupted')} />}
       <CountField
         {...jumps}
         large

@@ -6,7 +6,7 @@ import { useRope } from '../../devices';
 import { useNowMs } from '../use-now';
 
 export interface RopeResult extends RopeCount {
-  ending: 'finished' | 'targetReached' | 'dropped';
+  ending: 'finished' | 'targetReached' | 'dropped' | 'interrupted';
 }
 
 interface RopeWorkout extends Pick<
@@ -16,8 +16,14 @@ interface RopeWorkout extends Pick<
   count: RopeCount;
 }
 
-/** Calls `onEnd` at the target, or when the link drops after the first jump. */
-export function useRopeWorkout(goal: RopeGoal, onEnd: (result: RopeResult) => void): RopeWorkout {
+export interface RopeListeners {
+  /** Called after each jump that the rope reports. */
+  onCount: (count: RopeCount) => void;
+  /** Called at the target, or when the link drops after the first jump. */
+  onEnd: (result: RopeResult) => void;
+}
+
+export function useRopeWorkout(goal: RopeGoal, { onCount, onEnd }: RopeListeners): RopeWorkout {
   const { haptics } = useServices();
   const { jumps, durationSec, firstJumpMs, isConnected, failure, retry } = useRope(goal);
   const nowMs = useNowMs();
@@ -27,6 +33,11 @@ export function useRopeWorkout(goal: RopeGoal, onEnd: (result: RopeResult) => vo
   const count = { jumps, durationSec: Math.round(durationSec ?? phoneTimedSec) };
   const isTargetReached = getRopeProgress(goal, count) >= 1;
   const hasEnded = isTargetReached || (failure !== undefined && jumps > 0);
+
+  const reportCount = useEffectEvent(() => onCount(count));
+  useEffect(() => {
+    if (jumps > 0) reportCount();
+  }, [jumps]);
 
   const handleEnd = useEffectEvent(() => {
     if (isTargetReached) haptics.playSuccess();

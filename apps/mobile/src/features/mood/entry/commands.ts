@@ -1,13 +1,14 @@
 import type { EntityFields } from '@bht/domain/entities';
 import type { Services } from '../../../data';
-import { deleteDraft } from './drafts';
+import { deleteDraft } from '../../../data/store/drafts';
+import { MOOD_DRAFTS } from './drafts';
 
 type EntryFields = EntityFields<'emotionEntry'>;
 
 /** Returns the new id. */
 export function createEntry({ store }: Services, fields: EntryFields): Promise<string> {
   return store.write(async (writer) => {
-    await deleteDraft(writer, fields.profileId);
+    await deleteDraft(writer, MOOD_DRAFTS, fields.profileId);
     return writer.create('emotionEntry', fields);
   });
 }
@@ -17,7 +18,7 @@ export function updateEntry(
   { entryId, patch }: { entryId: string; patch: Partial<EntryFields> },
 ): Promise<void> {
   return store.write(async (writer) => {
-    await deleteDraft(writer, entryId);
+    await deleteDraft(writer, MOOD_DRAFTS, entryId);
     await writer.update('emotionEntry', entryId, patch);
   });
 }

@@ -1,19 +1,7 @@
-import { useEffect } from 'react';
-import { useServices } from '../../../data';
-import { deleteOrphanedDrafts } from './drafts';
+import { useDraftCleaner } from '../../../data/hooks/use-drafts';
+import { MOOD_DRAFTS } from './drafts';
 
-/** Keeps an unsaved memo from outliving the profile or entry that it was written for. */
 export function DraftCleaner(): null {
-  const services = useServices();
-  useEffect(
-    () =>
-      services.store.subscribe((hasChanged) => {
-        if (!hasChanged('profile') && !hasChanged('emotionEntry')) return;
-        deleteOrphanedDrafts(services).catch((error: unknown) =>
-          services.monitoring.reportError(error),
-        );
-      }),
-    [services],
-  );
+  useDraftCleaner(MOOD_DRAFTS);
   return null;
 }

@@ -7,8 +7,8 @@ import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useCommand, usePreference } from '../../../data';
-import { MOOD_DRAFTS, type MoodDraft, saveDraft } from './drafts';
+import { useDraft } from '../../../data/hooks/use-drafts';
+import { MOOD_DRAFTS, type MoodDraft } from './drafts';
 
 const { at, memo } = emotionEntrySchema.shape;
 const formSchema = emotionEntrySchema
@@ -27,17 +27,15 @@ interface MoodForm extends Pick<
 
 /** Stores every change as a draft, so that it survives leaving the screen or the app. */
 export function useMoodForm(draftId: string, initialValues: MoodFormValues): MoodForm {
-  const storedDraft = usePreference(MOOD_DRAFTS)[draftId];
+  const [storedDraft, setStoredDraft] = useDraft(MOOD_DRAFTS, draftId);
   const [isDraftRestored, setIsDraftRestored] = useState(storedDraft !== undefined);
   const { control, handleSubmit, reset, subscribe } = useForm({
     mode: 'onChange',
     resolver: zodResolver(formSchema),
     defaultValues: { ...initialValues, ...storedDraft },
   });
-  const save = useCommand(saveDraft, { allowsConcurrentRuns: true });
-
   const storeDraft = useEffectEvent((draft: MoodDraft) => {
-    save.run({ draftId, draft: isEqual(draft, omit(initialValues, ['at'])) ? null : draft });
+    setStoredDraft(isEqual(draft, omit(initialValues, ['at'])) ? null : draft);
   });
   useEffect(
     () =>
@@ -56,7 +54,7 @@ export function useMoodForm(draftId: string, initialValues: MoodFormValues): Moo
     isDraftRestored,
     discardDraft() {
       reset(initialValues);
-      save.run({ draftId, draft: null });
+      setStoredDraft(null);
       setIsDraftRestored(false);
     },
   };
