@@ -11,3 +11,4 @@ export * from './meal-times';
 export * from './nutrients';
 export * from './search/name-index';
 export * from './search/search-queries';
+export * from './search/unlisted-foods';

@@ -3,8 +3,6 @@ import { distance } from 'fastest-levenshtein';
 
 const MIN_INFLECTED_WORD_LENGTH = 3;
 const MIN_TYPO_WORD_LENGTH = 4;
-// A shorter word with another first letter is usually another word, as "cone" is for "scone".
-const MIN_FIRST_LETTER_TYPO_WORD_LENGTH = 6;
 
 const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
   [/$/, 's'],
@@ -44,11 +42,7 @@ function isTransposition(typed: string, word: string): boolean {
 function isOneTypoAway(typed: string, word: string): boolean {
   if (Math.abs(typed.length - word.length) > 1) return false;
   const editCount = distance(typed, word);
-  if (editCount !== 1) return editCount === 2 && isTransposition(typed, word);
-  return (
-    word.startsWith(typed.charAt(0)) ||
-    Math.min(typed.length, word.length) >= MIN_FIRST_LETTER_TYPO_WORD_LENGTH
-  );
+  return editCount === 1 || (editCount === 2 && isTransposition(typed, word));
 }
 
 function correctTypo(typed: string, vocabulary: string[]): SearchTerm {

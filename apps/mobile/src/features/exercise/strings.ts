@@ -135,6 +135,7 @@ export const t = createTranslator({
   'measure.jumps': 'Jumps',
   'measure.duration': 'Minutes',
   history: 'History',
+  showMore: 'Show more',
 
   routine: 'Routine',
   newRoutine: 'New routine',

@@ -1,4 +1,10 @@
-import { type Food, indexNames, listSearchQueries, normalizeBarcode } from '@bht/domain/diet';
+import {
+  type Food,
+  indexNames,
+  listSearchQueries,
+  normalizeBarcode,
+  UNLISTED_FOOD_WORDS,
+} from '@bht/domain/diet';
 import { createQueryMatcher, type SearchTerm } from '@bht/domain/search';
 import { union, unionBy } from 'es-toolkit/array';
 import type { FoodLookup, FoodTable } from '../../../ports/food-lookup';
@@ -29,7 +35,7 @@ export class LocalFoodLookup implements FoodLookup<Food> {
     return new LocalFoodLookup(
       foodTable,
       entries,
-      union(await foodTable.listWords(), personalWords),
+      union(await foodTable.listWords(), [...personalWords, ...UNLISTED_FOOD_WORDS]),
     );
   }
 
