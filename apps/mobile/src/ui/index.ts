@@ -43,6 +43,7 @@ export * from './layout/screen';
 export * from './layout/screen-header';
 export * from './layout/sheet';
 export * from './layout/stack';
+export * from './layout/use-large-text';
 export * from './layout/window-layout';
 export * from './theme/theme';
 export * from './theme/tokens';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../display/text';
+import { useHasLargeText } from '../layout/use-large-text';
 import { useTheme } from '../theme/theme';
 import { HEIGHT, RADIUS } from '../theme/tokens';
 import { Touchable } from './touchable';
@@ -22,9 +23,14 @@ export function Segmented<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const { colors, shadow, isDark } = useTheme();
+  const hasLargeText = useHasLargeText();
   const selectedStyle = { backgroundColor: isDark ? colors.line : colors.card, boxShadow: shadow };
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, hasLargeText && styles.wrapped]}
+    >
       <View style={[styles.track, { backgroundColor: colors.sunk }]} />
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -50,6 +56,7 @@ export function Segmented<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', paddingHorizontal: 3 },
+  wrapped: { flexWrap: 'wrap' },
   track: {
     position: 'absolute',
     top: TRACK_INSET,

@@ -1,9 +1,11 @@
+import { isNil } from 'es-toolkit/predicate';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { Touchable } from '../buttons/touchable';
 import { Column, Row } from '../layout/stack';
+import { useHasLargeText } from '../layout/use-large-text';
 import { useTheme } from '../theme/theme';
 import type { Tone } from '../theme/tokens';
 import { Icon, IconBadge } from './icon';
@@ -33,9 +35,10 @@ export function ListRow({
   action,
   onPress,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      {leading ?? (icon && !hasLargeText && <IconBadge icon={icon} tone={tone} />)}
       <Column grow>
         <Text variant="row">{title}</Text>
         {caption ? (
@@ -43,8 +46,10 @@ export function ListRow({
             {caption}
           </Text>
         ) : null}
+        {hasLargeText && <Row>{value}</Row>}
       </Column>
-      {value ?? (onPress && !action && <Icon icon={ChevronRight} color="muted" />)}
+      {!hasLargeText && value}
+      {isNil(value) && onPress && !action && <Icon icon={ChevronRight} color="muted" />}
     </>
   );
   return (

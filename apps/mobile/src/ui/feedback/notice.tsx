@@ -3,7 +3,8 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Icon } from '../display/icon';
 import { Text } from '../display/text';
-import { Row } from '../layout/stack';
+import { Column, Row } from '../layout/stack';
+import { useWindowLayout } from '../layout/window-layout';
 import { useTheme } from '../theme/theme';
 import { RADIUS, type Tone } from '../theme/tokens';
 
@@ -18,6 +19,7 @@ interface NoticeProps {
 /** An inline explanation that stays on screen, unlike a toast. */
 export function Notice({ message, icon = Info, tone = 'neutral', action }: NoticeProps): ReactNode {
   const { colors } = useTheme(tone);
+  const { shouldStackCards } = useWindowLayout();
   return (
     <Row
       role="status"
@@ -25,10 +27,11 @@ export function Notice({ message, icon = Info, tone = 'neutral', action }: Notic
       style={{ padding: 12, borderRadius: RADIUS.tile, backgroundColor: colors.tint }}
     >
       <Icon icon={icon} color="strong" tone={tone} />
-      <Text grow tone={tone}>
-        {message}
-      </Text>
-      {action}
+      <Column grow>
+        <Text tone={tone}>{message}</Text>
+        {shouldStackCards && <Column style={{ alignSelf: 'flex-end' }}>{action}</Column>}
+      </Column>
+      {!shouldStackCards && action}
     </Row>
   );
 }

@@ -68,7 +68,7 @@ export function Input({
         ]}
       />
       {suffix ? (
-        <Text color="muted" style={styles.suffix}>
+        <Text color="muted" maxFontSizeMultiplier={1.2} style={styles.suffix}>
           {suffix}
         </Text>
       ) : null}

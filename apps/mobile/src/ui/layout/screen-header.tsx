@@ -8,6 +8,9 @@ import { t } from '../strings';
 import { HEIGHT } from '../theme/tokens';
 import { Column, Row } from './stack';
 
+// The header is pinned, and must leave room for a field above the keyboard.
+const MAX_FONT_SCALE = 1.4;
+
 interface ScreenHeaderProps {
   title: string;
   /** An entry screen names the person and the day here. */
@@ -33,11 +36,22 @@ export function ScreenHeader({
         onPress={() => navigation.goBack()}
       />
       <Column grow>
-        <Text role="heading" variant="row" align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="row"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" align="center">
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

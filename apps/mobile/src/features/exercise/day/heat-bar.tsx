@@ -2,7 +2,7 @@ import { type ExerciseEntry, sumByBodyPart } from '@bht/domain/exercise';
 import { toDisplayValue } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, RADIUS, Row, Text, useTheme } from '../../../ui';
+import { Column, RADIUS, Row, Text, useHasLargeText, useTheme } from '../../../ui';
 import { formatDuration, MINUTES_UNIT } from '../format-exercise';
 import { t } from '../strings';
 
@@ -17,10 +17,17 @@ function formatMinutes(activeSec: number): string {
 
 export function HeatBar({ entries }: { entries: ExerciseEntry[] }): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const parts = sumByBodyPart(entries);
   const maxSec = Math.max(1, ...parts.map(({ activeSec }) => activeSec));
   return (
-    <Row role="group" aria-label={t('minutesByPart')} gap={2} align="flex-start">
+    <Row
+      wrap={hasLargeText}
+      role="group"
+      aria-label={t('minutesByPart')}
+      gap={2}
+      align="flex-start"
+    >
       {parts.map(({ bodyPart, activeSec }, index) => {
         const label = t(`part.${bodyPart}`);
         const isHottest = activeSec === maxSec;

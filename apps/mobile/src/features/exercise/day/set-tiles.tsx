@@ -5,7 +5,17 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCommand } from '../../../data';
-import { Icon, joinCaption, RADIUS, Row, Stat, Text, Touchable, useTheme } from '../../../ui';
+import {
+  Icon,
+  joinCaption,
+  RADIUS,
+  Row,
+  Stat,
+  Text,
+  Touchable,
+  useHasLargeText,
+  useTheme,
+} from '../../../ui';
 import { useBestSet } from '../entries/queries';
 import { markStep } from '../entries/workout-commands';
 import { formatLoad, formatSets } from '../format-exercise';
@@ -68,6 +78,7 @@ export function SetTiles({ entry, unit }: { entry: ExerciseEntry; unit: DisplayU
   const { id: entryId, profileId, defId, day, sets } = entry;
   const mark = useCommand(markStep, { allowsConcurrentRuns: true });
   const personalBest = findPersonalBest(entry, useBestSet({ profileId, defId, to: day }, entryId));
+  const hasLargeText = useHasLargeText();
   const nextSet = sets.find(({ planned }) => planned);
 
   function getStatus(set: ExerciseSet): SetStatus {
@@ -78,7 +89,7 @@ export function SetTiles({ entry, unit }: { entry: ExerciseEntry; unit: DisplayU
   return (
     <Row wrap align="stretch" style={styles.grid}>
       {sets.map((set, index) => (
-        <View key={set.id} style={styles.cell}>
+        <View key={set.id} style={hasLargeText ? styles.wideCell : styles.cell}>
           <SetTile
             set={set}
             number={index + 1}
@@ -95,6 +106,7 @@ export function SetTiles({ entry, unit }: { entry: ExerciseEntry; unit: DisplayU
 const styles = StyleSheet.create({
   grid: { margin: -3 },
   cell: { width: '25%', minWidth: 80, maxWidth: 120, padding: 3 },
+  wideCell: { width: '50%', padding: 3 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

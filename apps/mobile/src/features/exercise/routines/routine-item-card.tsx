@@ -4,7 +4,16 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Card, Column, IconButton, Row, Segmented, Text, useFormField } from '../../../ui';
+import {
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Segmented,
+  Text,
+  useFormField,
+  useHasLargeText,
+} from '../../../ui';
 import { LAYOUT_OPTIONS } from '../fields/layout-options';
 import { CountField, DurationField, LoadField } from '../fields/number-fields';
 import { t } from '../strings';
@@ -29,6 +38,7 @@ export function RoutineItemCard({
   onMove,
   onRemove,
 }: RoutineItemCardProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const layout = useFormField(control, `items.${index}.layout`);
   const sets = useFormField(control, `items.${index}.sets`);
   const reps = useFormField(control, `items.${index}.reps`);
@@ -58,14 +68,14 @@ export function RoutineItemCard({
       {layout.value === 'duration' ? (
         <DurationField {...duration} label={t('duration')} />
       ) : (
-        <Row gap={8} align="flex-start">
+        <Row wrap={hasLargeText} gap={8} align="flex-start">
           <Column style={{ flex: 2 }}>
             <CountField {...sets} label={t('sets')} range={SET_COUNT_RANGE} />
           </Column>
           <Column style={{ flex: 2 }}>
             <CountField {...reps} label={t('reps')} range={REPS_RANGE} />
           </Column>
-          <Column style={{ flex: 3 }}>
+          <Column style={hasLargeText ? { width: '100%' } : { flex: 3 }}>
             <LoadField {...load} label={t('load')} unit={unit} />
           </Column>
         </Row>

@@ -2,7 +2,7 @@ import type { Habit } from '@bht/domain/habits';
 import type { Day } from '@bht/domain/time';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Button, HEIGHT, Row, Touchable, useTheme } from '../../../ui';
+import { Button, HEIGHT, Row, Touchable, useHasLargeText, useTheme } from '../../../ui';
 import { useSelection } from '../../profiles';
 import { t } from '../strings';
 import { CheckMark } from './check-mark';
@@ -19,9 +19,10 @@ export function CheckButton({ habit: { id, title }, day, isDone }: CheckButtonPr
   const { today } = useSelection();
   const { colors } = useTheme();
   const { checkHabits, undoChecks } = useCheckActions();
+  const hasLargeText = useHasLargeText();
   const habitIds = [id];
   return (
-    <Row>
+    <Row style={hasLargeText && { flexDirection: 'column-reverse' }}>
       {isDone && day === today && (
         <Button
           compact

@@ -1,7 +1,7 @@
 import { type Habit, HABIT_FORMED_COUNT } from '@bht/domain/habits';
 import type { Day } from '@bht/domain/time';
 import type { ReactNode } from 'react';
-import { Card, IconBadge, Row, Text } from '../../../ui';
+import { Card, IconBadge, Row, Text, useHasLargeText } from '../../../ui';
 import { CheckButton } from '../checks/check-button';
 import { CountProgress } from '../count-progress';
 import { getHabitGlyph } from '../habit-glyphs';
@@ -12,13 +12,14 @@ import { t } from '../strings';
 export function ProgressCard({ habit, today }: { habit: Habit; today: Day }): ReactNode {
   const [progress] = useHabitProgress({ ids: [habit.id] }, { from: today, to: today });
   const scheduleCaption = useScheduleCaption(habit);
+  const hasLargeText = useHasLargeText();
   if (!progress) return null;
 
   const remainingCount = HABIT_FORMED_COUNT - progress.count;
   return (
     <Card>
       <Row gap={12}>
-        <IconBadge icon={getHabitGlyph(habit.icon)} />
+        {!hasLargeText && <IconBadge icon={getHabitGlyph(habit.icon)} />}
         <Text grow variant="label">
           {scheduleCaption}
         </Text>

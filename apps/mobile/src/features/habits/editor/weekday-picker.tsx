@@ -9,6 +9,7 @@ import {
   Row,
   Text,
   Touchable,
+  useHasLargeText,
   useTheme,
   useWindowLayout,
 } from '../../../ui';
@@ -24,9 +25,15 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): ReactNode {
   const { colors } = useTheme();
   const { shouldStackCards } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
   return (
     <Field label={t('days')} error={error}>
-      <Row role="group" aria-label={t('days')} style={shouldStackCards && styles.fullBleedRow}>
+      <Row
+        wrap={hasLargeText}
+        role="group"
+        aria-label={t('days')}
+        style={shouldStackCards && styles.fullBleedRow}
+      >
         {ISO_WEEKDAYS.map((isoWeekday) => {
           const isSelected = value.includes(isoWeekday);
           return (
@@ -35,7 +42,7 @@ export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): R
               role="checkbox"
               aria-checked={isSelected}
               onPress={() => onChange(xor(value, [isoWeekday]).sort((left, right) => left - right))}
-              style={styles.target}
+              style={hasLargeText ? styles.wideTarget : styles.target}
             >
               <View
                 style={[styles.tile, { backgroundColor: isSelected ? colors.strong : colors.card }]}
@@ -61,6 +68,7 @@ const styles = StyleSheet.create({
   // Seven 44-point targets need 308 of a 320-point screen.
   fullBleedRow: { marginHorizontal: -10 },
   target: { flex: 1, paddingHorizontal: 2 },
+  wideTarget: { width: '25%', padding: 2 },
   tile: {
     minHeight: HEIGHT.touchTarget,
     alignItems: 'center',

@@ -12,6 +12,7 @@ import {
   Row,
   Text,
   Touchable,
+  useHasLargeText,
   useTheme,
   useWindowLayout,
 } from '../../../ui';
@@ -27,13 +28,18 @@ interface TagTileProps {
 function TagTile({ tag, isSelected, onPress }: TagTileProps): ReactNode {
   const { colors } = useTheme();
   const { shouldStackCards } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role="checkbox"
       aria-label={getEmotionLabel(tag)}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, { width: shouldStackCards ? '25%' : '20%' }]}
+      style={[
+        styles.tile,
+        { width: shouldStackCards ? '25%' : '20%' },
+        hasLargeText && styles.wideTile,
+      ]}
     >
       {isSelected && (
         <View
@@ -107,6 +113,7 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: 4, columnGap: 8 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: 8 },
   tile: { alignItems: 'center', paddingVertical: 7 },
+  wideTile: { width: '33.33%' },
   selection: { position: 'absolute', inset: 1, borderWidth: 2, borderRadius: RADIUS.tile },
   checkMark: { position: 'absolute', top: 4, right: 4 },
 });
