@@ -86,6 +86,7 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
   test('an export of earlier readings leaves out the imported ones', async () => {
     await addUntrackedRecord({ weightKg: 71 });
     await addUntrackedRecord({ source: 'healthImport' });
+    await addUntrackedRecord({ source: 'fileImport' });
     await queueEarlierReadings(phone);
     expect(await runExport()).toEqual([71]);
   });

@@ -75,7 +75,7 @@ export async function exportToHealth(services: Services): Promise<void> {
   if (errors.length > 0) throw errors[0];
 }
 
-/** Queues every reading of the linked person, except those that came from a health platform. */
+/** Queues every reading of the linked person, except the imported ones. */
 export function queueEarlierReadings({ store }: Services): Promise<void> {
   return store.write(async (writer) => {
     const profileId = await findLinkedProfileId(writer, 'healthWrite');
@@ -83,7 +83,7 @@ export function queueEarlierReadings({ store }: Services): Promise<void> {
     const rows = await writer
       .selectRows('bodyRecord', { profileId })
       .select('id')
-      .where(sql`data ->> 'source'`, '!=', 'healthImport')
+      .where(sql`data ->> 'source'`, 'not in', ['healthImport', 'fileImport'])
       .execute();
     await trackHealthExports(
       writer.db,
