@@ -11,4 +11,3 @@ export { findMoodLevel, MOOD_LEVELS, type MoodMeaning } from './plan/mood-meanin
 export type { DatedRecord, PlanContext, PlannedRecord } from './plan/plan-builder';
 export * from './plan/plan-import';
 export * from './time-slicing';
-export type { NamedFile } from './zip-archive';

@@ -33,7 +33,6 @@ export const t = createTranslator({
   mealCount_one: '{{count}} meal',
   mealCount_other: '{{count}} meals',
   carbs: '{{grams}} g carbs',
-  kcal: 'kcal',
   minutes: 'min',
   done: 'done',
   andMore: '{{names}} and {{count}} more',
@@ -42,7 +41,7 @@ export const t = createTranslator({
   exportCaption: 'For a spreadsheet, a doctor or a coach',
   exportFile: 'Export',
   exportKind: 'Export {{kind}}',
-  exportHint: 'One file for each kind of record, in kilograms, centimetres and grams.',
+  exportHint: 'Values are in kilograms, centimetres and grams.',
   person: 'Whose records',
   period: 'Period',
   allTime: 'All',
@@ -86,6 +85,7 @@ export const t = createTranslator({
   restored_other: 'Restored {{count, number}} records',
 
   import: 'Import from another app',
+  importTitle: 'Import',
   importCaption: 'Bring your history with you',
   importMessage:
     'Export your data in the other app, then choose its CSV or ZIP file. You see a preview first, and you can undo the import.',

@@ -54,6 +54,12 @@ export class PlanBuilder {
     return deriveId('fileImport', this.context.profileId, ...parts.map((part) => part ?? ''));
   }
 
+  /** Starts with the digits of `day`, so that a large import writes to adjacent pages of the id index. */
+  deriveDatedId(day: Day, ...parts: (string | number | undefined)[]): string {
+    const prefix = day.replaceAll('-', '');
+    return prefix + this.deriveId(day, ...parts).slice(prefix.length);
+  }
+
   /** Equal items, such as two identical sets, are told apart by their occurrence. */
   deriveItemId(...parts: (string | number | undefined)[]): string {
     const key = parts.join();

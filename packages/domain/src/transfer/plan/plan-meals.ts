@@ -52,7 +52,12 @@ export async function planMeals(builder: PlanBuilder, rows: FoodRow[]): Promise<
       : suggestMealTime([], { day: firstRow.day, slot, nowMs }).eatenAt;
     for (const [index, itemRows] of chunk(mealRows, MAX_MEAL_ITEM_COUNT).entries()) {
       const items = itemRows.flatMap((row) => buildItem(builder, row) ?? []);
-      const entity = { id: builder.deriveId('meal', key, index), slot, eatenAt, items };
+      const entity = {
+        id: builder.deriveDatedId(firstRow.day, 'meal', key, index),
+        slot,
+        eatenAt,
+        items,
+      };
       if (items.length > 0) builder.addRecord(itemRows, { kind: 'meal', entity });
       await yieldIfDue();
     }

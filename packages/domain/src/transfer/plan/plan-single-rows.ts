@@ -10,7 +10,7 @@ export function planWeighIn(builder: PlanBuilder, row: RowOf<'body'>): void {
   builder.addRecord([row], {
     kind: 'bodyRecord',
     entity: {
-      id: builder.deriveId(row.type, row.day, row.time, row.weightKg),
+      id: builder.deriveDatedId(row.day, row.type, row.time, row.weightKg),
       measuredAt: builder.limitToNow(row.timestamp),
       source: 'fileImport',
       weightKg: row.weightKg,
@@ -25,7 +25,7 @@ export function planGirths(builder: PlanBuilder, row: RowOf<'girths'>): void {
   builder.addRecord([row], {
     kind: 'measureRecord',
     entity: {
-      id: builder.deriveId(row.type, row.day, row.time),
+      id: builder.deriveDatedId(row.day, row.type, row.time),
       measuredAt: builder.limitToNow(row.timestamp),
       parts: row.parts,
     },
@@ -41,7 +41,10 @@ export function planMood(builder: PlanBuilder, row: RowOf<'mood'>): void {
   builder.addRecord([row], {
     kind: 'emotionEntry',
     entity: {
-      id: builder.deriveItemId(row.type, row.day, row.time, row.mood),
+      id: builder.deriveDatedId(
+        row.day,
+        builder.deriveItemId(row.type, row.day, row.time, row.mood),
+      ),
       at: builder.limitToNow(row.timestamp),
       ...toEmotion(meaning),
       memo: builder.shortenText(row, memo, MEMO_LENGTH) || undefined,

@@ -67,7 +67,7 @@ async function planEntries(builder: PlanBuilder, def: ExerciseDef, rows: SetRows
   };
   const definition = def.custom ? { kind: 'customExercise' as const, entity: def } : undefined;
   for (const [index, setRows] of chunk(rows, SET_COUNT_RANGE.max).entries()) {
-    const id = builder.deriveId(reps ? 'sets' : 'timed', day, startTime, exercise, index);
+    const id = builder.deriveDatedId(day, reps ? 'sets' : 'timed', startTime, exercise, index);
     const sets = reps ? setRows.flatMap((row) => buildSet(builder, id, row) ?? []) : [];
     const durationSec = reps ? undefined : sumBy(setRows, (row) => row.durationSec ?? 0);
     const entity = { ...sharedFields, id, sets, durationSec };

@@ -1,6 +1,5 @@
 import type { DayRange } from '@bht/domain/time';
 import { CSV_KINDS } from '@bht/domain/transfer';
-import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, startTransition, useState } from 'react';
 import { useCommand, useEntities, useStoreQuery } from '../../../data';
@@ -51,7 +50,6 @@ export function ExportScreen(): ReactNode {
                 <Button
                   compact
                   variant="tint"
-                  icon={Share}
                   label={t('exportFile')}
                   accessibleName={t('exportKind', { kind: t(`kind.${kind}`) })}
                   disabled={exporting.isPending}

@@ -41,7 +41,7 @@ export function ImportScreen(): ReactNode {
   }
   return (
     <Screen
-      header={<ScreenHeader title={t('import')} />}
+      header={<ScreenHeader title={t('importTitle')} />}
       footer={
         <Button
           grow

@@ -1,3 +1,4 @@
+import type { DayRange } from '@bht/domain/time';
 import { CSV_KINDS, type ImportSource, type RowNotice } from '@bht/domain/transfer';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
@@ -12,6 +13,11 @@ import type { ImportOutcome } from './preview-import';
 const INITIAL_NOTICE_COUNT = 3;
 const NOTICES_PER_PAGE = 50;
 const MAX_UNREAD_NAME_COUNT = 12;
+
+function formatRange(range: DayRange): string {
+  const [from, to] = [formatDay(range.from, 'd MMM yyyy'), formatDay(range.to, 'd MMM yyyy')];
+  return from === to ? from : t('dateRange', { from, to });
+}
 
 function NoticeList({
   title,
@@ -76,12 +82,7 @@ export function OutcomeSummary({
   return (
     <>
       {range ? (
-        <ListSection
-          title={t('dateRange', {
-            from: formatDay(range.from, 'd MMM yyyy'),
-            to: formatDay(range.to, 'd MMM yyyy'),
-          })}
-        >
+        <ListSection title={formatRange(range)}>
           {CSV_KINDS.filter((kind) => newCounts.has(kind)).map((kind) => (
             <ListRow
               key={kind}

@@ -73,7 +73,7 @@ export function PreviewScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title={t('import')} />}
+      header={<ScreenHeader title={t('importTitle')} />}
       footer={
         <Column grow gap={12}>
           {commit.isPending && <ProgressBar fraction={fraction} label={t('importing')} />}

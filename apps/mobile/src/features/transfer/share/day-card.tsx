@@ -31,7 +31,7 @@ function SectionTile({ kind, value, caption }: CardSection): ReactNode {
             {title}
           </Text>
         </Row>
-        <Stat variant="heading" parts={value} />
+        <Stat parts={value} />
         {caption ? (
           <Text variant="caption" color="muted">
             {caption}

@@ -5,7 +5,7 @@ import { countTags, type EmotionEntry, EMOTIONS } from '@bht/domain/mood';
 import type { DisplayUnits } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
 import type { CsvKind } from '@bht/domain/transfer';
-import { formatQuantity, type QuantityPart, splitQuantity } from '@bht/domain/units';
+import { formatQuantity, KCAL_UNIT, type QuantityPart, splitQuantity } from '@bht/domain/units';
 import { uniq } from 'es-toolkit/array';
 import type { StoreReader } from '../../../data';
 import { joinCaption } from '../../../ui/display/join-caption';
@@ -13,7 +13,8 @@ import { loadHabitsDone } from '../../habits';
 import { getEmotionLabel } from '../../mood';
 import { listNames, t } from '../strings';
 
-const MAX_NAME_COUNT = 3;
+const MAX_TAG_COUNT = 3;
+const MAX_HABIT_COUNT = 2;
 
 interface Summary {
   value: QuantityPart[];
@@ -52,7 +53,7 @@ function summarizeMeals(meals: Meal[]): Summary | undefined {
   if (!totals) return { value: [{ text: mealCount, symbol: '' }] };
   const grams = totals.carbsG?.toFixed(0);
   return {
-    value: [{ text: totals.kcal.toFixed(0), symbol: t('kcal') }],
+    value: splitQuantity(totals.kcal, KCAL_UNIT),
     caption: joinCaption(mealCount, grams && t('carbs', { grams })),
   };
 }
@@ -62,17 +63,14 @@ function summarizeExercise(entries: ExerciseEntry[]): Summary | undefined {
   if (names.length === 0) return undefined;
   const { activeSec, kcal } = sumEntries(entries);
   return {
-    value: [
-      { text: Math.max(1, activeSec / SEC_PER_MINUTE).toFixed(0), symbol: t('minutes') },
-      { text: kcal.toFixed(0), symbol: t('kcal') },
-    ],
-    caption: listNames(names, MAX_NAME_COUNT),
+    value: [{ text: Math.max(1, activeSec / SEC_PER_MINUTE).toFixed(0), symbol: t('minutes') }],
+    caption: joinCaption(formatQuantity(kcal, KCAL_UNIT), listNames(names, 1)),
   };
 }
 
 function summarizeMood(entries: EmotionEntry[]): Summary | undefined {
   const tags = countTags(entries)
-    .slice(0, MAX_NAME_COUNT)
+    .slice(0, MAX_TAG_COUNT)
     .map(({ tag }) => tag);
   if (tags.length === 0) return undefined;
   return {
@@ -85,7 +83,7 @@ function summarizeHabits(titles: string[]): Summary | undefined {
   if (titles.length === 0) return undefined;
   return {
     value: [{ text: String(titles.length), symbol: t('done') }],
-    caption: listNames(titles, MAX_NAME_COUNT),
+    caption: listNames(titles, MAX_HABIT_COUNT),
   };
 }
 
