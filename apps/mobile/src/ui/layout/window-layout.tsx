@@ -1,4 +1,13 @@
-import { createContext, type ReactNode, use, useState } from 'react';
+import { noop } from 'es-toolkit/function';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 
@@ -7,6 +16,7 @@ const TWO_CARD_MIN_WIDTH = 340;
 const LARGE_FONT_SCALE = 1.3;
 
 const WidthContext = createContext(0);
+const SetLockCountContext = createContext<Dispatch<SetStateAction<number>>>(noop);
 
 interface WindowLayout {
   /** A rail, a list pane and a detail pane fit side by side. */
@@ -18,13 +28,18 @@ interface WindowLayout {
 /** Measures the space that the app has, which split-screen makes smaller than the display. */
 export function WindowLayoutProvider({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
-  const [width, setWidth] = useState<number>();
+  const [measuredWidth, setMeasuredWidth] = useState(TWO_CARD_MIN_WIDTH);
+  const [width, setWidth] = useState(measuredWidth);
+  const [lockCount, setLockCount] = useState(0);
+  if (lockCount === 0 && width !== measuredWidth) setWidth(measuredWidth);
   return (
     <View
       style={{ flex: 1, backgroundColor: colors.page }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
     >
-      <WidthContext value={width ?? TWO_CARD_MIN_WIDTH}>{children}</WidthContext>
+      <SetLockCountContext value={setLockCount}>
+        <WidthContext value={width}>{children}</WidthContext>
+      </SetLockCountContext>
     </View>
   );
 }
@@ -36,4 +51,13 @@ export function useWindowLayout(): WindowLayout {
     isTwoPane: width >= TWO_PANE_MIN_WIDTH,
     shouldStackCards: width < TWO_CARD_MIN_WIDTH || fontScale >= LARGE_FONT_SCALE,
   };
+}
+
+/** Defers a change of layout until the caller unmounts, because it would remount a tab's screen and its sheets. */
+export function useLayoutLock(): void {
+  const setLockCount = use(SetLockCountContext);
+  useEffect(() => {
+    setLockCount((count) => count + 1);
+    return () => setLockCount((count) => count - 1);
+  }, [setLockCount]);
 }

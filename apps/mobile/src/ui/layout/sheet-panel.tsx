@@ -1,0 +1,91 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../buttons/icon-button';
+import { Text } from '../display/text';
+import { Boundary } from '../feedback/boundary';
+import { t } from '../strings';
+import { ToneContext, useTheme } from '../theme/theme';
+import { CARD_GAP, GUTTER, RADIUS, SCRIM_COLOR, type Tone } from '../theme/tokens';
+import { Column, Row } from './stack';
+import { useWindowLayout } from './window-layout';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  onClose: () => void;
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** One sheet and its scrim. `isCovered` hides it from screen readers while another is on top. */
+export function SheetPanel({
+  title,
+  subtitle,
+  tone = 'body',
+  onClose,
+  footer,
+  children,
+  isCovered,
+}: SheetProps & { isCovered: boolean }): ReactNode {
+  const { colors } = useTheme(tone);
+  const { isTwoPane } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ToneContext value={tone}>
+      <KeyboardAvoidingView
+        aria-hidden={isCovered}
+        behavior="padding"
+        style={[
+          StyleSheet.absoluteFill,
+          styles.scrim,
+          { paddingTop: insets.top + GUTTER, justifyContent: isTwoPane ? 'center' : 'flex-end' },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.page },
+            isTwoPane ? styles.dialog : { paddingBottom: insets.bottom },
+          ]}
+        >
+          <Row gap={8} style={styles.header}>
+            <Column grow>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" color="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            <IconButton icon={X} label={t('close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Boundary>{children}</Boundary>
+          </ScrollView>
+          {footer ? <Row style={styles.content}>{footer}</Row> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </ToneContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', backgroundColor: SCRIM_COLOR },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  dialog: { maxWidth: 440, marginBottom: GUTTER, borderRadius: RADIUS.card },
+  header: { padding: GUTTER, paddingLeft: 20, paddingBottom: 12 },
+  content: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+});
