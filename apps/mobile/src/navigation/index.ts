@@ -1,4 +1,10 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  type Route,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
 
 export const TABS_ROUTE = 'Tabs';
@@ -36,14 +42,17 @@ export function useNavigator(): Navigator {
   const navigation = useNavigation();
   const isInListPane = use(ListPaneContext) !== null;
   return useMemo(() => {
-    function closePushedScreens(): void {
-      if (navigation.canGoBack()) navigation.dispatch(StackActions.popTo(TABS_ROUTE));
+    function createOpenAction(...[name, params]: RouteTarget): NavigationAction {
+      const [tabsRoute, detailRoute] = navigation.getState()?.routes ?? [];
+      if (!isInListPane || !tabsRoute || !detailRoute) return StackActions.push(name, params);
+      // One action, so that a form's discard guard blocks the new screen along with its own removal.
+      return CommonActions.reset({
+        index: 1,
+        routes: [tabsRoute as Route<string>, { name, params }],
+      });
     }
     return {
-      open(...[name, params]) {
-        if (isInListPane) closePushedScreens();
-        navigation.dispatch(StackActions.push(name, params));
-      },
+      open: (...target) => navigation.dispatch(createOpenAction(...target)),
       replace: (...[name, params]) => navigation.dispatch(StackActions.replace(name, params)),
       goBack: () => navigation.goBack(),
       openTab: (name) =>
