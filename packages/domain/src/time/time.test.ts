@@ -1,6 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import {
   addDays,
+  changeTimestamp,
   createTimestamp,
   createTimestampAt,
   daySchema,
@@ -48,4 +49,18 @@ test.each([
   { day: '2026-05-02', ageYears: 18 },
 ])('someone born on 2008-05-02 is $ageYears on $day', ({ day, ageYears }) => {
   expect(getAgeYears('2008-05-02', day)).toBe(ageYears);
+});
+
+test('a time corrected after a trip stays in the time zone of its record', () => {
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+  expect(changeTimestamp('2027-01-14T20:00:00+09:00', '2027-01-14', '19:30')).toBe(
+    '2027-01-14T19:30:00.000+09:00',
+  );
+});
+
+test('a time moved across a daylight-saving change takes the new offset', () => {
+  vi.stubEnv('TZ', 'America/New_York');
+  expect(changeTimestamp('2027-03-14T01:00:00-05:00', '2027-03-14', '08:00')).toBe(
+    '2027-03-14T08:00:00.000-04:00',
+  );
 });

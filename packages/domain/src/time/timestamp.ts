@@ -40,6 +40,19 @@ export function getWallTime(timestamp: Timestamp): string {
   return timestamp.slice(11, 16);
 }
 
+function getUtcOffset(timestamp: Timestamp): string {
+  return timestamp.endsWith('Z') ? '+00:00' : timestamp.slice(-6);
+}
+
 export function toEpochMs(timestamp: Timestamp | Day): number {
   return Date.parse(timestamp);
+}
+
+/** Changes a record's day and time. On its own day, a record from another time zone keeps its offset. */
+export function changeTimestamp(original: Timestamp, day: Day, wallTime: string): Timestamp {
+  const offset = getUtcOffset(original);
+  const isFromOtherZone = offset !== getUtcOffset(createTimestamp(toEpochMs(original)));
+  return isFromOtherZone && day === getDay(original)
+    ? (`${day}T${wallTime}:00.000${offset}` as Timestamp)
+    : createTimestampAt(day, wallTime);
 }

@@ -1,5 +1,5 @@
 import {
-  createTimestampAt,
+  changeTimestamp,
   type Day,
   getDay,
   getLocalDay,
@@ -49,7 +49,7 @@ export function TimestampField({
 
   function changeDraft(day: Day, timeText: string): void {
     const wallTime = parseWallTime(timeText);
-    const timestamp = wallTime === undefined ? null : createTimestampAt(day, wallTime);
+    const timestamp = wallTime === undefined ? null : changeTimestamp(initialValue, day, wallTime);
     const isFuture = timestamp !== null && toEpochMs(timestamp) > clock.now();
     const formatError = timestamp ? undefined : t('timeError');
     setDraft({ day, timeText, error: isFuture ? t('futureTimeError') : formatError });
