@@ -98,6 +98,11 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
     expect(await runImport()).toMatchObject([{ weightKg: 64.2 }]);
   });
 
+  test('a sample from a clock that runs three minutes fast is imported', async () => {
+    phone.platform.addForeignSample('weight', 70, Date.now() + 180_000);
+    expect(await runImport()).toMatchObject([{ weightKg: 64.2 }, { weightKg: 70 }]);
+  });
+
   test('weight is imported when body fat is denied', async () => {
     phone.platform.faults.deniedType = 'bodyFat';
     expect((await runImport()).map(({ metrics }) => metrics)).toEqual([{}]);

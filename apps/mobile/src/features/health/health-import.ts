@@ -1,7 +1,10 @@
 import type { Services, StoreReader } from '../../data';
-import type { HealthPage, HealthValueKey } from '../../ports/health';
+import type { HealthPage, HealthSample, HealthValueKey } from '../../ports/health';
 import { findLinkedProfileId, IMPORT_STATE } from './health-link';
 import { saveCompositionSamples, saveWeightSamples } from './imported-readings';
+
+// Covers a scale whose clock runs fast, or missed a daylight-saving change.
+const MAX_CLOCK_SKEW_MS = 2 * 3_600_000;
 
 interface ImportPosition {
   profileId: string;
@@ -18,6 +21,13 @@ async function findPosition(
   return { profileId, key, cursor: (await store.getPreference(IMPORT_STATE)).cursors[key] };
 }
 
+/** The cursor passes each sample once, so one that is slightly in the future is dated `nowMs`. */
+function clampSampleTimes(samples: HealthSample[], nowMs: number): HealthSample[] {
+  return samples
+    .filter(({ measuredAtMs }) => measuredAtMs <= nowMs + MAX_CLOCK_SKEW_MS)
+    .map((sample) => ({ ...sample, measuredAtMs: Math.min(sample.measuredAtMs, nowMs) }));
+}
+
 /** Saves the page and its cursor together, so that an interrupted import resumes. */
 function savePage(
   { store, clock }: Services,
@@ -29,7 +39,7 @@ function savePage(
     const current = await findPosition(writer, key);
     if (current?.profileId !== profileId || current.cursor !== cursor) return;
 
-    const samples = page.samples.filter(({ measuredAtMs }) => measuredAtMs <= clock.now());
+    const samples = clampSampleTimes(page.samples, clock.now());
     let addedCount = 0;
     if (key === 'weightKg') addedCount = await saveWeightSamples(writer, profileId, samples);
     else await saveCompositionSamples(writer, profileId, key, samples);
