@@ -93,3 +93,15 @@ test('Undo removes the reading', async ({ openHome }) => {
 
   await expect(phone.findByRole('button', 'Record now: Weight')).toBeVisible();
 });
+
+test('a scale that sends no decimal point is saved with the confirmed weight', async ({
+  openHome,
+}) => {
+  const phone = await openHome();
+  await phone.usePanel((panel) => panel.getByRole('radio', { name: 'Fitdays Swan' }).click());
+  await openScaleMeasure(phone);
+  await phone.tap('6.4 kg');
+  await phone.tap('Done');
+
+  await expect(phone.findByRole('group', 'Weight')).toContainText('6.4 kg');
+});

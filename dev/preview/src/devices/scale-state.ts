@@ -14,6 +14,7 @@ export const SCALE_MODELS = [
   { value: 'renpho', label: 'Renpho ES-26BB' },
   { value: 'xiaomi', label: 'Xiaomi Mi 2' },
   { value: 'beurer', label: 'Beurer BF720' },
+  { value: 'fitdays', label: 'Fitdays Swan' },
   { value: 'unknown', label: 'Unsupported' },
 ] as const;
 

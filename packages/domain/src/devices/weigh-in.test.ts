@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { advanceWeighIn, endWeighIn, INITIAL_WEIGH_IN } from '.';
+import { advanceWeighIn, applyDivisor, endWeighIn, INITIAL_WEIGH_IN } from '.';
 
 const settling = { stable: false, weightKg: 69.1 };
 const settled = { stable: true, weightKg: 70, awaitsComposition: true };
@@ -38,4 +38,12 @@ test('out-of-range impedance and metrics are dropped and the weight is kept', ()
     metrics: { bodyFatPct: 400 },
   };
   expect(replayReadings(reading).measurement).toEqual({ weightKg: 70, metrics: {} });
+});
+
+test('a confirmed divisor corrects the weight and the protein mass derived from it', () => {
+  const reading = { weightKg: 250, metrics: { proteinKg: 40, boneKg: 1.2 } };
+  expect(applyDivisor(reading, 100)).toMatchObject({
+    weightKg: 25,
+    metrics: { proteinKg: 4, boneKg: 1.2 },
+  });
 });

@@ -44,7 +44,15 @@ export function toMeasurement({
 
 /** Corrects a reading that has `isDivisorAssumed`, once the owner has confirmed the divisor. */
 export function applyDivisor(reading: ScaleReading, divisor: WeightDivisor): ScaleReading {
-  return { ...reading, weightKg: (reading.weightKg * 10) / divisor, isDivisorAssumed: false };
+  const correctMass = (massKg: number): number => (massKg * 10) / divisor;
+  // The scale reports protein as a percentage, which the driver converted with the assumed weight.
+  const proteinKg = reading.metrics?.proteinKg;
+  return {
+    ...reading,
+    weightKg: correctMass(reading.weightKg),
+    metrics: { ...reading.metrics, proteinKg: proteinKg && correctMass(proteinKg) },
+    isDivisorAssumed: false,
+  };
 }
 
 /** Ends the weigh-in on a disconnect or timeout. A weight that had not settled is discarded. */

@@ -9,6 +9,7 @@ import { UnknownDeviceScreen } from './pairing/unknown-device-screen';
 import { ScaleMeasureScreen } from './scale/scale-measure-screen';
 
 export { DeviceFailureState } from './device-failure-state';
+export { useUnclearReadingCount } from './history/unclear-readings-links';
 export { useRope } from './use-rope';
 export { useTape } from './use-tape';
 

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 import type { ScaleState } from '../scale-state';
 import type { SimulatedPeripheral } from '../simulated-radio';
 import { createBeurerScale } from './beurer-scale';
+import { createFitdaysScale } from './fitdays-scale';
 import { createJsonScale } from './json-scale';
 import { createRenphoScale } from './renpho-scale';
 import { createUnsupportedScale } from './unsupported-scale';
@@ -12,6 +13,7 @@ const SCALE_FACTORIES = [
   createRenphoScale,
   createXiaomiScale,
   createBeurerScale,
+  createFitdaysScale,
   createUnsupportedScale,
 ];
 

@@ -26,7 +26,7 @@ export interface ReadingInbox {
   receiveStored: (reading: StoredReading, device: FoundDevice) => Promise<boolean>;
   /** Files an undated reading under the time that the user gave it. */
   receiveDated: (reading: DatedReading) => Promise<void>;
-  /** Keeps a live weigh-in from returning later as history. */
+  /** Keeps a live weigh-in from returning later, as history or as a repeated advertisement. */
   markReceived: (reading: ScaleValues) => Promise<void>;
 }
 
@@ -66,7 +66,9 @@ export function createReadingInbox(services: Services, body: BodyCommands): Read
         deviceId,
         selectedProfileId,
       });
-      if (device.driver.capabilities.includes('history')) await markReceived(reading);
+      const { transport, capabilities } = device.driver;
+      if (transport === 'broadcast' || capabilities.includes('history'))
+        await markReceived(reading);
       return recordId;
     },
 

@@ -27,7 +27,12 @@ export function UndatedReadingsCard(): ReactNode {
   return count > 0 && <UnclearReadingsLink title={t('undatedCount', { count })} />;
 }
 
+/** Readings without an owner or a date. They are on this phone only. */
+export function useUnclearReadingCount(): number {
+  return usePreference(UNDATED_READINGS).length + usePreference(UNASSIGNED_READINGS).length;
+}
+
 export function UnclearReadingsCard(): ReactNode {
-  const count = usePreference(UNDATED_READINGS).length + usePreference(UNASSIGNED_READINGS).length;
+  const count = useUnclearReadingCount();
   return count > 0 && <UnclearReadingsLink title={t('unclearCount', { count })} />;
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
 import { Button, Sheet, TextField, useFormField } from '../../../ui';
+import { useSheetDiscardGuard } from '../../../ui/feedback/sheet-discard-guard';
 import { t } from '../strings';
 import { updateDevice } from './commands';
 
@@ -16,18 +17,19 @@ export function RenameDeviceSheet({
   device: Device;
   onClose: () => void;
 }): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: device.name },
   });
   const name = useFormField(control, 'name', t('nameError', DEVICE_NAME_LENGTH));
   const save = useCommand(updateDevice, { onSuccess: onClose });
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const submitForm = (): void =>
     void handleSubmit((values) => save.run({ ...values, id: device.id }))();
   return (
     <Sheet
       title={t('rename')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button grow label={t('save')} onPress={submitForm} />}
     >
       <TextField
@@ -37,6 +39,7 @@ export function RenameDeviceSheet({
         label={t('deviceName')}
         onSubmitEditing={submitForm}
       />
+      {discardPrompt}
     </Sheet>
   );
 }

@@ -1,9 +1,11 @@
-import { getSubject } from '@bht/domain/profiles';
+import { getSubject, type Profile } from '@bht/domain/profiles';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
+import { useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import { Button, Screen, ScreenHeader } from '../../../ui';
+import { Button, Screen, ScreenHeader, useWindowLayout } from '../../../ui';
 import { WeightEntrySheet } from '../../body';
 import { ProfileAvatar, useSelection } from '../../profiles';
 import { t } from '../strings';
@@ -11,8 +13,10 @@ import { InArmsWeighIn } from './in-arms-weigh-in';
 import { LiveWeighIn } from './live-weigh-in';
 import { useAttempt } from '../use-attempt';
 
-export function ScaleMeasureScreen(): ReactNode {
-  const { profile, today } = useSelection();
+function WeighInScreen({ profile }: { profile: Profile }): ReactNode {
+  const today = useToday();
+  const isFocused = useIsFocused();
+  const { isTwoPane } = useWindowLayout();
   const { goBack } = useNavigator();
   const attempt = useAttempt();
   const [isInArms, setIsInArms] = useState(false);
@@ -55,7 +59,7 @@ export function ScaleMeasureScreen(): ReactNode {
         />
       }
     >
-      <StatusBar style="light" />
+      {isFocused && !isTwoPane && <StatusBar style="light" />}
       {canBeHeld && !isTyping && (
         <Button
           compact
@@ -77,4 +81,10 @@ export function ScaleMeasureScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** A tablet can switch profile mid-way. The key resets the in-arms mode and any request for a scale user. */
+export function ScaleMeasureScreen(): ReactNode {
+  const { profile } = useSelection();
+  return <WeighInScreen key={profile.id} profile={profile} />;
 }

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@bht/domain/time';
 import { expect, test } from 'vitest';
 import {
   advanceTime,
@@ -133,4 +134,24 @@ test('fetching history also keeps the weigh-in that woke the scale', async () =>
   ]);
   await advanceTime(5000);
   expect(progress).toMatchObject({ phase: 'done', newCount: 2 });
+});
+
+test('a result that is still advertised two minutes later is not saved again', async () => {
+  const phone = await createBluetoothPhone();
+  const profileId = await phone.addProfile('Maya', 70);
+  const scale = phone.addPeripheral(DEVICE_SAMPLES['qn-broadcast']);
+  await phone.runWeighIn(profileId, scale);
+  await advanceTime(120_000);
+  await phone.runWeighIn(profileId, scale);
+  expect(await phone.listScaleRecords()).toHaveLength(1);
+});
+
+test('a broadcast scale can report the same weight on the next day', async () => {
+  const phone = await createBluetoothPhone();
+  const profileId = await phone.addProfile('Maya', 70);
+  const scale = phone.addPeripheral(DEVICE_SAMPLES['qn-broadcast']);
+  await phone.runWeighIn(profileId, scale);
+  await advanceTime(MS_PER_DAY);
+  await phone.runWeighIn(profileId, scale);
+  expect(await phone.listScaleRecords()).toHaveLength(2);
 });

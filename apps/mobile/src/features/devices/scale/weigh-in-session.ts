@@ -95,6 +95,19 @@ export function openWeighInSession(
       await inbox.receiveStored({ ...reading, deviceTimeMs }, device);
   }
 
+  // A broadcast scale keeps advertising its last result, and most have no flag that says so.
+  async function isRebroadcast({
+    stable,
+    weightKg,
+    deviceTimeMs = services.clock.now(),
+  }: ScaleReading): Promise<boolean> {
+    return (
+      stable &&
+      state.weighIn.phase === 'waiting' &&
+      hasReceipt(services.store, { weightKg, deviceTimeMs })
+    );
+  }
+
   const closeSession = openDeviceSession(
     services,
     { ...options, kind: 'scale' },
@@ -102,7 +115,8 @@ export function openWeighInSession(
       onConnect: (device) => updateState({ device }),
       async onReading(reading, device) {
         if (reading.kind !== 'scale' || reading.weightKg < minWeightKg) return;
-        if (device.driver.transport === 'connection' && (await isRepeat(reading))) return;
+        const wasReceived = device.driver.transport === 'connection' ? isRepeat : isRebroadcast;
+        if (await wasReceived(reading)) return;
         if (isClosed) await keepFurtherResult(reading, device);
         else updateState({ weighIn: advanceWeighIn(state.weighIn, reading) });
       },
