@@ -63,3 +63,20 @@ test('a profile and its records are deleted only after its name is typed', async
   await expect(phone.findByRole('heading', 'Profiles')).toBeVisible();
   await expect.poll(() => account.listRecords('bodyRecord')).toEqual([]);
 });
+
+test('an archived profile can be restored after the last active one is deleted', async ({
+  openHome,
+  account,
+}) => {
+  await account.seedRecords((writer) =>
+    writer.create('profile', buildProfile({ name: 'Sam', archived: true })),
+  );
+  const phone = await openHome();
+  await phone.openRoute('EditProfile', { profileId: account.profileId });
+  await phone.tap('Delete profile');
+  await phone.type('Type Maya to confirm', 'Maya');
+  await phone.tap('Delete for good');
+  await phone.tap('Restore Sam');
+
+  await expect(phone.findByRole('button', 'Sam: switch profile')).toBeVisible();
+});

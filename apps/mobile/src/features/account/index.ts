@@ -5,6 +5,7 @@ import { SignInAgainScreen } from './sign-in-again-screen';
 import { SignOutRow } from './sign-out-row';
 
 export { SignInScreen } from './sign-in-screen';
+export { SignOutRow };
 
 declare module '../../navigation' {
   interface Routes {

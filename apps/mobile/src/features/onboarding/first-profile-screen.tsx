@@ -1,8 +1,9 @@
 import type { UnitSettings } from '@bht/domain/profiles';
 import { type ReactNode, Suspense, useState } from 'react';
 import { useCommand, useSettings } from '../../data';
-import { Button, Column, Screen, Text } from '../../ui';
-import { ProfileFields, UnitPicker, useProfileForm } from '../profiles';
+import { Button, Column, ListCard, Screen, Text } from '../../ui';
+import { SignOutRow } from '../account';
+import { ArchivedProfiles, ProfileFields, UnitPicker, useProfileForm } from '../profiles';
 import { RestoreButton } from '../transfer';
 import { createFirstProfile } from './create-first-profile';
 import { t } from './strings';
@@ -26,6 +27,7 @@ export function FirstProfileScreen(): ReactNode {
       }
       footer={<Button grow label={t('create')} onPress={() => void submitForm()} />}
     >
+      <ArchivedProfiles />
       <ProfileFields
         control={control}
         unitOverrides={unitSettings}
@@ -39,6 +41,9 @@ export function FirstProfileScreen(): ReactNode {
       <Suspense>
         <RestoreButton />
       </Suspense>
+      <ListCard>
+        <SignOutRow />
+      </ListCard>
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SYNC_STATE, useServices, useStoreQuery } from '../../data';
-import { Button, EmptyState, Screen } from '../../ui';
+import { Button, EmptyState, ListCard, Screen } from '../../ui';
+import { SignOutRow } from '../account';
 import { FirstProfileScreen } from './first-profile-screen';
 import { t } from './strings';
 
@@ -23,6 +24,9 @@ function FirstPullScreen(): ReactNode {
           message={t('fetchingMessage')}
         />
       )}
+      <ListCard>
+        <SignOutRow />
+      </ListCard>
     </Screen>
   );
 }

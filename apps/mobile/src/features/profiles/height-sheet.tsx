@@ -1,5 +1,5 @@
 import { getHeightCm, type Profile } from '@bht/domain/profiles';
-import { createPastDaySchema, type Day } from '@bht/domain/time';
+import { createPastDaySchema, type Day, daySchema } from '@bht/domain/time';
 import { LENGTH_RANGE_CM, lengthCmSchema, requireValue } from '@bht/domain/validation';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCommand, useToday } from '../../data';
 import { Button, DateField, formatRelativeDay, NumberField, Sheet, useFormField } from '../../ui';
+import { useSheetDiscardGuard } from '../../ui/feedback/sheet-discard-guard';
 import { saveHeight } from './commands';
 import { useUnits } from './queries';
 import { t } from './strings';
@@ -22,11 +23,12 @@ export function HeightSheet({ profile, editedDay, onClose }: HeightSheetProps): 
   const today = useToday();
   const units = useUnits(profile);
   const initialDay = editedDay ?? today;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       z.object({
         heightCm: requireValue(lengthCmSchema),
-        day: requireValue(createPastDaySchema(today)),
+        // After travel westwards, `editedDay` can be later than `today`.
+        day: requireValue(editedDay ? daySchema : createPastDaySchema(today)),
       }),
     ),
     defaultValues: { heightCm: getHeightCm(profile, initialDay) ?? null, day: initialDay },
@@ -34,13 +36,14 @@ export function HeightSheet({ profile, editedDay, onClose }: HeightSheetProps): 
   const height = useFormField(control, 'heightCm');
   const day = useFormField(control, 'day', t('dateError'));
   const save = useCommand(saveHeight, { onSuccess: onClose });
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const submitForm = (): void =>
     void handleSubmit((values) => save.run({ ...values, profileId: profile.id }))();
   return (
     <Sheet
       title={editedDay ? formatRelativeDay(editedDay, today) : t('addHeight')}
       subtitle={profile.name}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button grow label={t('save')} onPress={submitForm} />}
     >
       <NumberField
@@ -53,6 +56,7 @@ export function HeightSheet({ profile, editedDay, onClose }: HeightSheetProps): 
         onSubmitEditing={submitForm}
       />
       {!editedDay && <DateField {...day} label={t('measuredOn')} />}
+      {discardPrompt}
     </Sheet>
   );
 }

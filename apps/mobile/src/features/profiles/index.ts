@@ -7,6 +7,7 @@ import { ArchivedAtLimitNotices } from './profile-limit';
 import { ProfilesScreen } from './profiles-screen';
 import { ProfilesRow, UnitsRow } from './settings-rows';
 
+export { ArchivedProfiles } from './archived-profiles';
 export { createProfile } from './commands';
 export { ProfileAvatar } from './profile-avatar';
 export { ProfileAvatarButton, ProfileHeaderButton, ProfilePill } from './profile-buttons';
