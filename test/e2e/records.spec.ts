@@ -44,3 +44,15 @@ test('a reading moved to a child is judged by her height and percentile', async 
   await expect(phone.findByRole('group', 'BMI')).toContainText('18.1● Normal');
   await expect(phone.findText(/^Percentile 50$/)).toBeVisible();
 });
+
+test('a record is marked in the timeline until it has synced', async ({ openHome }) => {
+  const phone = await openHome();
+  await phone.setPanelSwitch('Airplane mode', true);
+  await phone.tap('Add weight');
+  await phone.tap('Save');
+  await phone.tap('Records', 'tab');
+  await expect(phone.findByRole('img', 'Waiting to sync')).toHaveCount(1);
+
+  await phone.setPanelSwitch('Airplane mode', false);
+  await expect(phone.findByRole('img', 'Waiting to sync')).toHaveCount(0);
+});

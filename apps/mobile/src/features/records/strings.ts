@@ -14,6 +14,7 @@ export const t = createTranslator({
   loadEarlier: 'Load earlier records',
   upTo: '{{day}} and earlier',
   backToToday: 'Back to today',
+  pending: 'Waiting to sync',
   optionsFor: 'Options for {{title}}',
   edit: 'Edit',
   move: 'Move to another profile',

@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListPaneContext, useNavigator } from '../../navigation';
@@ -6,12 +7,14 @@ import {
   Column,
   formatFullDay,
   formatTime,
+  Icon,
   IconBadge,
   RADIUS,
   Stat,
   Text,
   Touchable,
   useTheme,
+  useWindowLayout,
 } from '../../ui';
 import { useSelection } from '../profiles';
 import { t } from './strings';
@@ -20,16 +23,20 @@ import { useTimelineSource } from './timeline-sources';
 
 interface TimelineRowProps {
   item: TimelineItem;
+  /** Only this phone has the record's latest version. */
+  isPending: boolean;
   onOpenMenu: (item: TimelineItem) => void;
 }
 
-function EntryButton({ item, onOpenMenu }: TimelineRowProps): ReactNode {
+function EntryButton({ item, isPending, onOpenMenu }: TimelineRowProps): ReactNode {
   const { open } = useNavigator();
   const source = useTimelineSource(item.kind);
   const { colors } = useTheme(source?.tone);
+  const { shouldStackCards } = useWindowLayout();
   const detailRoute = use(ListPaneContext)?.detailRoute;
   const isShown = isEqual([detailRoute?.name, detailRoute?.params], item.target);
   const [clockText, meridiem] = item.timestamp ? formatTime(item.timestamp).split(' ') : [];
+  const value = <Stat variant="row" parts={item.value} />;
   return (
     <Touchable
       onPress={() => open(...item.target)}
@@ -66,14 +73,20 @@ function EntryButton({ item, onOpenMenu }: TimelineRowProps): ReactNode {
             {item.caption}
           </Text>
         ) : null}
+        {shouldStackCards && value}
       </Column>
-      <Stat variant="row" parts={item.value} />
+      {!shouldStackCards && value}
+      {isPending && (
+        <View role="img" aria-label={t('pending')}>
+          <Icon icon={CloudUpload} size={16} color="muted" />
+        </View>
+      )}
     </Touchable>
   );
 }
 
 /** One slice of its day's card, so that the list can recycle single rows. */
-export function TimelineRow({ item, onOpenMenu }: TimelineRowProps): ReactNode {
+export function TimelineRow({ item, ...buttonProps }: TimelineRowProps): ReactNode {
   const { colors } = useTheme();
   const { today } = useSelection();
   return (
@@ -91,7 +104,7 @@ export function TimelineRow({ item, onOpenMenu }: TimelineRowProps): ReactNode {
           item.isLastOfDay && styles.lastSlice,
         ]}
       >
-        <EntryButton item={item} onOpenMenu={onOpenMenu} />
+        <EntryButton item={item} {...buttonProps} />
       </View>
     </>
   );

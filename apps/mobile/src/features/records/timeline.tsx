@@ -12,6 +12,7 @@ import { RecordMenuSheet } from './record-menu';
 import { t } from './strings';
 import { loadTimelinePage, type TimelineItem } from './timeline-page';
 import { TimelineRow } from './timeline-row';
+import { usePendingRecordIds } from './use-pending-record-ids';
 
 interface TimelineProps {
   profile: Profile;
@@ -35,6 +36,7 @@ export function Timeline({ profile, sources, lastDay, emptyState }: TimelineProp
     getNextPageParam: ({ nextDay }) => nextDay,
   });
   const items = data.pages.flatMap((page) => page.items);
+  const pendingIds = usePendingRecordIds(profile.id, items.at(-1)?.day);
   if (items.length === 0 && !hasNextPage) return emptyState;
 
   // Without `cancelRefetch: false`, this would discard a reload that an edit has started.
@@ -49,7 +51,13 @@ export function Timeline({ profile, sources, lastDay, emptyState }: TimelineProp
         data={items}
         keyExtractor={({ kind, recordIds }) => `${kind}:${recordIds.join()}`}
         getItemType={({ isFirstOfDay }) => (isFirstOfDay ? 'withHeading' : 'plain')}
-        renderItem={({ item }) => <TimelineRow item={item} onOpenMenu={setMenuItem} />}
+        renderItem={({ item }) => (
+          <TimelineRow
+            item={item}
+            isPending={item.recordIds.some((id) => pendingIds.has(id))}
+            onOpenMenu={setMenuItem}
+          />
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={hasNextPage ? loadNextPage : undefined}
         onEndReachedThreshold={1}
