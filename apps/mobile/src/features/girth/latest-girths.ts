@@ -15,6 +15,7 @@ export interface DatedGirth {
 interface GirthQuery {
   profileId: string;
   to: Day;
+  exceptRecordId?: string;
 }
 
 function selectGirth(part: GirthPart): RawBuilder<number> {
@@ -24,7 +25,7 @@ function selectGirth(part: GirthPart): RawBuilder<number> {
 /** The latest value of each part measured in the year up to the latest record, in measuring order. */
 export async function loadLatestGirths(
   store: StoreReader,
-  query: GirthQuery,
+  { exceptRecordId, ...query }: GirthQuery,
 ): Promise<DatedGirth[]> {
   const latest = await store.findLatest('measureRecord', query);
   if (!latest) return [];
@@ -36,6 +37,7 @@ export async function loadLatestGirths(
         .select(['id as recordId', 'day', selectGirth(part).as('value')])
         .$narrowType<{ day: NotNull }>()
         .where(selectGirth(part), 'is not', null)
+        .where('id', 'is not', exceptRecordId ?? null)
         .orderBy('day', 'desc')
         .orderBy('time_ms', 'desc')
         .orderBy('id', 'desc')

@@ -10,8 +10,8 @@ export function RateCard({ girths, subject }: { girths: Girths; subject: Subject
   if (!rate) return null;
   return (
     <Card role="group" aria-label={t('rate')} aria-live="polite" gap={4}>
-      <Row gap={8}>
-        <Text grow variant="label">
+      <Row wrap gap={8}>
+        <Text variant="label" style={{ flexGrow: 1 }}>
           {t('rate')}
         </Text>
         <Text variant="heading">{rate.text}</Text>

@@ -43,10 +43,15 @@ export function useGirthsSubmit({
     { measuredAt, parts }: TypedGirths,
   ): Promise<string | undefined> {
     const day = getDay(measuredAt);
-    const latest = await loadLatestGirths(store, { profileId: profile.id, to: day });
+    const latest = await loadLatestGirths(store, {
+      profileId: profile.id,
+      to: day,
+      exceptRecordId: record?.id,
+    });
     const sentences = latest.flatMap((previous) => {
       const value = parts[previous.part];
-      if (value === undefined || !isLargeJump('girthCm', previous, { day, value })) return [];
+      if (value === undefined || value === record?.parts[previous.part]) return [];
+      if (!isLargeJump('girthCm', previous, { day, value })) return [];
       return t('jump', {
         part: t(`part.${previous.part}`),
         previous: formatQuantity(previous.value, unit),
