@@ -39,3 +39,15 @@ export function isDuplicateReading(first: ReadingIdentity, second: ReadingIdenti
     Math.abs(toGrams(first.weightKg) - toGrams(second.weightKg)) <= DUPLICATE_TOLERANCE_G
   );
 }
+
+/** Takes the values of `later`, and from `earlier` those that `later` lacks. */
+export function mergeMeasurements(
+  earlier: BodyMeasurement,
+  later: BodyMeasurement,
+): BodyMeasurement {
+  return {
+    weightKg: later.weightKg,
+    impedanceOhm: later.impedanceOhm ?? earlier.impedanceOhm,
+    metrics: { ...earlier.metrics, ...later.metrics },
+  };
+}

@@ -76,10 +76,16 @@ export function splitDifference(difference: number, unit: DisplayUnit): Quantity
   ];
 }
 
+function joinParts(parts: QuantityPart[]): string {
+  return parts.map(({ text, symbol }) => `${text} ${symbol}`.trim()).join(' ');
+}
+
 export function formatQuantity(value: number, unit: DisplayUnit): string {
-  return splitQuantity(value, unit)
-    .map(({ text, symbol }) => `${text} ${symbol}`.trim())
-    .join(' ');
+  return joinParts(splitQuantity(value, unit));
+}
+
+export function formatDifference(difference: number, unit: DisplayUnit): string {
+  return joinParts(splitDifference(difference, unit));
 }
 
 /** The inverse of `splitQuantity`. Returns null if all `texts` are blank, NaN if one is invalid. */

@@ -1,4 +1,9 @@
-import { type BodyMeasurement, type BodyRecord, isDuplicateReading } from '@bht/domain/body';
+import {
+  type BodyMeasurement,
+  type BodyRecord,
+  isDuplicateReading,
+  mergeMeasurements,
+} from '@bht/domain/body';
 import { addDays, getDay, getLocalDay } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../data';
 import { trackHealthExports } from '../../data/database/health-export-table';
@@ -27,11 +32,7 @@ export async function writeReading(
 ): Promise<string> {
   const duplicate = await findDuplicate(writer, reading);
   if (duplicate) {
-    await writer.update('bodyRecord', duplicate.id, {
-      weightKg: reading.weightKg,
-      impedanceOhm: reading.impedanceOhm ?? duplicate.impedanceOhm,
-      metrics: { ...duplicate.metrics, ...reading.metrics },
-    });
+    await writer.update('bodyRecord', duplicate.id, mergeMeasurements(duplicate, reading));
     return duplicate.id;
   }
   await writer.upsert('bodyRecord', [{ ...reading, syncedToHealth: false }]);

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCommand } from '../../data';
 import { Button, NumberField, Sheet, useFormField } from '../../ui';
+import { useSheetDiscardGuard } from '../../ui/feedback/sheet-discard-guard';
 import { useUnits } from '../profiles';
 import { saveGoalWeight } from './commands';
 import { t } from './strings';
@@ -20,19 +21,20 @@ export function GoalSheet({
   onClose: () => void;
 }): ReactNode {
   const units = useUnits(profile);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { goalWeightKg: profile.goalWeightKg ?? null },
   });
   const goalWeight = useFormField(control, 'goalWeightKg');
   const save = useCommand(saveGoalWeight, { onSuccess: onClose });
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const submitForm = (): void =>
     void handleSubmit((values) => save.run({ ...values, profileId: profile.id }))();
   return (
     <Sheet
       title={t('setGoal')}
       subtitle={profile.name}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button grow label={t('save')} onPress={submitForm} />}
     >
       <NumberField
@@ -45,6 +47,7 @@ export function GoalSheet({
         range={WEIGHT_RANGE_KG}
         onSubmitEditing={submitForm}
       />
+      {discardPrompt}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { type MetricKey, METRICS } from '@bht/domain/body';
 import type { DisplayUnits } from '@bht/domain/profiles';
-import type { DisplayUnit } from '@bht/domain/units';
+import { type DisplayUnit, KCAL_UNIT } from '@bht/domain/units';
 import { createTranslator } from '../../ui';
 
 export const getMetricLabel = createTranslator<MetricKey>({
@@ -38,7 +38,7 @@ const FIXED_UNITS = {
   percent: { symbol: '%', decimals: 1 },
   index: { symbol: '', decimals: 1 },
   level: { symbol: '', decimals: 1 },
-  kcal: { symbol: 'kcal', decimals: 0 },
+  kcal: KCAL_UNIT,
 };
 
 export function getMetricUnit(key: MetricKey, units: DisplayUnits): DisplayUnit {

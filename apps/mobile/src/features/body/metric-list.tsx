@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit/array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Card, CARD_GAP, ListCard, Row, Text, Touchable, useWindowLayout } from '../../ui';
 import { useUnits } from '../profiles';
 import { MetricRow } from './metric-row';
@@ -16,7 +17,8 @@ export function MetricList({
   record,
   profile,
 }: { metrics: AssessedMetric[] } & Pick<MetricSheetProps, 'record' | 'profile'>): ReactNode {
-  const { isTwoPane } = useWindowLayout();
+  const { isTwoPane, shouldStackCards } = useWindowLayout();
+  const showsTiles = isTwoPane && !shouldStackCards;
   const units = useUnits(profile);
   const [isExpanded, setIsExpanded] = useState(false);
   const [explained, setExplained] = useState<AssessedMetric>();
@@ -24,18 +26,23 @@ export function MetricList({
   const [withStandard, withoutStandard] = partition(visibleMetrics, ({ key }) => hasStandard(key));
 
   function renderGroup(group: AssessedMetric[]): ReactNode {
-    const Item = isTwoPane ? Card : Touchable;
+    const Item = showsTiles ? Card : Touchable;
     const items = group.map((metric) => (
       <Item
         key={metric.key}
         accessibilityHint={t('explainHint')}
         onPress={() => setExplained(metric)}
-        style={isTwoPane && { flexGrow: 1, flexBasis: 280, paddingVertical: 4 }}
+        style={showsTiles && styles.tile}
       >
-        <MetricRow metric={metric} source={record.source} units={units} />
+        <MetricRow
+          metric={metric}
+          source={record.source}
+          units={units}
+          isStacked={isTwoPane || shouldStackCards}
+        />
       </Item>
     ));
-    return isTwoPane ? (
+    return showsTiles ? (
       <Row wrap gap={CARD_GAP} align="stretch">
         {items}
       </Row>
@@ -75,3 +82,13 @@ export function MetricList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: 140,
+    justifyContent: 'flex-end',
+    paddingHorizontal: 12,
+    paddingVertical: 0,
+  },
+});

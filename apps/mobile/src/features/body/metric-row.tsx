@@ -10,14 +10,30 @@ interface MetricRowProps {
   metric: AssessedMetric;
   source: BodyRecord['source'];
   units: DisplayUnits;
+  /** Puts the value under the label, for a narrow tile or large text. */
+  isStacked?: boolean;
 }
 
 export function MetricRow({
   metric: { key, value, origin, band },
   source,
   units,
+  isStacked,
 }: MetricRowProps): ReactNode {
   const unit = getMetricUnit(key, units);
+  const label = (
+    <Row grow={!isStacked} wrap style={{ columnGap: isStacked ? 4 : 6 }}>
+      <Text variant={isStacked ? 'smallLabel' : 'row'}>{getMetricLabel(key)}</Text>
+      {origin === 'estimated' ? (
+        <Tag dashed label={t('estimated')} />
+      ) : (
+        <Text variant="micro" color="muted">
+          {t(origin === 'derived' ? 'derived' : `reported.${source}`)}
+        </Text>
+      )}
+    </Row>
+  );
+  const Stack = isStacked ? Column : Row;
   return (
     <Column
       role="group"
@@ -25,20 +41,15 @@ export function MetricRow({
       gap={6}
       style={{ paddingTop: 12, paddingBottom: band ? 8 : 12 }}
     >
-      <Row gap={8}>
-        <Row grow wrap style={{ columnGap: 6 }}>
-          <Text variant="row">{getMetricLabel(key)}</Text>
-          {origin === 'estimated' ? (
-            <Tag dashed label={t('estimated')} />
-          ) : (
-            <Text variant="micro" color="muted">
-              {t(origin === 'derived' ? 'derived' : `reported.${source}`)}
-            </Text>
-          )}
-        </Row>
-        <Stat variant="heading" parts={splitQuantity(value, unit)} />
-        {hasStandard(key) && <BandTag level={band?.level} />}
-      </Row>
+      <Stack gap={isStacked ? 2 : 8}>
+        {label}
+        <Stat variant={isStacked ? 'title' : 'heading'} parts={splitQuantity(value, unit)} />
+        {hasStandard(key) && (
+          <Row>
+            <BandTag level={band?.level} />
+          </Row>
+        )}
+      </Stack>
       {band && (
         <BandBar
           value={value}

@@ -3,7 +3,7 @@ import { getSubject, type Profile, type Settings, type Subject } from '@bht/doma
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import type { ReactNode } from 'react';
 import { useSettings } from '../../data';
-import { Button, Column, ListCard, Sheet, Text } from '../../ui';
+import { Button, Column, ListCard, Sheet, Text, useWindowLayout } from '../../ui';
 import { useUnits } from '../profiles';
 import { getMetricLabel } from './metric-display';
 import { getMetricMeaning } from './metric-meanings';
@@ -45,6 +45,7 @@ function Paragraph({ title, text }: { title: string; text: string }): ReactNode 
 export function MetricSheet({ metric, record, profile, onClose }: MetricSheetProps): ReactNode {
   const { key, origin } = metric;
   const settings = useSettings();
+  const { shouldStackCards } = useWindowLayout();
   const units = useUnits(profile);
   const openTrend = useOpenTrend(profile.id);
 
@@ -60,7 +61,12 @@ export function MetricSheet({ metric, record, profile, onClose }: MetricSheetPro
       footer={<Button grow icon={ChartSpline} label={t('seeTrend')} onPress={showTrend} />}
     >
       <ListCard>
-        <MetricRow metric={metric} source={record.source} units={units} />
+        <MetricRow
+          metric={metric}
+          source={record.source}
+          units={units}
+          isStacked={shouldStackCards}
+        />
       </ListCard>
       <Paragraph title={t('whatItIs')} text={getMetricMeaning(key)} />
       <Paragraph

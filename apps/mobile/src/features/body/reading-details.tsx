@@ -20,39 +20,29 @@ function Footnote({ text }: { text: string }): ReactNode {
   );
 }
 
-/** Says whose standards the bands are, or what the profile lacks for them. */
+interface MissingDetail {
+  message: string;
+  route: 'EditProfile' | 'Heights';
+}
+
+/** What the profile lacks for the bands, and the screen on which to add it. */
+function findMissingDetail(subject: Subject): MissingDetail | undefined {
+  const { category, sex, ageYears, heightCm } = subject;
+  if (category === 'pet') return undefined;
+  if (!sex || ageYears === undefined)
+    return { message: t('incompleteProfileNote'), route: 'EditProfile' };
+  if (!heightCm) return { message: t('missingHeightNote'), route: 'Heights' };
+  return hasStaleHeight(subject) ? { message: t('staleHeightNote'), route: 'Heights' } : undefined;
+}
+
+/** Says whose standards the bands are. */
 function BandsNote({ profile, subject }: { profile: Profile; subject: Subject }): ReactNode {
-  const { open } = useNavigator();
   const units = useUnits(profile);
   const { category, sex, ageYears, heightCm } = subject;
-  const renderNotice = (message: string, route: 'EditProfile' | 'Heights'): ReactNode => (
-    <Notice
-      message={message}
-      action={
-        <Button
-          compact
-          variant="plain"
-          label={t('add')}
-          onPress={() => open(route, { profileId: profile.id })}
-        />
-      }
-    />
-  );
-
-  if (category === 'pet') return <Footnote text={t('petNote')} />;
-  if (!sex || ageYears === undefined)
-    return renderNotice(t('incompleteProfileNote'), 'EditProfile');
-  if (!heightCm) return renderNotice(t('missingHeightNote'), 'Heights');
-  if (hasStaleHeight(subject)) return renderNotice(t('staleHeightNote'), 'Heights');
-  if (category === 'child') return <Footnote text={t('childNote')} />;
-  return (
-    <Footnote
-      text={t(`bandsFor.${sex}`, {
-        age: ageYears,
-        height: formatQuantity(heightCm, { ...units.height, decimals: 0 }),
-      })}
-    />
-  );
+  if (category !== 'adult') return <Footnote text={t(`${category}Note`)} />;
+  if (!sex || ageYears === undefined || !heightCm) return null;
+  const height = formatQuantity(heightCm, { ...units.height, decimals: 0 });
+  return <Footnote text={t(`bandsFor.${sex}`, { age: ageYears, height })} />;
 }
 
 export function ReadingDetails({
@@ -62,8 +52,10 @@ export function ReadingDetails({
   record: BodyRecord;
   profile: Profile;
 }): ReactNode {
+  const { open } = useNavigator();
   const { isTwoPane } = useWindowLayout();
   const subject = getSubject(profile, record.day);
+  const missingDetail = findMissingDetail(subject);
   const metrics = useAssessment(record, profile);
   const hasEstimatedComposition = metrics.some(
     ({ key, origin }) => origin === 'estimated' && key !== 'bmrKcal',
@@ -71,19 +63,33 @@ export function ReadingDetails({
   return (
     <>
       <ReadingHero record={record} profile={profile} />
+      {missingDetail && (
+        <Notice
+          message={missingDetail.message}
+          action={
+            <Button
+              compact
+              variant="plain"
+              label={t('add')}
+              onPress={() => open(missingDetail.route, { profileId: profile.id })}
+            />
+          }
+        />
+      )}
       <MetricList metrics={metrics} record={record} profile={profile} />
       <GrowthCard
         profile={profile}
         day={record.day}
         bmi={metrics.find(({ key }) => key === 'bmi')?.value}
       />
-      <BandsNote profile={profile} subject={subject} />
-      {hasEstimatedComposition && <Footnote text={t('estimateNote')} />}
+
       {isTwoPane && (
         <Boundary>
           <TrendExplorer profile={profile} />
         </Boundary>
       )}
+      <BandsNote profile={profile} subject={subject} />
+      {hasEstimatedComposition && <Footnote text={t('estimateNote')} />}
     </>
   );
 }

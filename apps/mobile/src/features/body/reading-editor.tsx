@@ -30,6 +30,8 @@ function ReadingEditor({
   const { discardPrompt, closeScreen } = useDiscardGuard(formState.isDirty);
   const { submit, jumpPrompt } = useReadingSubmit({ profile, record, onSaved: closeScreen });
   const submitForm = handleSubmit((values) => submit(values));
+  // A reading that was moved to a pet keeps its values, and a hidden invalid one would block Save.
+  const showsMetrics = profile.type !== 'pet' || Object.keys(draft.metrics ?? {}).length > 0;
   return (
     <Screen
       header={
@@ -54,7 +56,7 @@ function ReadingEditor({
         clock={clock}
         onChange={measuredAt.onChange}
       />
-      {profile.type !== 'pet' && <MetricFields control={control} units={units} />}
+      {showsMetrics && <MetricFields control={control} units={units} />}
       {discardPrompt}
       {jumpPrompt}
     </Screen>

@@ -2,6 +2,7 @@ import type { BodyRecord } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { splitQuantity } from '@bht/domain/units';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Column, HERO_COLORS, HeroCard, RADIUS, Row, Stat, Text } from '../../ui';
 import { ProfileAvatar, useUnits } from '../profiles';
 import { MoveSheet } from '../records';
@@ -20,15 +21,12 @@ export function ReadingHero({
   const previous = usePreviousReading(record.id);
   const [isMoving, setIsMoving] = useState(false);
   return (
-    <HeroCard gap={12} style={{ padding: 12 }}>
-      <Column align="center" style={{ paddingTop: 4 }}>
+    <HeroCard gap={12} style={styles.card}>
+      <Column align="center" style={styles.half}>
         <Stat variant="display" parts={splitQuantity(record.weightKg, units.weight)} />
         {previous && <WeightChange from={previous} to={record} unit={units.mass} />}
       </Column>
-      <Row
-        gap={8}
-        style={{ padding: 8, borderRadius: RADIUS.tile, backgroundColor: HERO_COLORS.tint }}
-      >
+      <Row gap={8} style={[styles.half, styles.owner]}>
         <ProfileAvatar profile={profile} size={32} />
         <Column grow>
           <Text variant="label">{t('savedFor', { name: profile.name })}</Text>
@@ -50,3 +48,10 @@ export function ReadingHero({
     </HeroCard>
   );
 }
+
+// The halves share a row in a wide pane, and wrap on a phone.
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 12 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  owner: { padding: 8, borderRadius: RADIUS.tile, backgroundColor: HERO_COLORS.tint },
+});

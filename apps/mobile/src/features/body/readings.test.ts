@@ -41,6 +41,12 @@ test('25 kg on the scale of an 80 kg profile is kept without an owner', async ()
   expect(await listWeights()).toEqual([80]);
 });
 
+test('a repeat adds its impedance to a reading without an owner', async () => {
+  await receiveLive({ weightKg: 55 });
+  await receiveLive({ weightKg: 55.1, impedanceOhm: 520 });
+  expect(await listUnassigned()).toMatchObject([{ weightKg: 55.1, impedanceOhm: 520 }]);
+});
+
 test('naming the owner turns the reading into a record', async () => {
   await receiveLive({ weightKg: 25 });
   await assignReading(phone, { reading: (await listUnassigned())[0], profileId });

@@ -4,6 +4,7 @@ import {
   isDuplicateReading,
   matchLiveReading,
   matchStoredReading,
+  mergeMeasurements,
   relabelSkeletalMuscle,
 } from '@bht/domain/body';
 import { addDays, getDay } from '@bht/domain/time';
@@ -38,14 +39,14 @@ async function dismissReading(writer: StoreWriter, id: string): Promise<void> {
   await writer.setPreference(DISMISSED_READING_IDS, [...dismissedIds, id]);
 }
 
-async function addUnassignedReading(
+async function saveUnassignedReading(
   writer: StoreWriter,
   reading: UnassignedReading,
 ): Promise<void> {
-  await writer.setPreference(UNASSIGNED_READINGS, [
-    ...(await writer.getPreference(UNASSIGNED_READINGS)),
-    reading,
-  ]);
+  const others = (await writer.getPreference(UNASSIGNED_READINGS)).filter(
+    ({ id }) => id !== reading.id,
+  );
+  await writer.setPreference(UNASSIGNED_READINGS, [...others, reading]);
 }
 
 async function storeReading(
@@ -63,8 +64,9 @@ async function storeReading(
   const duplicate = (await writer.getPreference(UNASSIGNED_READINGS)).find((other) =>
     isDuplicateReading(other, reading),
   );
-  if (!duplicate) await addUnassignedReading(writer, reading);
-  return { status: 'unassigned', recordId: (duplicate ?? reading).id };
+  const merged = duplicate ? { ...duplicate, ...mergeMeasurements(duplicate, reading) } : reading;
+  await saveUnassignedReading(writer, merged);
+  return { status: 'unassigned', recordId: merged.id };
 }
 
 async function wasReceived(store: StoreReader, id: string): Promise<boolean> {
@@ -133,5 +135,5 @@ export function restoreDiscardedReading(
   { store }: Services,
   reading: UnassignedReading,
 ): Promise<void> {
-  return store.write((writer) => addUnassignedReading(writer, reading));
+  return store.write((writer) => saveUnassignedReading(writer, reading));
 }

@@ -16,6 +16,7 @@ import {
   RecordNowButton,
   Row,
   Text,
+  useWindowLayout,
 } from '../../ui';
 import type { HomeCardProps } from '../feature';
 import { useLatestReading } from './queries';
@@ -45,6 +46,7 @@ function Welcome({
   onRecord: () => void;
   scaleButton: ReactNode;
 }): ReactNode {
+  const { shouldStackCards } = useWindowLayout();
   const hasPairedScale = useEntities('device').some(({ kind }) => kind === 'scale');
   return (
     <Row gap={16}>
@@ -61,9 +63,11 @@ function Welcome({
           {hasPairedScale && scaleButton}
         </Row>
       </Column>
-      <View style={{ marginRight: 8, transform: [{ rotate: '8deg' }] }}>
-        <ScaleArtwork size={108} />
-      </View>
+      {!shouldStackCards && (
+        <View style={{ marginRight: 8, transform: [{ rotate: '8deg' }] }}>
+          <ScaleArtwork size={108} />
+        </View>
+      )}
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useServices } from '../../data';
 import { useNavigator } from '../../navigation';
 import { Button, NumberField, Row, Sheet, TimestampField, useFormField } from '../../ui';
+import { useSheetDiscardGuard } from '../../ui/feedback/sheet-discard-guard';
 import { useUnits } from '../profiles';
 import { InArmsFields } from './in-arms-fields';
 import { useLatestReading } from './queries';
@@ -35,13 +36,14 @@ export function WeightEntrySheet({
   const units = useUnits(profile);
   const [openedAt] = useState(() => createTimestampOnDay(day, clock.now()));
   const [isInArms, setIsInArms] = useState(false);
-  const { control, handleSubmit } = useReadingForm({
+  const { control, handleSubmit, formState } = useReadingForm({
     measuredAt: openedAt,
     weightKg: useLatestReading(profile.id, day)?.weightKg,
   });
   const weight = useFormField(control, 'weightKg');
   const measuredAt = useFormField(control, 'measuredAt');
   const { submit, jumpPrompt } = useReadingSubmit({ profile, onSaved: finishEntry });
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const submitForm = (): void => void handleSubmit((values) => submit(values))();
   const offersInArms = !isInArms && getSubject(profile, day).category !== 'adult';
 
@@ -63,7 +65,7 @@ export function WeightEntrySheet({
     <Sheet
       title={t('addWeight')}
       subtitle={profile.name}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button grow label={t('save')} onPress={submitForm} />}
     >
       {onUseScale && (
@@ -107,6 +109,7 @@ export function WeightEntrySheet({
         )}
       </Row>
       {jumpPrompt}
+      {discardPrompt}
     </Sheet>
   );
 }

@@ -43,17 +43,17 @@ function ArticleCard({
   );
 }
 
+export function sortArticles(articles: readonly Content[]): Content[] {
+  return orderBy(articles, ['publishedAt'], ['desc']);
+}
+
 export function ArticleFeed(): ReactNode {
   return (
     <CatalogList
       definition={CONTENT_CATALOG}
       filters={CONTENT_TOPICS}
       selectItems={(articles, topic) =>
-        orderBy(
-          articles.filter((article) => !topic || article.topic === topic),
-          ['publishedAt'],
-          ['desc'],
-        )
+        sortArticles(articles).filter((article) => !topic || article.topic === topic)
       }
       renderItem={(article, index) => <ArticleCard article={article} isFeatured={index === 0} />}
     />

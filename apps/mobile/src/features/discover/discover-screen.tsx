@@ -1,6 +1,5 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { type ReactNode, useState } from 'react';
-import { Column, EmptyState, Screen, Segmented, TabHeader } from '../../ui';
+import { Column, Screen, Segmented, TabHeader } from '../../ui';
 import { ArticleFeed } from './article-feed';
 import { ShopGrid } from './shop-grid';
 import { t } from './strings';
@@ -25,8 +24,4 @@ export function DiscoverScreen(): ReactNode {
       {section === 'articles' ? <ArticleFeed /> : <ShopGrid />}
     </Screen>
   );
-}
-
-export function DiscoverDefaultDetail(): ReactNode {
-  return <EmptyState icon={BookOpen} title={t('detailTitle')} message={t('detailMessage')} />;
 }

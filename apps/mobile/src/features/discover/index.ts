@@ -1,7 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import { lazy } from 'react';
 import type { Feature } from '../feature';
-import { DiscoverDefaultDetail, DiscoverScreen } from './discover-screen';
+import { DiscoverScreen } from './discover-screen';
 import { ShopItemScreen } from './shop-item-screen';
 import { t } from './strings';
 
@@ -16,6 +16,10 @@ const ArticleScreen = lazy(async () => ({
   default: (await import('./article-screen')).ArticleScreen,
 }));
 
+const LatestArticlePane = lazy(async () => ({
+  default: (await import('./article-screen')).LatestArticlePane,
+}));
+
 export const discoverFeature: Feature = {
   name: 'discover',
   screens: { Article: ArticleScreen, ShopItem: ShopItemScreen },
@@ -24,6 +28,6 @@ export const discoverFeature: Feature = {
     label: t('title'),
     icon: Compass,
     Screen: DiscoverScreen,
-    DefaultDetail: DiscoverDefaultDetail,
+    DefaultDetail: LatestArticlePane,
   },
 };

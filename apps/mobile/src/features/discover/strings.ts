@@ -17,7 +17,7 @@ export const t = createTranslator({
     'General information, not medical advice. If you are pregnant, unwell or in pain, ask a doctor first.',
   buy: 'Buy',
   buyNote: 'Buy opens {{host}} in your browser. The shop never sees your health records.',
-  refresh: 'Refresh',
+  latest: 'Latest',
   tryAgain: 'Try again',
   cachedNotice: 'You are offline. This is the last saved copy.',
   offlineTitle: 'You are offline',

@@ -1,6 +1,6 @@
 import type { ReviewedSeries } from '@bht/domain/insights';
 import type { DisplayUnits } from '@bht/domain/profiles';
-import type { DisplayUnit } from '@bht/domain/units';
+import { type DisplayUnit, KCAL_UNIT } from '@bht/domain/units';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Smile from 'lucide-react-native/icons/smile';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -19,7 +19,7 @@ export const SERIES_STYLES = {
 export function getSeriesUnit(series: ReviewedSeries, units: DisplayUnits): DisplayUnit {
   return {
     weightKg: units.weight,
-    kcal: { symbol: 'kcal', decimals: 0 },
+    kcal: KCAL_UNIT,
     exerciseMin: { symbol: t('minutes'), decimals: 0 },
     moodScore: { symbol: '', decimals: 1 },
     habitCount: { symbol: t('done'), decimals: 0 },

@@ -10,6 +10,8 @@ export const t = createTranslator({
   done: 'done',
 
   links: 'Links between records',
+  petLinksTitle: 'Links are for people',
+  petLinksMessage: 'A pet has no food, exercise or mood records to compare.',
   stripRange: 'Days shown',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
@@ -67,7 +69,7 @@ export const t = createTranslator({
     'It takes a reading from the last 30 days, and the profile’s sex, birth date and height.',
   abdominalRate: 'Abdominal obesity rate',
   changes: 'What changed',
-  'aggregate.weightKg': 'Average',
+  'aggregate.weightKg': 'Average of each day’s first',
   'aggregate.kcal': 'Average of logged days',
   'aggregate.exerciseMin': 'Total',
   'aggregate.moodScore': 'Average score',

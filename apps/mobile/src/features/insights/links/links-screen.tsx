@@ -1,6 +1,15 @@
 import { getTrailingRange, listDays } from '@bht/domain/time';
+import PawPrint from 'lucide-react-native/icons/paw-print';
 import { type ReactNode, startTransition, useState } from 'react';
-import { Card, formatShortDay, Screen, ScreenHeader, Segmented, Text } from '../../../ui';
+import {
+  Card,
+  EmptyState,
+  formatShortDay,
+  Screen,
+  ScreenHeader,
+  Segmented,
+  Text,
+} from '../../../ui';
 import { useSelection, useUnits } from '../../profiles';
 import { useDailyRecords } from '../queries';
 import { t } from '../strings';
@@ -19,8 +28,17 @@ export function LinksScreen(): ReactNode {
   const units = useUnits(profile);
   const records = useDailyRecords(profile.id, day, dayCount);
   const report = useLinkReport(profile.id, day);
+  const header = <ScreenHeader title={t('links')} subtitle={profile.name} />;
+  if (profile.type === 'pet') {
+    return (
+      <Screen header={header}>
+        <EmptyState icon={PawPrint} title={t('petLinksTitle')} message={t('petLinksMessage')} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen header={<ScreenHeader title={t('links')} subtitle={profile.name} />}>
+    <Screen header={header}>
       <Segmented
         label={t('stripRange')}
         options={RANGE_OPTIONS}

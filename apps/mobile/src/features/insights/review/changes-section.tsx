@@ -1,9 +1,17 @@
 import { compareWeeks } from '@bht/domain/insights';
 import { DAYS_PER_WEEK } from '@bht/domain/time';
-import { splitDifference, splitQuantity, toSimpleUnit } from '@bht/domain/units';
+import { formatDifference, splitQuantity } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../data';
-import { Column, ListCard, ListRow, SectionHeading, Stat, Text } from '../../../ui';
+import {
+  Column,
+  ListCard,
+  ListRow,
+  SectionHeading,
+  Stat,
+  Text,
+  useWindowLayout,
+} from '../../../ui';
 import type { HomeCardProps } from '../../feature';
 import { useUnits } from '../../profiles';
 import { useDailyRecords } from '../queries';
@@ -13,6 +21,7 @@ import { t } from '../strings';
 export function ChangesSection({ profile, day }: HomeCardProps): ReactNode {
   const today = useToday();
   const units = useUnits(profile);
+  const { shouldStackCards } = useWindowLayout();
   const records = useDailyRecords(profile.id, day, 2 * DAYS_PER_WEEK);
   // Today's food is incomplete, and would lower the average.
   const kcal = new Map([...records.kcal].filter(([loggedDay]) => loggedDay !== today));
@@ -24,21 +33,19 @@ export function ChangesSection({ profile, day }: HomeCardProps): ReactNode {
       <ListCard role="group" aria-label={t('changes')}>
         {changes.map(({ series, value, difference }) => {
           const unit = getSeriesUnit(series, units);
-          const [differencePart] =
-            difference === undefined ? [] : splitDifference(difference, toSimpleUnit(unit));
           return (
             <ListRow
               key={series}
-              icon={SERIES_STYLES[series].icon}
+              icon={shouldStackCards ? undefined : SERIES_STYLES[series].icon}
               tone={SERIES_STYLES[series].tone}
               title={t(series)}
               caption={t(`aggregate.${series}`)}
               value={
                 <Column align="flex-end" style={{ maxWidth: '50%' }}>
                   <Stat variant="row" parts={splitQuantity(value, unit)} />
-                  {differencePart && (
+                  {difference !== undefined && (
                     <Text variant="micro" color="muted" align="right">
-                      {t('weekDifference', { difference: differencePart.text })}
+                      {t('weekDifference', { difference: formatDifference(difference, unit) })}
                     </Text>
                   )}
                 </Column>
