@@ -1,7 +1,9 @@
 import SvgChart from '@wuba/react-native-echarts/svgChart';
-import { BarChart, LineChart } from 'echarts/charts';
-import { GridComponent } from 'echarts/components';
 import * as echarts from 'echarts/core';
+// These register themselves. Metro does not tree-shake `echarts/charts` or `echarts/components`.
+import 'echarts/lib/chart/bar';
+import 'echarts/lib/chart/line';
+import 'echarts/lib/component/grid';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import type { ChartRenderer } from '../../ports/charts';
 import type { ChartOption } from './chart-option';
@@ -12,11 +14,11 @@ interface ChartCanvasProps {
   height: number;
 }
 
-export function registerExtensions(renderer: ChartRenderer): void {
-  echarts.use([renderer, LineChart, BarChart, GridComponent]);
+export function registerRenderer(renderer: ChartRenderer): void {
+  echarts.use(renderer);
 }
 
-/** The only module that evaluates ECharts. `registerExtensions` must have been called. */
+/** The only module that evaluates ECharts. `registerRenderer` must have been called. */
 export function ChartCanvas({ option, width, height }: ChartCanvasProps): ReactNode {
   const elementRef = useRef<HTMLElement>(null);
   const chartRef = useRef<echarts.ECharts>(null);

@@ -15,7 +15,7 @@ export function useChartCanvas(): typeof CanvasModule | undefined {
         import('./chart-canvas'),
         loadChartRenderer(),
       ]);
-      canvasModule.registerExtensions(renderer);
+      canvasModule.registerRenderer(renderer);
       return canvasModule;
     },
   }).data;
