@@ -1,3 +1,4 @@
+import { buildBodyRecord } from '../support/entities';
 import { expect, test } from './support/fixtures';
 
 async function openScaleMeasure(phone) {
@@ -62,8 +63,13 @@ test('a scan ends after 20 seconds with "Device not found"', async ({ openHome }
   await openScaleMeasure(phone);
   await expect(phone.findText('Looking for your scale')).toBeVisible();
 
-  await phone.page.clock.fastForward(20_000);
-  await expect(phone.findText('Device not found')).toBeVisible();
+  // The timeout starts only once the drivers have loaded, which nothing on screen shows.
+  await expect
+    .poll(async () => {
+      await phone.page.clock.fastForward(20_000);
+      return phone.findText('Device not found').count();
+    })
+    .toBe(1);
 });
 
 test('a reading that drops mid-way is discarded', async ({ openHome }) => {
@@ -104,4 +110,17 @@ test('a scale that sends no decimal point is saved with the confirmed weight', a
   await phone.tap('Done');
 
   await expect(phone.findByRole('group', 'Weight')).toContainText('6.4 kg');
+});
+
+test('signing out warns about a reading that has no owner', async ({ openHome, account }) => {
+  const record = buildBodyRecord(account.profileId, { weightKg: 110 });
+  await account.seedRecords((writer) => writer.create('bodyRecord', record));
+  const phone = await openHome();
+  await phone.tap('Measure with scale');
+  await expect(phone.findText('Whose reading is this?')).toBeVisible();
+  await phone.tap('Close');
+  await phone.tap('My', 'tab');
+  await phone.tap('Sign out');
+
+  await expect(phone.findText('A scale reading waits on Home')).toBeVisible();
 });

@@ -3,12 +3,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useCommand } from '../../data';
 import { Button, ListRow, Notice, Sheet, Text } from '../../ui';
+import { useUnclearReadingCount } from '../devices';
 import { usePendingCount } from '../sync';
 import { t } from './strings';
 
 export function SignOutRow(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const count = usePendingCount();
+  const pendingCount = usePendingCount();
+  const unclearCount = useUnclearReadingCount();
+  const count = pendingCount + unclearCount;
   const signOut = useCommand(({ session }) => session.signOut());
   const closeSheet = (): void => setIsConfirming(false);
   return (
@@ -23,7 +26,20 @@ export function SignOutRow(): ReactNode {
         <Sheet title={t('signOutTitle')} onClose={closeSheet}>
           {count > 0 ? (
             <>
-              <Notice tone="danger" icon={TriangleAlert} message={t('pendingWarning', { count })} />
+              {pendingCount > 0 && (
+                <Notice
+                  tone="danger"
+                  icon={TriangleAlert}
+                  message={t('pendingWarning', { count: pendingCount })}
+                />
+              )}
+              {unclearCount > 0 && (
+                <Notice
+                  tone="danger"
+                  icon={TriangleAlert}
+                  message={t('unclearWarning', { count: unclearCount })}
+                />
+              )}
               <Button label={t('staySignedIn')} onPress={closeSheet} />
               <Button
                 variant="tint"

@@ -35,6 +35,10 @@ export const t = createTranslator({
   signOutHere: 'Sign out of this phone',
   pendingWarning_one: '{{count}} change has not been synced yet. Signing out now loses it.',
   pendingWarning_other: '{{count}} changes have not been synced yet. Signing out now loses them.',
+  unclearWarning_one:
+    'A scale reading waits on Home for its owner or date. Signing out now loses it.',
+  unclearWarning_other:
+    '{{count}} scale readings wait on Home for their owner or date. Signing out now loses them.',
   staySignedIn: 'Stay signed in',
   signOutAndDiscard_one: 'Sign out and lose it',
   signOutAndDiscard_other: 'Sign out and lose them',
