@@ -1,7 +1,6 @@
 import {
   CommonActions,
   type NavigationAction,
-  type Route,
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
@@ -48,7 +47,7 @@ export function useNavigator(): Navigator {
       // One action, so that a form's discard guard blocks the new screen along with its own removal.
       return CommonActions.reset({
         index: 1,
-        routes: [tabsRoute as Route<string>, { name, params }],
+        routes: [tabsRoute, { name, params }],
       });
     }
     return {
