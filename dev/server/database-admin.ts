@@ -29,3 +29,7 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
     client.query(`drop database if exists ${client.escapeIdentifier(name)} with (force)`),
   );
 }
+
+export function assertServerReachable(databaseUrl: string): Promise<void> {
+  return withAdminClient(databaseUrl, (client) => client.query('select'));
+}

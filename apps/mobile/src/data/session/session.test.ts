@@ -81,3 +81,11 @@ test('a phone clears itself when the account was deleted elsewhere', async () =>
     await phone.photoFiles.open('photo'),
   ]).toEqual([null, [], null]);
 });
+
+test('a write that lands after sign-out does not reach the next account', async () => {
+  const { phone } = await createPhoneWithChange();
+  await phone.session.signOut();
+  await phone.store.write((writer) => writer.create('profile', buildProfile()));
+  await phone.session.signIn((await server.signIn()).login);
+  expect(await phone.store.list('profile')).toEqual([]);
+});

@@ -72,8 +72,10 @@ export async function openSession(ports: Ports, store: Store): Promise<Session> 
 
     async signIn({ account, ...tokens }) {
       const previousAccount = await store.getPreference(ACCOUNT);
-      if (previousAccount && !isSameOwner(previousAccount, account)) {
-        if ((await countPendingChanges(store)) > 0) throw new PendingChangesError();
+      // Also without a previous account, because a task may have written after the last sign-out.
+      if (!previousAccount || !isSameOwner(previousAccount, account)) {
+        if (previousAccount && (await countPendingChanges(store)) > 0)
+          throw new PendingChangesError();
         await clearLocalData();
       }
       client.close();
