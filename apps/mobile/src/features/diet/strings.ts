@@ -10,7 +10,6 @@ export const t = createTranslator({
   editNamed: 'Edit {{name}}',
   delete: 'Delete',
   remove: 'Remove',
-  deleted: '{{name}} deleted',
   removed: '{{name}} removed',
   name: 'Name',
   nameError: 'Enter a name of {{min}} to {{max}} characters.',

@@ -12,7 +12,6 @@ export const t = createTranslator({
   nameError: 'Enter a name of up to {{max}} characters.',
   editNamed: 'Edit {{name}}',
   removeNamed: 'Remove {{name}}',
-  deletedNamed: '{{name}} deleted',
   savedNamed: '{{name}} saved',
 
   'group.strength': 'Strength',

@@ -1,9 +1,10 @@
 import type { Profile } from '@bht/domain/profiles';
 import { useCommand } from '../../data';
 import { showToast } from '../../ui';
-import { deleteRecords, moveRecords, type RecordSelection, restoreRecords } from './commands';
+import { moveRecords, type RecordSelection } from './commands';
 import { t } from './strings';
 import { useTimelineSource } from './timeline-sources';
+import { useDeleteWithUndo } from './use-delete-with-undo';
 
 export interface RecordActionTarget extends RecordSelection {
   /** The current owner. */
@@ -27,14 +28,8 @@ export function useRecordActions({
   onDone,
 }: RecordActionTarget): RecordActions {
   const onMoved = useTimelineSource(kind)?.onMoved;
-  const undoDelete = useCommand(restoreRecords);
+  const deleteWithUndo = useDeleteWithUndo(onDone);
   const undoMove = useCommand(moveRecords);
-  const remove = useCommand(deleteRecords, {
-    onSuccess(snapshot) {
-      showToast(t('deleted', { title }), { onUndo: () => undoDelete.run(snapshot) });
-      onDone?.();
-    },
-  });
   const move = useCommand(
     async (services, destination: Profile) => {
       const origin = { kind, recordIds, profileId, onMoved };
@@ -48,5 +43,8 @@ export function useRecordActions({
       },
     },
   );
-  return { deleteWithUndo: () => remove.run({ kind, recordIds }), moveWithUndo: move.run };
+  return {
+    deleteWithUndo: () => deleteWithUndo({ kind, recordIds, title }),
+    moveWithUndo: move.run,
+  };
 }

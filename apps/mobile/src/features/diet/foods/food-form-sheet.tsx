@@ -12,11 +12,11 @@ import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
 import type { OnlineProduct } from '../../../ports/food-lookup';
 import { Button, DiscardSheet, Notice, Sheet, TextField, useFormField } from '../../../ui';
+import { useDeleteWithUndo } from '../../records';
 import { t } from '../strings';
 import { saveFood } from './commands';
 import { NutrientFields } from './nutrient-fields';
 import { OnlineLookup } from './online-lookup';
-import { useDeleteWithUndo } from './use-delete-with-undo';
 
 /** A food to edit, or what is known of a new one. */
 export type FoodFormSubject = Food | Partial<Pick<FoodFacts, 'name' | 'barcode'>>;
@@ -44,7 +44,7 @@ export function FoodFormSheet({
   });
   const name = useFormField(control, 'name', t('nameError', FOOD_NAME_LENGTH));
   const save = useCommand(saveFood, { onSuccess: onSaved });
-  const deleteFood = useDeleteWithUndo('food', onDeleted);
+  const deleteFood = useDeleteWithUndo(() => editedFood && onDeleted(editedFood.id));
 
   const submitForm = (): void =>
     void handleSubmit((facts) =>
@@ -78,7 +78,9 @@ export function FoodFormSheet({
               variant="tint"
               tone="danger"
               label={t('delete')}
-              onPress={() => deleteFood(editedFood)}
+              onPress={() =>
+                deleteFood({ kind: 'food', recordIds: [editedFood.id], title: editedFood.name })
+              }
             />
           )}
           <Button grow label={t('saveFood')} onPress={submitForm} />

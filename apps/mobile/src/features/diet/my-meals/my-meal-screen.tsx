@@ -25,7 +25,7 @@ import {
   useDiscardGuard,
   useFormField,
 } from '../../../ui';
-import { useDeleteWithUndo } from '../foods/use-delete-with-undo';
+import { useDeleteWithUndo } from '../../records';
 import { formatCarbs } from '../format-diet';
 import { ItemList } from '../items/item-list';
 import { KcalStat } from '../kcal-stat';
@@ -50,7 +50,7 @@ export function MyMealScreen({ myMealId, initialItems = [] }: Routes['MyMeal']):
   const totals = sumItems(items.value);
 
   const { discardPrompt, closeScreen } = useDiscardGuard(formState.isDirty || isPicking);
-  const deleteMyMeal = useDeleteWithUndo('myMeal', closeScreen);
+  const deleteMyMeal = useDeleteWithUndo(closeScreen);
   const save = useCommand(saveMyMeal, {
     onSuccess(_result, { edited }) {
       showToast(t('myMealSaved', { name: edited.name }));
@@ -83,7 +83,13 @@ export function MyMealScreen({ myMealId, initialItems = [] }: Routes['MyMeal']):
           subtitle={t('myMeals')}
           actions={
             stored && (
-              <IconButton icon={Trash} label={t('delete')} onPress={() => deleteMyMeal(stored)} />
+              <IconButton
+                icon={Trash}
+                label={t('delete')}
+                onPress={() =>
+                  deleteMyMeal({ kind: 'myMeal', recordIds: [stored.id], title: stored.name })
+                }
+              />
             )
           }
         />

@@ -24,11 +24,10 @@ import {
   Row,
   Segmented,
   Sheet,
-  showToast,
   TextField,
   useFormField,
 } from '../../../ui';
-import { deleteRecords, restoreRecords } from '../../records';
+import { useDeleteWithUndo } from '../../records';
 import { t } from '../strings';
 import { saveCustomExercise } from './commands';
 
@@ -70,14 +69,7 @@ export function CustomExerciseSheet({
       if (isNew) onCreated(saved);
     },
   });
-  const undoDelete = useCommand(restoreRecords);
-  const remove = useCommand(deleteRecords, {
-    onSuccess(snapshot) {
-      const message = t('deletedNamed', { name: exercise.name });
-      showToast(message, { onUndo: () => undoDelete.run(snapshot) });
-      onClose();
-    },
-  });
+  const deleteExercise = useDeleteWithUndo(onClose);
   const submitForm = handleSubmit((values) => save.run({ ...values, id: exercise.id }));
 
   function changeGroup(nextGroup: ExerciseGroup): void {
@@ -125,7 +117,13 @@ export function CustomExerciseSheet({
           variant="plain"
           tone="danger"
           label={t('deleteExercise')}
-          onPress={() => remove.run({ kind: 'customExercise', recordIds: [exercise.id] })}
+          onPress={() =>
+            deleteExercise({
+              kind: 'customExercise',
+              recordIds: [exercise.id],
+              title: exercise.name,
+            })
+          }
         />
       )}
       {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
