@@ -46,7 +46,7 @@ export const t = createTranslator({
   dayTotals: 'Day totals',
   minutesByPart: 'Minutes by body part',
   estimated: 'estimated',
-  defaultWeight: 'No weight was recorded by this day, so kcal assume {{weight}}.',
+  defaultWeight: 'No weight was on record when this was logged, so kcal assume {{weight}}.',
   planned: 'Planned',
   next: 'Next',
   best: 'Best',

@@ -49,7 +49,11 @@ export function NewEntry({ profile, day, def, durationSec }: NewEntryProps): Rea
   const showWorkout = useShowWorkout();
   const log = useLogEntry(logEntry, ({ planned, startedAt }) => {
     closeScreen();
-    if (planned) showWorkout({ profileId, day: getDay(startedAt) });
+    if (!planned) return;
+    const plannedDay = getDay(startedAt);
+    // A workout beneath this screen shows `day`, and so not an entry whose date was changed.
+    if (plannedDay === day) showWorkout({ profileId, day });
+    else open('Workout', { profileId, day: plannedDay });
   });
   const submitForm = (status: { planned?: true }): void =>
     void form.handleSubmit((values) => log.run({ ...values, ...status, profileId, def }))();
