@@ -1,4 +1,9 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { Button } from '../buttons/button';
 import { Text } from '../display/text';
@@ -59,7 +64,8 @@ export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void
     ),
     closeScreen() {
       isSavedRef.current = true;
-      navigation.goBack();
+      // Without `target`, a screen that opened during the save would close instead of this one.
+      navigation.dispatch(({ key }) => ({ ...CommonActions.goBack(), target: key }));
     },
   };
 }

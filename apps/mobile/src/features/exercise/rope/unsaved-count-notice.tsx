@@ -22,6 +22,7 @@ export function UnsavedCountNotice({ profile }: HomeCardProps): ReactNode {
         <Button
           compact
           variant="plain"
+          tone="exercise"
           label={t('reviewCount')}
           onPress={() => open('JumpRope', { profileId: profile.id })}
         />
