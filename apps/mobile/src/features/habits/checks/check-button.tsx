@@ -2,7 +2,8 @@ import type { Habit } from '@bht/domain/habits';
 import type { Day } from '@bht/domain/time';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Button, HEIGHT, Row, Touchable, useHasLargeText, useTheme } from '../../../ui';
+import { StyleSheet } from 'react-native';
+import { Button, HEIGHT, Row, Touchable, useTheme, useWindowLayout } from '../../../ui';
 import { useSelection } from '../../profiles';
 import { t } from '../strings';
 import { CheckMark } from './check-mark';
@@ -19,10 +20,10 @@ export function CheckButton({ habit: { id, title }, day, isDone }: CheckButtonPr
   const { today } = useSelection();
   const { colors } = useTheme();
   const { checkHabits, undoChecks } = useCheckActions();
-  const hasLargeText = useHasLargeText();
+  const { shouldStackCards } = useWindowLayout();
   const habitIds = [id];
   return (
-    <Row style={hasLargeText && { flexDirection: 'column-reverse' }}>
+    <Row style={shouldStackCards && styles.stacked}>
       {isDone && day === today && (
         <Button
           compact
@@ -43,3 +44,13 @@ export function CheckButton({ habit: { id, title }, day, isDone }: CheckButtonPr
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Anchored to the top right, so that Undo never appears where the check button was.
+  stacked: {
+    flexDirection: 'column-reverse',
+    alignSelf: 'flex-start',
+    alignItems: 'flex-end',
+    paddingTop: 8,
+  },
+});
