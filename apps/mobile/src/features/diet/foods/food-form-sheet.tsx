@@ -11,7 +11,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
 import type { OnlineProduct } from '../../../ports/food-lookup';
-import { Button, DiscardSheet, Notice, Sheet, TextField, useFormField } from '../../../ui';
+import { Button, Notice, Sheet, TextField, useFormField, useSheetDiscardGuard } from '../../../ui';
 import { useDeleteWithUndo } from '../../records';
 import { t } from '../strings';
 import { saveFood } from './commands';
@@ -36,13 +36,13 @@ export function FoodFormSheet({
 }: FoodFormSheetProps): ReactNode {
   const editedFood = 'id' in subject ? subject : undefined;
   const [incompleteProduct, setIncompleteProduct] = useState<OnlineProduct>();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const barcode = subject.barcode ?? incompleteProduct?.barcode;
   const { control, formState, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(manualFoodSchema),
     defaultValues: toManualFoodEntry(subject),
   });
   const name = useFormField(control, 'name', t('nameError', FOOD_NAME_LENGTH));
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const save = useCommand(saveFood, { onSuccess: onSaved });
   const deleteFood = useDeleteWithUndo(() => editedFood && onDeleted(editedFood.id));
 
@@ -70,7 +70,7 @@ export function FoodFormSheet({
       title={t(editedFood ? 'editFood' : 'newFood')}
       subtitle={barcode && t('barcodeSubtitle', { barcode })}
       tone="diet"
-      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={requestClose}
       footer={
         <>
           {editedFood && (
@@ -93,9 +93,7 @@ export function FoodFormSheet({
       )}
       {incompleteProduct && <Notice message={t('onlineIncomplete')} />}
       <NutrientFields control={control} />
-      {isConfirmingDiscard && (
-        <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
+      {discardPrompt}
     </Sheet>
   );
 }

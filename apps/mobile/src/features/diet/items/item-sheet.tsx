@@ -10,7 +10,7 @@ import {
 } from '@bht/domain/diet';
 import { KCAL_UNIT } from '@bht/domain/units';
 import { type ReactNode, useState } from 'react';
-import { Button, Card, NumberField, Sheet } from '../../../ui';
+import { Button, Card, NumberField, Sheet, useSheetDiscardGuard } from '../../../ui';
 import { formatAmount, MACRO_UNIT } from '../format-diet';
 import { KcalStat } from '../kcal-stat';
 import { t } from '../strings';
@@ -67,6 +67,7 @@ export function ItemSheet({
 }: ItemSheetProps): ReactNode {
   const unit = useFoodUnit();
   const [draft, setDraft] = useState(item);
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(draft !== item, onClose);
   const amount =
     draft.grams === undefined ? undefined : { grams: draft.grams, serving: draft.serving };
   const totals = isValidItem(draft) ? getItemTotals(draft) : undefined;
@@ -80,7 +81,7 @@ export function ItemSheet({
       title={item.name}
       subtitle={totals && amount && formatAmount(amount, unit)}
       tone="diet"
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           <Button variant="tint" tone="neutral" label={t('remove')} onPress={closeThen(onRemove)} />
@@ -101,6 +102,7 @@ export function ItemSheet({
       ) : (
         <TotalsFields item={draft} onChange={(nutrients) => setDraft({ ...draft, nutrients })} />
       )}
+      {discardPrompt}
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCommand } from '../../../data';
-import { Button, NumberField, Sheet, useFormField } from '../../../ui';
+import { Button, NumberField, Sheet, useFormField, useSheetDiscardGuard } from '../../../ui';
 import { t } from '../strings';
 import { saveTarget } from './commands';
 
@@ -19,11 +19,12 @@ interface TargetSheetProps {
 }
 
 export function TargetSheet({ profile, targetKcal, onClose }: TargetSheetProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { dailyKcal: targetKcal ?? null },
   });
   const dailyKcal = useFormField(control, 'dailyKcal');
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const save = useCommand(saveTarget, { onSuccess: onClose });
   const submitForm = (): void =>
     void handleSubmit((values) => save.run({ ...values, profileId: profile.id }))();
@@ -32,7 +33,7 @@ export function TargetSheet({ profile, targetKcal, onClose }: TargetSheetProps):
       tone="diet"
       title={t('setTarget')}
       subtitle={profile.name}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button grow label={t('save')} onPress={submitForm} />}
     >
       <NumberField
@@ -45,6 +46,7 @@ export function TargetSheet({ profile, targetKcal, onClose }: TargetSheetProps):
         range={DAILY_TARGET_RANGE_KCAL}
         onSubmitEditing={submitForm}
       />
+      {discardPrompt}
     </Sheet>
   );
 }

@@ -12,13 +12,12 @@ import {
 import { requireValue } from '@bht/domain/validation';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { xor } from 'es-toolkit/array';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
 import {
   Button,
   Chip,
-  DiscardSheet,
   Field,
   NumberField,
   Row,
@@ -26,6 +25,7 @@ import {
   Sheet,
   TextField,
   useFormField,
+  useSheetDiscardGuard,
 } from '../../../ui';
 import { useDeleteWithUndo } from '../../records';
 import { t } from '../strings';
@@ -61,7 +61,7 @@ export function CustomExerciseSheet({
   const tracking = useFormField(control, 'tracking');
   const bodyParts = useFormField(control, 'bodyParts');
   const met = useFormField(control, 'met');
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
 
   const save = useCommand(saveCustomExercise, {
     onSuccess(_result, saved) {
@@ -82,7 +82,7 @@ export function CustomExerciseSheet({
     <Sheet
       tone="exercise"
       title={t(isNew ? 'createExercise' : 'editExercise')}
-      onClose={formState.isDirty ? () => setIsDiscarding(true) : onClose}
+      onClose={requestClose}
       footer={<Button grow label={t('save')} onPress={() => void submitForm()} />}
     >
       <TextField {...name} label={t('name')} />
@@ -126,7 +126,7 @@ export function CustomExerciseSheet({
           }
         />
       )}
-      {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
+      {discardPrompt}
     </Sheet>
   );
 }
