@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { debounce } from 'es-toolkit/function';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -21,8 +22,29 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   Toast.show({ type: 'message', text1: message, props: options, visibilityTime: VISIBLE_MS });
 }
 
+const failureListeners = new Set<() => void>();
+
 export function showFailureToast(): void {
   showToast(t('saveFailed'));
+  for (const listener of failureListeners) listener();
+}
+
+/** True while the failure toast is visible. A sheet covers the toast, and must repeat its message. */
+export function useHasRecentFailure(): boolean {
+  const [hasFailure, setHasFailure] = useState(false);
+  useEffect(() => {
+    const scheduleReset = debounce(() => setHasFailure(false), VISIBLE_MS);
+    function handleFailure(): void {
+      setHasFailure(true);
+      scheduleReset();
+    }
+    failureListeners.add(handleFailure);
+    return () => {
+      failureListeners.delete(handleFailure);
+      scheduleReset.cancel();
+    };
+  }, []);
+  return hasFailure;
 }
 
 function ToastBar({

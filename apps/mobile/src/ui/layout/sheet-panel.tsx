@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../buttons/icon-button';
 import { Text } from '../display/text';
 import { Boundary } from '../feedback/boundary';
+import { Notice } from '../feedback/notice';
+import { useHasRecentFailure } from '../feedback/toast';
 import { t } from '../strings';
 import { ToneContext, useTheme } from '../theme/theme';
 import { CARD_GAP, GUTTER, RADIUS, SCRIM_COLOR, type Tone } from '../theme/tokens';
@@ -34,6 +36,7 @@ export function SheetPanel({
   const { colors } = useTheme(tone);
   const { isTwoPane } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const hasRecentFailure = useHasRecentFailure();
 
   return (
     <ToneContext value={tone}>
@@ -70,6 +73,11 @@ export function SheetPanel({
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Boundary>{children}</Boundary>
           </ScrollView>
+          {hasRecentFailure && (
+            <View style={styles.content}>
+              <Notice tone="danger" message={t('saveFailed')} />
+            </View>
+          )}
           {footer ? <Row style={styles.content}>{footer}</Row> : null}
         </View>
       </KeyboardAvoidingView>
