@@ -1,6 +1,7 @@
 import {
   CommonActions,
   type NavigationAction,
+  type Route,
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
@@ -44,10 +45,11 @@ export function useNavigator(): Navigator {
     function createOpenAction(...[name, params]: RouteTarget): NavigationAction {
       const [tabsRoute, detailRoute] = navigation.getState()?.routes ?? [];
       if (!isInListPane || !tabsRoute || !detailRoute) return StackActions.push(name, params);
+      const routes: Omit<Route<string>, 'key'>[] = [tabsRoute, { name, params }];
       // One action, so that a form's discard guard blocks the new screen along with its own removal.
       return CommonActions.reset({
         index: 1,
-        routes: [tabsRoute, { name, params }],
+        routes,
       });
     }
     return {
