@@ -6,6 +6,10 @@ import { BrowserFrame } from './src/browser-frame';
 import { PreviewContext, createPreview } from './src/create-preview';
 import { PanelDrawer } from './src/panel/panel-drawer';
 import { ColorSchemeProvider } from '@bht/mobile/src/ui';
+import { enableScreens } from 'react-native-screens';
+
+// On a phone this is the default. It takes inactive tabs out of the focus order.
+enableScreens();
 
 const preview = createPreview();
 const App = createApp(preview.ports, [preview.bridge.feature]);

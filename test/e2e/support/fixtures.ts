@@ -27,6 +27,8 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.stack));
       page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+      // Interception starts asynchronously with the first listener, and a click could precede it.
+      page.on('filechooser', () => undefined);
       await page.goto(serverUrl);
       return createPhone(page, serverUrl);
     });

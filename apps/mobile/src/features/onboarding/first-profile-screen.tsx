@@ -1,14 +1,15 @@
 import type { UnitSettings } from '@bht/domain/profiles';
 import { type ReactNode, Suspense, useState } from 'react';
-import { useCommand, useSettings } from '../../data';
+import { useCommand, useEntities, useSettings } from '../../data';
 import { Button, Column, ListCard, Screen, Text } from '../../ui';
-import { SignOutRow } from '../account';
+import { DeleteEmptyAccountRow, SignOutRow } from '../account';
 import { ArchivedProfiles, ProfileFields, UnitPicker, useProfileForm } from '../profiles';
 import { RestoreButton } from '../transfer';
 import { createFirstProfile } from './create-first-profile';
 import { t } from './strings';
 
 export function FirstProfileScreen(): ReactNode {
+  const hasArchivedProfiles = useEntities('profile').length > 0;
   const settings = useSettings();
   const [unitSettings, setUnitSettings] = useState<Partial<UnitSettings>>({});
   const { control, handleSubmit } = useProfileForm({ type: 'self' });
@@ -43,6 +44,7 @@ export function FirstProfileScreen(): ReactNode {
       </Suspense>
       <ListCard>
         <SignOutRow />
+        {!hasArchivedProfiles && <DeleteEmptyAccountRow />}
       </ListCard>
     </Screen>
   );
