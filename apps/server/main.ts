@@ -6,9 +6,9 @@ import { createServer } from './src/create-server';
 import { openDatabase } from './src/database/open-database';
 import type { AppleIdentity } from './src/ports/apple-identity';
 import type { ErrorReporter } from './src/ports/error-reporter';
+import type { MediaStore } from './src/ports/media-store';
 import { readAppleSettings, readSettings, type Settings } from './src/settings';
 import { exitOnStartupError, StartupError } from './src/startup-error';
-import type { MediaStore } from './src/ports/media-store';
 
 function createOptionalAppleIdentity(): AppleIdentity | undefined {
   const apple = readAppleSettings(process.env);

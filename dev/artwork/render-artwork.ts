@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import { type DrawingName, renderDrawing } from './drawings';
 import { APP_ICONS, renderAppIcon } from './app-icons';
+import { renderDrawing, type DrawingName } from './drawings';
 
 const OUTPUTS: Record<string, Record<string, DrawingName>> = {
   'apps/server/articles': {

@@ -2,16 +2,16 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { getLocalDay } from '@bht/domain/time';
 import {
-  type Answers,
   COLUMN_ROLES,
-  type ColumnChoice,
   FileRefusedError,
-  type ImportReading,
-  type ImportRow,
   openImport,
   QUESTION_OPTIONS,
-  type QuestionName,
   readRows,
+  type Answers,
+  type ColumnChoice,
+  type ImportReading,
+  type ImportRow,
+  type QuestionName,
   type RowNotice,
 } from '@bht/domain/transfer';
 import {

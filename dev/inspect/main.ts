@@ -1,6 +1,6 @@
 import { program } from 'commander';
-import { framesCommand } from './frames';
 import { foodCommand } from './food';
+import { framesCommand } from './frames';
 import { importCommand } from './import';
 
 program

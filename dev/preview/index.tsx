@@ -1,12 +1,12 @@
 import { createApp } from '@bht/mobile/src/shell/create-app';
+import { ColorSchemeProvider } from '@bht/mobile/src/ui';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { BrowserFrame } from './src/browser-frame';
-import { PreviewContext, createPreview } from './src/create-preview';
-import { PanelDrawer } from './src/panel/panel-drawer';
-import { ColorSchemeProvider } from '@bht/mobile/src/ui';
 import { enableScreens } from 'react-native-screens';
+import { BrowserFrame } from './src/browser-frame';
+import { createPreview, PreviewContext } from './src/create-preview';
+import { PanelDrawer } from './src/panel/panel-drawer';
 
 // On a phone this is the default. It takes inactive tabs out of the focus order.
 enableScreens();

@@ -1,6 +1,6 @@
 import { computeCentileBmi, type Girths } from '@bht/domain/body';
 import { getSubject, type Subject } from '@bht/domain/profiles';
-import { createTimestampAt, type Day, getIsoWeekday, type Timestamp } from '@bht/domain/time';
+import { createTimestampAt, getIsoWeekday, type Day, type Timestamp } from '@bht/domain/time';
 import { mapValues, round } from 'es-toolkit';
 import { DAYS_PER_YEAR } from './profiles';
 import type { Random } from './random';

@@ -1,4 +1,4 @@
-import { type Food, getBarcodeFoodId, getBundledFoodId, type MealSlot } from '@bht/domain/diet';
+import { getBarcodeFoodId, getBundledFoodId, type Food, type MealSlot } from '@bht/domain/diet';
 
 type Per100g = [kcal: number, carbsG: number, proteinG: number, fatG: number];
 

@@ -9,7 +9,7 @@ import {
 import type { Profile } from '@bht/domain/profiles';
 import { createTimestampAt, type Day } from '@bht/domain/time';
 import { clamp } from 'es-toolkit';
-import { type Dish, DISHES, SAMPLE_FOODS } from './diet-menu';
+import { DISHES, SAMPLE_FOODS, type Dish } from './diet-menu';
 import type { Random } from './random';
 import type { SampleContext, SampleGenerator, SampleRecords } from './sample-context';
 

@@ -4,8 +4,8 @@ import {
   JUMP_ROPE_ID,
   listStarterItems,
   resolveMet,
-  type Routine,
   STARTER_ROUTINES,
+  type Routine,
 } from '@bht/domain/exercise';
 import { getAgeYears, getDay, getIsoWeekday } from '@bht/domain/time';
 import { range } from 'es-toolkit';

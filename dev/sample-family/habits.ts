@@ -1,9 +1,9 @@
 import {
   createHabitCheck,
-  type Habit,
   HABIT_TEMPLATE_CATALOG,
   isHabitDue,
   ISO_WEEKDAYS,
+  type Habit,
 } from '@bht/domain/habits';
 import { takeRight } from 'es-toolkit/array';
 import type { SampleGenerator } from './sample-context';

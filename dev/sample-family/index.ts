@@ -1,4 +1,4 @@
-import { ENTITY_KINDS, type EntityKind, getEntityDefinition } from '@bht/domain/entities';
+import { ENTITY_KINDS, getEntityDefinition, type EntityKind } from '@bht/domain/entities';
 import type { Profile } from '@bht/domain/profiles';
 import {
   createTimestamp,

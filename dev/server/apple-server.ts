@@ -3,7 +3,7 @@ import type { AppleCredential } from '@bht/domain/auth';
 import type { AppleSettings } from '@bht/server/src/adapters/apple-identity';
 import formBody from '@fastify/formbody';
 import fastify from 'fastify';
-import { exportJWK, exportPKCS8, generateKeyPair, type JWTPayload, jwtVerify, SignJWT } from 'jose';
+import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import { LOOPBACK_HOST } from './environment';
 
 const CLIENT = { clientId: 'app.bodyhealthtracker.preview', teamId: 'DEVTEAM', keyId: 'DEVKEY' };

@@ -5,9 +5,9 @@ import { createServer, type ServerPorts } from '@bht/server/src/create-server';
 import { openDatabase } from '@bht/server/src/database/open-database';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
-import { type AppleServer, startAppleServer } from './apple-server';
+import { startAppleServer, type AppleServer } from './apple-server';
 import { createDatabaseIfMissing } from './database-admin';
-import { type MailInbox, startMailInbox } from './mail-inbox';
+import { startMailInbox, type MailInbox } from './mail-inbox';
 import { openFoodFactsRoutes } from './open-food-facts-routes';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;

@@ -1,9 +1,9 @@
 import Fastify from 'fastify';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { createOpenFoodFactsLookup } from '../../apps/mobile/src/adapters/open-food-facts-lookup';
 import { LOOPBACK_HOST } from '../../dev/server/environment';
 import { OVERLOADED_CODE } from '../../dev/server/open-food-facts-products';
 import { openFoodFactsRoutes } from '../../dev/server/open-food-facts-routes';
-import { createOpenFoodFactsLookup } from '../../apps/mobile/src/adapters/open-food-facts-lookup';
 
 const USER_AGENT = 'BodyHealthTracker/test (dev@example.com)';
 

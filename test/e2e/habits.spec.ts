@@ -1,5 +1,5 @@
 import { buildHabit } from '../support/habit-entities';
-import { expect, test as base } from './support/fixtures';
+import { test as base, expect } from './support/fixtures';
 
 const test = base.extend({
   /** A phone in New York, on Home, whose account has a habit with count 3 and a 15:00 reminder. */

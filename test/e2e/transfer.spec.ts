@@ -1,8 +1,8 @@
 import { createTimestamp } from '@bht/domain/time';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
-import { buildBodyRecord, buildProfile } from '../support/entities';
 import { createEmailAddress, signInByEmail } from '../support/api-client';
+import { buildBodyRecord, buildProfile } from '../support/entities';
 import { uploadTestPhoto } from '../support/images';
 import { IMPORT_SAMPLES, toFile } from '../support/import-samples';
 import { expect, test } from './support/fixtures';

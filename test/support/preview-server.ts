@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { startTestServer } from './test-server';
 import { publishSampleShop } from '../../dev/server/sample-shop/publish-sample-shop';
+import { startTestServer } from './test-server';
 
 /** A test server that also serves the preview's production export. */
 export async function startPreviewServer() {

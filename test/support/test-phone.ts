@@ -1,8 +1,8 @@
-import { createServices } from '../../apps/mobile/src/data/services';
-import { syncRecords } from '../../apps/mobile/src/data/sync/sync-records';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { v7 } from 'uuid';
+import { createServices } from '../../apps/mobile/src/data/services';
+import { syncRecords } from '../../apps/mobile/src/data/sync/sync-records';
 import { createMemoryReminders } from './memory-reminders';
 
 function createMemorySecrets() {

@@ -1,4 +1,4 @@
-import { getBundledFoodId, foodSchema, servingSchema } from '@bht/domain/diet';
+import { foodSchema, getBundledFoodId, servingSchema } from '@bht/domain/diet';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { openFoodTableFile } from './food-table-file';

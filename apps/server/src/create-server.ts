@@ -3,6 +3,7 @@ import fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Database } from './database/schema';
 import { createSigningKeys } from './features/auth/signing-keys';
+import { loadCatalogs } from './features/catalog/catalogs';
 import { registerErrorHandlers } from './http/error-handler';
 import { createLoggerOptions, type LogStream } from './http/logger-options';
 import { rejectDeepNesting } from './http/nesting-limit';
@@ -14,9 +15,8 @@ import type { AppleIdentity } from './ports/apple-identity';
 import type { ErrorReporter } from './ports/error-reporter';
 import type { Mailer } from './ports/mailer';
 import type { MediaStore } from './ports/media-store';
-import type { ServerContext } from './server-context';
-import { loadCatalogs } from './features/catalog/catalogs';
 import { apiRoutes } from './routes';
+import type { ServerContext } from './server-context';
 
 const REQUEST_TIMEOUT_MS = 180_000;
 

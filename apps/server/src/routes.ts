@@ -1,16 +1,16 @@
 import { appleRoutes } from './features/auth/apple-routes';
 import { requireAccount } from './features/auth/require-account';
 import { authRoutes } from './features/auth/routes';
+import { requireStaff } from './features/auth/staff-tokens';
+import { catalogRoutes } from './features/catalog/routes';
+import { catalogStaffRoutes } from './features/catalog/staff-routes';
 import { deletionPageRoutes } from './features/deletion/page-routes';
 import { deletionRoutes } from './features/deletion/routes';
 import { mediaRoutes } from './features/media/routes';
 import { recordRoutes } from './features/records/routes';
-import { syncRoutes } from './features/sync/routes';
-import { requireStaff } from './features/auth/staff-tokens';
-import { catalogRoutes } from './features/catalog/routes';
-import { catalogStaffRoutes } from './features/catalog/staff-routes';
 import { supportRoutes } from './features/support/routes';
 import { supportStaffRoutes } from './features/support/staff-routes';
+import { syncRoutes } from './features/sync/routes';
 import type { RoutePlugin } from './server-context';
 
 const PUBLIC_ROUTES = [authRoutes, appleRoutes, deletionPageRoutes, catalogRoutes];

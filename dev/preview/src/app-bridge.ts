@@ -1,4 +1,4 @@
-import { type Services, useServices } from '@bht/mobile/src/data';
+import { useServices, type Services } from '@bht/mobile/src/data';
 import type { Feature } from '@bht/mobile/src/features/feature';
 import { useEffect } from 'react';
 import { createStore, type StoreApi } from 'zustand';

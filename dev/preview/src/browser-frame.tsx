@@ -1,6 +1,6 @@
 import { EmptyState } from '@bht/mobile/src/ui';
 import AppWindow from 'lucide-react-native/icons/app-window';
-import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';

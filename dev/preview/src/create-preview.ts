@@ -1,21 +1,21 @@
 import { createSqliteDialect } from '@bht/mobile/src/adapters/expo-sqlite-dialect';
 import { createIdGenerator } from '@bht/mobile/src/adapters/id-generator';
+import { captureView } from '@bht/mobile/src/adapters/view-shot-capture';
 import type { Ports } from '@bht/mobile/src/ports';
 import * as Crypto from 'expo-crypto';
 import * as SQLite from 'expo-sqlite';
 import { createContext, use } from 'react';
-import { type AppBridge, createAppBridge } from './app-bridge';
-import { createSimulatedDevices, type SimulatedDevices } from './devices/simulated-devices';
-import { createSimulatedHealth, type SimulatedHealth } from './health/simulated-health';
-import { createSimulatedSystem, type SimulatedSystem } from './system/simulated-system';
-import { createDownloadSharing } from './system/download-sharing';
-import { createSimulatedCharts, type SimulatedCharts } from './charts/simulated-charts';
-import { createSimulatedDiet, type SimulatedDiet } from './diet/simulated-diet';
-import { createSimulatedReminders, type SimulatedReminders } from './reminders/simulated-reminders';
-import { createSimulatedTransfer, type SimulatedTransfer } from './transfer/simulated-transfer';
 import { API_URL } from './api-url';
+import { createAppBridge, type AppBridge } from './app-bridge';
+import { createSimulatedDevices, type SimulatedDevices } from './devices/simulated-devices';
+import { createSimulatedDiet, type SimulatedDiet } from './diet/simulated-diet';
+import { createSimulatedHealth, type SimulatedHealth } from './health/simulated-health';
 import { createBrowserPhotoPorts } from './photos/browser-photos';
+import { createSimulatedReminders, type SimulatedReminders } from './reminders/simulated-reminders';
 import { simulatedAppleSignIn } from './server/simulated-apple-sign-in';
+import { pickFile } from './system/browser-file-picker';
+import { createDownloadSharing } from './system/download-sharing';
+import { createSimulatedSystem, type SimulatedSystem } from './system/simulated-system';
 
 /** The app's ports, and the state behind each stand-in, which the panel shows and changes. */
 interface Preview {
@@ -24,36 +24,33 @@ interface Preview {
   system: SimulatedSystem;
   devices: SimulatedDevices;
   health: SimulatedHealth;
-  transfer: SimulatedTransfer;
   reminders: SimulatedReminders;
   diet: SimulatedDiet;
-  charts: SimulatedCharts;
 }
 
 export function createPreview(): Preview {
   const system = createSimulatedSystem();
   const devices = createSimulatedDevices(system);
   const health = createSimulatedHealth(system);
-  const charts = createSimulatedCharts(system);
   const diet = createSimulatedDiet(system);
   const reminders = createSimulatedReminders(system);
-  const transfer = createSimulatedTransfer(system);
   const ports: Ports = {
     apiUrl: API_URL,
     appleSignIn: simulatedAppleSignIn,
+    captureView,
     clock: Date,
     database: createSqliteDialect(() => SQLite.openDatabaseAsync('records.db')),
     generateId: createIdGenerator(Crypto),
+    loadChartRenderer: async () => (await import('./charts/browser-renderer')).browserRenderer,
+    pickFile,
     sharing: createDownloadSharing(),
     monitoring: { reportError: console.error, recordBluetoothFailure: console.info },
     ...createBrowserPhotoPorts(system),
     ...system.ports,
     ...devices.ports,
     ...health.ports,
-    ...transfer.ports,
     ...reminders.ports,
     ...diet.ports,
-    ...charts.ports,
   };
   return {
     ports,
@@ -61,10 +58,9 @@ export function createPreview(): Preview {
     system,
     devices,
     health,
-    transfer,
+
     reminders,
     diet,
-    charts,
   };
 }
 

@@ -1,4 +1,4 @@
-import { type RouteTarget, useNavigator } from '@bht/mobile/src/navigation';
+import { useNavigator, type RouteTarget } from '@bht/mobile/src/navigation';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 

@@ -1,11 +1,11 @@
 import type * as DocumentPicker from 'expo-document-picker';
 import type * as FileSystem from 'expo-file-system';
-import type { TransferPorts } from '../ports/transfer';
+import type { PickFile } from '../ports/transfer';
 
 export function createFilePicker(
   picker: typeof DocumentPicker,
   { File }: typeof FileSystem,
-): TransferPorts['pickFile'] {
+): PickFile {
   return async (maxBytes) => {
     // Any type, because providers label CSV files inconsistently and the content decides anyway.
     const { assets } = await picker.getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });

@@ -8,10 +8,10 @@ import {
   type HealthValueKey,
 } from '../ports/health';
 import {
-  type BodyRecordResult,
   createRecord,
   listForeignSamples,
   RECORD_TYPES,
+  type BodyRecordResult,
 } from './health-connect-records';
 
 // Without it, reads silently omit what is 30 days older than the first grant.

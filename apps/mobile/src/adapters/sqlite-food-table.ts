@@ -1,6 +1,6 @@
 import type { Food, Serving } from '@bht/domain/diet';
 import type { SearchTerm } from '@bht/domain/search';
-import { type Dialect, Kysely, type RawBuilder, sql } from 'kysely';
+import { Kysely, sql, type Dialect, type RawBuilder } from 'kysely';
 import { toSqlList } from '../data/database/record-table';
 import type { FoodTable } from '../ports/food-lookup';
 import { FOOD_TIERS, type FoodRow, type FoodTables } from './food-table-schema';

@@ -1,10 +1,10 @@
 import type { Ports } from '../ports';
 import { uploadPhotos } from './photos/upload-photos';
 import { openSession, type Session } from './session/session';
+import { createLoadBatcher, type BatchLoad } from './store/load-batcher';
 import { openStore, type Store } from './store/store';
 import { syncRecords } from './sync/sync-records';
 import { createTaskLoop, type TaskLoop } from './sync/task-loop';
-import { type BatchLoad, createLoadBatcher } from './store/load-batcher';
 
 const SYNC_INTERVAL_MS = 30_000;
 

@@ -3,7 +3,7 @@ import type { DisplayUnits, Profile } from '@bht/domain/profiles';
 import type { Day, DayRange, Timestamp } from '@bht/domain/time';
 import type { QuantityPart } from '@bht/domain/units';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ComponentType, createContext, use } from 'react';
+import { createContext, use, type ComponentType } from 'react';
 import type { StoreReader, StoreWriter, Topic } from '../data';
 import type { Routes, RouteTarget, TabName } from '../navigation';
 import type { KindTone } from '../ui';

@@ -1,9 +1,9 @@
 import {
   CommonActions,
-  type NavigationAction,
-  type Route,
   StackActions,
   useNavigation,
+  type NavigationAction,
+  type Route,
 } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
 

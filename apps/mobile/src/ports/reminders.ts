@@ -30,7 +30,3 @@ export interface Reminders {
   /** Calls `listener` once for each response, including the one that launched the app. */
   subscribe(listener: (response: ReminderResponse) => void): Unsubscribe;
 }
-
-export interface RemindersPorts {
-  reminders: Reminders;
-}

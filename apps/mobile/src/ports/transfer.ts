@@ -5,9 +5,8 @@ export type PickedFile =
   | { status: 'tooLarge' }
   | { status: 'canceled' };
 
-export interface TransferPorts {
-  /** Opens the system's file picker. A file of more than `maxBytes` is not read. */
-  pickFile: (maxBytes: number) => Promise<PickedFile>;
-  /** Renders a mounted view as a PNG. */
-  captureView: (viewRef: RefObject<unknown>) => Promise<Uint8Array>;
-}
+/** Opens the system's file picker. A file of more than `maxBytes` is not read. */
+export type PickFile = (maxBytes: number) => Promise<PickedFile>;
+
+/** Renders a mounted view as a PNG. */
+export type CaptureView = (viewRef: RefObject<unknown>) => Promise<Uint8Array>;

@@ -4,15 +4,15 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import type { ComponentType, ReactNode } from 'react';
-import { type Feature, FeaturesContext } from '../features/feature';
+import { FeaturesContext, type Feature } from '../features/feature';
+import { PrivacyLinkHandler } from '../features/privacy';
 import type { Ports } from '../ports';
 import { Boundary, ErrorListenerContext, ToastHost } from '../ui';
 import { AccountGate } from './account-gate';
+import { DisplayProviders } from './display-providers';
 import { FEATURES } from './features';
 import { createQueryClient } from './query-client';
 import { ServicesProvider } from './services-provider';
-import { PrivacyLinkHandler } from '../features/privacy';
-import { DisplayProviders } from './display-providers';
 
 /** `additionalFeatures` lets an entry point add its own, as the preview does for its panel. */
 export function createApp(ports: Ports, additionalFeatures: Feature[] = []): ComponentType {

@@ -12,13 +12,13 @@ import { homeFeature } from '../features/home';
 import { insightsFeature } from '../features/insights';
 import { moodFeature } from '../features/mood';
 import { myFeature } from '../features/my';
+import { privacyFeature } from '../features/privacy';
 import { profilesFeature } from '../features/profiles';
 import { recordsFeature } from '../features/records';
 import { supportFeature } from '../features/support';
 import { syncFeature } from '../features/sync';
 import { transferFeature } from '../features/transfer';
 import { trendsFeature } from '../features/trends';
-import { privacyFeature } from '../features/privacy';
 
 /** This order sets the order of the tabs, the Home cards and the My rows. */
 export const FEATURES: Feature[] = [

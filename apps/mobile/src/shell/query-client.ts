@@ -1,6 +1,6 @@
 import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { ApiError, PendingChangesError, type Store, type Topic, TransportError } from '../data';
+import { ApiError, PendingChangesError, TransportError, type Store, type Topic } from '../data';
 import type { Ports } from '../ports';
 import { showFailureToast } from '../ui';
 

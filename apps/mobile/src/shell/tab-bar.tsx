@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Tab, useFeatures } from '../features/feature';
+import { useFeatures, type Tab } from '../features/feature';
 import { useNavigator } from '../navigation';
 import { AppMark, Icon, RADIUS, Text, Touchable, useTheme } from '../ui';
 

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ParamListBase } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { type Tab, useFeatures } from '../features/feature';
+import { useFeatures, type Tab } from '../features/feature';
 import { Boundary, HasTabBarContext, useWindowLayout } from '../ui';
 import { TabBar, useTabs } from './tab-bar';
 

@@ -1,5 +1,5 @@
 import type { NavigationState } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListPaneContext } from '../navigation';

@@ -1,8 +1,8 @@
 import { ACCOUNT_DELETED } from '@bht/domain/auth';
+import type { SyncRecord } from '@bht/domain/sync';
 import { sql, type Transaction } from 'kysely';
 import { ApiError } from '../http/api-error';
 import type { Database, Tables } from './schema';
-import type { SyncRecord } from '@bht/domain/sync';
 
 /** A transaction in which row-level security exposes only the rows of `accountId`. */
 export interface AccountScope {

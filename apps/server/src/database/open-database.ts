@@ -1,8 +1,8 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import { MIGRATIONS } from '../migrations';
-import type { Database } from './schema';
 import { createPool } from './create-pool';
+import type { Database } from './schema';
 
 /** Connects to `connectionString` and applies pending migrations. */
 export async function openDatabase(connectionString: string): Promise<Database> {

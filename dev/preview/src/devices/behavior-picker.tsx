@@ -1,4 +1,4 @@
-import { type ChoiceProps, Segmented } from '@bht/mobile/src/ui';
+import { Segmented, type ChoiceProps } from '@bht/mobile/src/ui';
 import type { ReactNode } from 'react';
 import type { PeripheralBehavior } from './simulated-radio';
 

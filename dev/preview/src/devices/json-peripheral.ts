@@ -1,4 +1,4 @@
-import { type DeviceKind, JSON_CHARACTERISTIC, JSON_SERVICE_UUIDS } from '@bht/domain/devices';
+import { JSON_CHARACTERISTIC, JSON_SERVICE_UUIDS, type DeviceKind } from '@bht/domain/devices';
 import type { PeripheralLink, PeripheralSession, SimulatedPeripheral } from './simulated-radio';
 
 // The payload of one notification at the default MTU.

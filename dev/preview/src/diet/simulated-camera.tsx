@@ -1,7 +1,7 @@
 import type { CameraLibrary } from '@bht/mobile/src/adapters/expo-barcode-scanner';
 import { useEffect } from 'react';
 import { Text, View } from 'react-native';
-import { type StoreApi, useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 import type { SimulatedSystem } from '../system/simulated-system';
 
 // expo-camera reports a code again at this interval for as long as it stays in view.

@@ -1,17 +1,17 @@
-import { getFoodTableUri } from '@bht/mobile/entry/food-table-asset';
 import { createBarcodeScanner } from '@bht/mobile/src/adapters/expo-barcode-scanner';
 import { createSqliteDialect } from '@bht/mobile/src/adapters/expo-sqlite-dialect';
+import { getFoodTableUri } from '@bht/mobile/src/adapters/food-table-asset';
 import { createOpenFoodFactsLookup } from '@bht/mobile/src/adapters/open-food-facts-lookup';
 import { createFoodTable } from '@bht/mobile/src/adapters/sqlite-food-table';
-import type { DietPorts } from '@bht/mobile/src/ports/diet';
+import type { Ports } from '@bht/mobile/src/ports';
 import * as SQLite from 'expo-sqlite';
 import { createStore, type StoreApi } from 'zustand';
 import { API_URL } from '../api-url';
 import type { SimulatedSystem } from '../system/simulated-system';
-import { type CameraState, createSimulatedCamera } from './simulated-camera';
+import { createSimulatedCamera, type CameraState } from './simulated-camera';
 
 export interface SimulatedDiet {
-  ports: DietPorts;
+  ports: Pick<Ports, 'barcodeScanner' | 'foodTable' | 'onlineFoodLookup'>;
   camera: StoreApi<CameraState>;
 }
 

@@ -1,14 +1,14 @@
 import { Button, Text, Touchable, useTheme } from '@bht/mobile/src/ui';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DevicesSection } from '../devices/devices-section';
-import { HealthSection } from '../health/health-section';
-import { InboxSection } from '../server/inbox-section';
-import { PermissionsSection, SystemSection } from '../system/system-sections';
 import { DietSection } from '../diet/diet-section';
+import { HealthSection } from '../health/health-section';
 import { RemindersSection } from '../reminders/reminders-section';
 import { SampleFamilySection } from '../sample-family/sample-family-section';
+import { InboxSection } from '../server/inbox-section';
 import { StorageSection } from '../server/storage-section';
+import { PermissionsSection, SystemSection } from '../system/system-sections';
 
 export const PANEL_WIDTH = 330;
 

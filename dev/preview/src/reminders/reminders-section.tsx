@@ -2,11 +2,11 @@ import { isScheduledOn, type ReminderSchedule } from '@bht/domain/habits';
 import {
   addDays,
   createTimestampAt,
-  type Day,
   DAYS_PER_WEEK,
   getLocalDay,
   listDays,
   toEpochMs,
+  type Day,
 } from '@bht/domain/time';
 import { Button, Column, formatDay, formatWallTime, Row, Text } from '@bht/mobile/src/ui';
 import { sortBy } from 'es-toolkit/array';

@@ -1,8 +1,8 @@
+import type { Ports } from '@bht/mobile/src/ports';
 import type {
   NotificationPermission,
   ReminderRequest,
   ReminderResponse,
-  RemindersPorts,
 } from '@bht/mobile/src/ports/reminders';
 import type { StoreApi } from 'zustand';
 import { createPersistedStore } from '../persisted-store';
@@ -18,7 +18,7 @@ interface RemindersState {
 }
 
 export interface SimulatedReminders {
-  ports: RemindersPorts;
+  ports: Pick<Ports, 'reminders'>;
   state: StoreApi<RemindersState>;
   deliverReminder: (reminder: DeliveredReminder) => void;
   respondToReminder: (reminder: DeliveredReminder, action: ReminderResponse['action']) => void;

@@ -1,6 +1,6 @@
 import type { Services } from '@bht/mobile/src/data';
 import { Button, Text } from '@bht/mobile/src/ui';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { loadSampleFamily } from '../../../sample-family';
 import { usePreview } from '../create-preview';

@@ -1,5 +1,5 @@
 import type { Subject } from '../profiles';
-import { type Girths, type MeasureRecord, mergeGirths } from './measure-record';
+import { mergeGirths, type Girths, type MeasureRecord } from './measure-record';
 
 // WHO 2008, in hundredths.
 const HIGH_FROM_PCT = { male: 90, female: 85 };

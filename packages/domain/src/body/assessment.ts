@@ -1,14 +1,14 @@
 import type { Settings, Subject } from '../profiles';
 import {
-  type Band,
   classifyValue,
   getAdultLimits,
-  type LimitsByMetric,
   scaleLimits,
+  type Band,
+  type LimitsByMetric,
 } from './bands';
 import type { BodyMeasurement } from './body-record';
 import { getChildLimits } from './child-bands';
-import { type Composition, computeComposition, type MetricValue } from './composition';
+import { computeComposition, type Composition, type MetricValue } from './composition';
 import { METRIC_KEYS, type MetricKey } from './metrics';
 
 /** A mass and its percentage share one band: each key copies the level of its value. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Day, timestampSchema, toEpochMs } from '../time';
+import { timestampSchema, toEpochMs, type Day } from '../time';
 import { toGrams } from '../units';
 import { createNumberSchema, idSchema, weightKgSchema } from '../validation';
 import { metricsSchema } from './metrics';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Profile } from '../profiles';
-import { type Day, timestampSchema } from '../time';
+import { timestampSchema, type Day } from '../time';
 import { idSchema, lengthCmSchema } from '../validation';
 
 const girthCmSchema = lengthCmSchema.optional();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../validation';
-import { type Catalog, imagePathSchema, slugSchema } from './catalog';
+import { imagePathSchema, slugSchema, type Catalog } from './catalog';
 
 const WORDS_PER_MINUTE = 200;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../validation';
-import { type Catalog, httpsUrlSchema, imagePathSchema, slugSchema } from './catalog';
+import { httpsUrlSchema, imagePathSchema, slugSchema, type Catalog } from './catalog';
 
 export const SHOP_CATEGORIES = ['devices', 'exercise', 'yoga', 'diet', 'meditation'] as const;
 

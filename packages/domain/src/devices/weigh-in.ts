@@ -1,9 +1,9 @@
 import { round } from 'es-toolkit/math';
 import {
-  type BodyMeasurement,
   IMPEDANCE_RANGE_OHM,
   METRIC_KEYS,
   METRICS,
+  type BodyMeasurement,
   type Metrics,
 } from '../body';
 import { isInRange, WEIGHT_RANGE_KG } from '../validation';

@@ -1,5 +1,5 @@
 import { round } from 'es-toolkit/math';
-import { type Food, listServings, type Serving } from './food';
+import { listServings, type Food, type Serving } from './food';
 
 const DEFAULT_AMOUNT_G = 100;
 const STEP_G = 10;

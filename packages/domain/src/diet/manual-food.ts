@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { createNumberSchema } from '../validation';
 import {
   amountGSchema,
-  type FoodFacts,
   foodNameSchema,
   macroPer100gSchema,
   MANUAL_KCAL_PER_100G,
+  type FoodFacts,
 } from './food';
 
 const STORED_DECIMALS = 4;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { buildFood, buildItem, buildMeal } from '../../../../test/support/diet-entities';
 import { rankFillingMeals, rankUsualFoods } from '.';
+import { buildFood, buildItem, buildMeal } from '../../../../test/support/diet-entities';
 
 const [OATS, SOUP, STEW] = ['Oats', 'Soup', 'Stew'].map((name) => buildFood({ name }));
 const buildMealOf = (food, grams, overrides) =>

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
+import { averageNutrients, listInvalidFields, scaleItem, stepAmount, sumItems, sumMeals } from '.';
 import {
   buildFood,
   buildItem,
   buildMeal,
   buildQuickItem,
 } from '../../../../test/support/diet-entities';
-import { averageNutrients, listInvalidFields, scaleItem, stepAmount, sumItems, sumMeals } from '.';
 
 test('150 g of a food with 250 kcal and 30 g carbs per 100 g is 375 kcal and 45 g', () => {
   expect(sumItems([buildItem(buildFood(), 150)])).toEqual({ kcal: 375, carbsG: 45 });

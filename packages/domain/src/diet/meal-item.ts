@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../validation';
-import { type Food, foodNameSchema, servingSchema } from './food';
-import { type Nutrients, nutrientsSchema, scaleNutrients, sumNutrients } from './nutrients';
+import { foodNameSchema, servingSchema, type Food } from './food';
+import { nutrientsSchema, scaleNutrients, sumNutrients, type Nutrients } from './nutrients';
 
 // Above the limit for a typed amount, because a shared portion can be larger than the original.
 const MAX_STORED_AMOUNT_G = 20_000;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { getCurrentSlot, suggestMealTime } from '.';
 import { buildMeal } from '../../../../test/support/diet-entities';
 import { createTimestampAt, getWallTime, toEpochMs } from '../time';
-import { getCurrentSlot, suggestMealTime } from '.';
 
 const TODAY = '2026-05-15';
 const getNowMs = (wallTime) => toEpochMs(createTimestampAt(TODAY, wallTime));

@@ -2,10 +2,10 @@ import { minBy } from 'es-toolkit/array';
 import {
   createTimestamp,
   createTimestampAt,
-  type Day,
   getDay,
   getWallTime,
   toEpochMs,
+  type Day,
 } from '../time';
 import type { Meal, MealSlot } from './meal';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Day, timestampSchema } from '../time';
+import { timestampSchema, type Day } from '../time';
 import { createTextSchema, idSchema } from '../validation';
 import { mealItemSchema, sumItems } from './meal-item';
 import type { Nutrients } from './nutrients';

@@ -1,13 +1,13 @@
 import type { z } from 'zod';
 import { BODY_ENTITIES } from '../body/entities';
 import { DEVICE_ENTITIES } from '../devices/entities';
-import { PROFILE_ENTITIES } from '../profiles/entities';
-import type { Day } from '../time';
 import { DIET_ENTITIES } from '../diet/entities';
 import { EXERCISE_ENTITIES } from '../exercise/entities';
-import { MOOD_ENTITIES } from '../mood/entities';
 import { HABITS_ENTITIES } from '../habits/entities';
+import { MOOD_ENTITIES } from '../mood/entities';
+import { PROFILE_ENTITIES } from '../profiles/entities';
 import { SUPPORT_ENTITIES } from '../support/entities';
+import type { Day } from '../time';
 import { TRANSFER_ENTITIES } from '../transfer/entities';
 
 export interface EntityDefinition {

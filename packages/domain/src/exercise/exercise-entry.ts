@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { type Day, daySchema, wallTimeSchema } from '../time';
+import { daySchema, wallTimeSchema, type Day } from '../time';
 import { createNumberSchema, createTextSchema, idSchema, weightKgSchema } from '../validation';
-import { customExerciseSchema, type ExerciseDef, exerciseDefSchema } from './exercise-def';
+import { customExerciseSchema, exerciseDefSchema, type ExerciseDef } from './exercise-def';
 
 export const REPS_RANGE = { min: 1, max: 500 };
 export const LOAD_RANGE_KG = { min: 0, max: 800 };

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { toGrams } from '../units';
-import { type ExerciseEntry, type ExerciseSet, listDoneSets } from './exercise-entry';
+import { listDoneSets, type ExerciseEntry, type ExerciseSet } from './exercise-entry';
 import { getActiveSec } from './totals';
 
 const EPLEY_DIVISOR = 30;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createNumberSchema, createTextSchema, idSchema } from '../validation';
-import { type ExerciseDef, exerciseDefSchema } from './exercise-def';
+import { exerciseDefSchema, type ExerciseDef } from './exercise-def';
 import {
   durationSecSchema,
   loadKgSchema,

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { BODY_PARTS, type BodyPart } from './exercise-def';
-import { type ExerciseEntry, hasDoneSteps, listDoneSets } from './exercise-entry';
+import { hasDoneSteps, listDoneSets, type ExerciseEntry } from './exercise-entry';
 
 export const DEFAULT_BODY_WEIGHT_KG = 60;
 export const SEC_PER_REP = 3;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countDaysBetween, type Day, daySchema } from '../time';
+import { countDaysBetween, daySchema, type Day } from '../time';
 import { deriveId, idSchema, isInRange } from '../validation';
 import type { Habit } from './habit';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { slugSchema } from '../catalog';
-import { type Day, DAYS_PER_WEEK, getIsoWeekday, wallTimeSchema } from '../time';
+import { DAYS_PER_WEEK, getIsoWeekday, wallTimeSchema, type Day } from '../time';
 import { createNumberSchema, createTextSchema, idSchema } from '../validation';
 
 /** The practice count at which a habit is formed. Counting continues past it. */

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { addDays, type Day, DAYS_PER_WEEK, getIsoWeekday } from '../time';
-import { type Habit, includesWeekday, ISO_WEEKDAYS } from './habit';
+import { addDays, DAYS_PER_WEEK, getIsoWeekday, type Day } from '../time';
+import { includesWeekday, ISO_WEEKDAYS, type Habit } from './habit';
 import type { ReminderSchedule } from './reminder-schedule';
 
 export interface RemindedHabit extends Habit {

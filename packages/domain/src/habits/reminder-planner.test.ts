@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { isScheduledOn, planReminders } from '.';
 import { buildProfile } from '../../../../test/support/entities';
 import { buildHabit } from '../../../../test/support/habit-entities';
 import { addDays } from '../time';
-import { isScheduledOn, planReminders } from '.';
 
 const FRIDAY = '2026-05-15';
 const IOS_REQUEST_LIMIT = 64;

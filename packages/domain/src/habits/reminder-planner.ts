@@ -5,9 +5,9 @@ import type { Habit } from './habit';
 import {
   groupHabits,
   listHabitsOn,
-  type PlannedReminder,
   planRepeating,
   planSkippingToday,
+  type PlannedReminder,
   type RemindedHabit,
   type ReminderGroup,
 } from './reminder-group';

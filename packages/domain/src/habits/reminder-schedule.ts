@@ -3,12 +3,12 @@ import { z } from 'zod';
 import {
   addDays,
   createTimestampAt,
-  type Day,
   daySchema,
   getIsoWeekday,
   getLocalDay,
   toEpochMs,
   wallTimeSchema,
+  type Day,
 } from '../time';
 
 export const reminderScheduleSchema = z.discriminatedUnion('repeat', [

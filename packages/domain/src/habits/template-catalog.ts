@@ -2,9 +2,9 @@ import type { Catalog } from '../catalog';
 import type { HabitIcon } from './habit-icons';
 import {
   HABIT_CATEGORIES,
+  habitTemplateSchema,
   type HabitCategory,
   type HabitTemplate,
-  habitTemplateSchema,
 } from './habit-template';
 
 type TemplateRow = [

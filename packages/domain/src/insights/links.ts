@@ -1,9 +1,9 @@
 import { partition } from 'es-toolkit/array';
 import { mean, median } from 'simple-statistics';
-import { addDays, countDaysBetween, type Day, toEpochDay } from '../time';
+import { addDays, countDaysBetween, toEpochDay, type Day } from '../time';
 import { toGrams } from '../units';
 import { computeCorrelation, MIN_PAIRED_DAYS, type PairedValues } from './correlation';
-import { type DailyRecords, type DailySeries, fillRestDays } from './daily-records';
+import { fillRestDays, type DailyRecords, type DailySeries } from './daily-records';
 
 export const LINK_WINDOW_DAYS = 90;
 const LINK_INTERVAL_DAYS = 28;

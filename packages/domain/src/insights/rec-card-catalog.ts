@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Catalog, slugSchema } from '../catalog';
+import { slugSchema, type Catalog } from '../catalog';
 import { createTextSchema } from '../validation';
 import { RULE_KEYS } from './recommendations';
 

@@ -1,8 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
-import { type AssessedMetric, assessMeasurement, type BodyRecord, type MetricKey } from '../body';
+import { assessMeasurement, type AssessedMetric, type BodyRecord, type MetricKey } from '../body';
 import { getSubject, type Profile, type Settings } from '../profiles';
-import { type Day, DAYS_PER_WEEK, getTrailingRange } from '../time';
-import { type DailySeries, sliceSeries } from './daily-records';
+import { DAYS_PER_WEEK, getTrailingRange, type Day } from '../time';
+import { sliceSeries, type DailySeries } from './daily-records';
 
 export const RECENT_READING_DAYS = 30;
 const MIN_NEGATIVE_DAYS = 3;

@@ -1,7 +1,7 @@
 import { mean, sum } from 'simple-statistics';
 import type { AssessedMetric, BandLevel, MetricKey } from '../body';
-import { addDays, type Day, DAYS_PER_WEEK, getTrailingRange } from '../time';
-import { type DailyRecords, sliceSeries } from './daily-records';
+import { addDays, DAYS_PER_WEEK, getTrailingRange, type Day } from '../time';
+import { sliceSeries, type DailyRecords } from './daily-records';
 
 // One metric per finding, because related ones share a band. High lean mass is harmless.
 const NOTABLE_LEVELS: Partial<Record<MetricKey, BandLevel[]>> = {

@@ -1,5 +1,5 @@
 import { linearRegression, sumNthPowerDeviations } from 'simple-statistics';
-import { type GoalPlan, SAFE_KG_PER_WEEK } from '../body';
+import { SAFE_KG_PER_WEEK, type GoalPlan } from '../body';
 import { DAYS_PER_WEEK, toEpochDay } from '../time';
 import { toGrams } from '../units';
 import type { DailySeries } from './daily-records';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Day, timestampSchema } from '../time';
+import { timestampSchema, type Day } from '../time';
 import { createNumberSchema, createTextSchema, idSchema } from '../validation';
 import { EMOTION_TAGS } from './emotion-tags';
 

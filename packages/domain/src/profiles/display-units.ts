@@ -1,4 +1,4 @@
-import { type DisplayUnit, FOOD_UNITS, LENGTH_UNITS, toSimpleUnit, WEIGHT_UNITS } from '../units';
+import { FOOD_UNITS, LENGTH_UNITS, toSimpleUnit, WEIGHT_UNITS, type DisplayUnit } from '../units';
 import type { Settings } from './settings';
 import type { Subject } from './subject';
 

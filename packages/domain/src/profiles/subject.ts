@@ -1,4 +1,4 @@
-import { countDaysBetween, type Day, getAgeYears, MEAN_DAYS_PER_MONTH } from '../time';
+import { countDaysBetween, getAgeYears, MEAN_DAYS_PER_MONTH, type Day } from '../time';
 import type { Profile, Sex } from './profile';
 
 const ADULT_AGE_YEARS = 18;

@@ -1,6 +1,6 @@
 import { omitBy } from 'es-toolkit/object';
 import { isEqual, isNil } from 'es-toolkit/predicate';
-import { type EntityKind, getEntityDefinition } from '../entities';
+import { getEntityDefinition, type EntityKind } from '../entities';
 import { decodeEntity, encodeList, getCollectionFields } from './entity-codec';
 import { flattenData, unflattenData } from './field-paths';
 import type { RecordData, SyncRecord } from './sync-record';

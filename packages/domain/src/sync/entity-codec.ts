@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
-import { type Entity, type EntityKind, getEntityDefinition, isEntityKind } from '../entities';
-import { type Day, getDay, type Timestamp, toEpochMs } from '../time';
+import { getEntityDefinition, isEntityKind, type Entity, type EntityKind } from '../entities';
+import { getDay, toEpochMs, type Day, type Timestamp } from '../time';
 import type { RecordData, SyncRecord } from './sync-record';
 
 interface ListItem {

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { type UnzipFileFilter, type Unzipped, unzipSync } from 'fflate';
+import { unzipSync, type UnzipFileFilter, type Unzipped } from 'fflate';
 import { BYTES_PER_MB, FileRefusedError, MAX_UNPACKED_BYTES, MAX_ZIP_BYTES } from './file-refusal';
 import { yieldIfDue } from './time-slicing';
 

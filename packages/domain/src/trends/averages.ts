@@ -1,14 +1,14 @@
 import { groupBy } from 'es-toolkit/array';
-import { meanBy, range as listIntegers } from 'es-toolkit/math';
+import { range as listIntegers, meanBy } from 'es-toolkit/math';
 import {
   addDays,
   countDaysBetween,
-  type Day,
-  type DayRange,
   DAYS_PER_WEEK,
   getMonthIndex,
   getMonthRange,
   getTrailingRange,
+  type Day,
+  type DayRange,
 } from '../time';
 import type { TrendPoint, TrendSample } from './sample';
 import { toAxisRange } from './viewport';

@@ -1,4 +1,4 @@
-import { type Day, type DayRange, MS_PER_DAY, type Timestamp, toEpochDay } from '../time';
+import { MS_PER_DAY, toEpochDay, type Day, type DayRange, type Timestamp } from '../time';
 
 export interface TrendSample {
   day: Day;

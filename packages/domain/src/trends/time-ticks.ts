@@ -3,8 +3,8 @@ import {
   fromEpochDay,
   getMonthIndex,
   getMonthRange,
-  toEpochDay,
   MEAN_DAYS_PER_MONTH,
+  toEpochDay,
 } from '../time';
 import type { NumberRange } from '../validation';
 

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { addDays, fromEpochDay, listDays } from '../time';
 import {
   averageSamples,
   computePeriodFigures,
@@ -12,6 +11,7 @@ import {
   toTrendPoint,
   widenViewport,
 } from '.';
+import { addDays, fromEpochDay, listDays } from '../time';
 
 const buildDailySamples = (from, values) =>
   values.map((value, index) => ({ day: addDays(from, index), value }));

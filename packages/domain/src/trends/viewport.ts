@@ -3,9 +3,9 @@ import {
   addDays,
   countDaysBetween,
   countDaysIn,
-  type DayRange,
   getTrailingRange,
   toEpochDay,
+  type DayRange,
 } from '../time';
 import type { NumberRange } from '../validation';
 

@@ -1,4 +1,4 @@
-import { type Dialect, Kysely, sql } from 'kysely';
+import { Kysely, sql, type Dialect } from 'kysely';
 import { MIGRATIONS } from './migrations';
 import type { Database } from './schema';
 

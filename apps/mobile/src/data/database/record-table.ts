@@ -1,6 +1,6 @@
 import { getIndexedValues, listMediaIds, type RecordData, type SyncRecord } from '@bht/domain/sync';
 import { chunk } from 'es-toolkit/array';
-import { type RawBuilder, sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database, RecordRow } from './schema';
 
 const ROWS_PER_STATEMENT = 500;

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { deleteOrphanedDrafts, type Drafts, saveDraft } from '../store/drafts';
+import { deleteOrphanedDrafts, saveDraft, type Drafts } from '../store/drafts';
 import { useCommand } from './use-command';
 import { usePreference } from './use-preference';
 import { useServices } from './use-services';

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, type Settings, SETTINGS_ID } from '@bht/domain/profiles';
+import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@bht/domain/profiles';
 import type { StoreReader } from '../store/reader';
 import type { StoreWriter } from '../store/writer';
 import { useStoreQuery } from './use-store-query';

@@ -1,4 +1,4 @@
-import { type Day, getLocalDay } from '@bht/domain/time';
+import { getLocalDay, type Day } from '@bht/domain/time';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../../ports/system';

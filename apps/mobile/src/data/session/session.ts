@@ -1,7 +1,7 @@
 import type { AccountIdentity, LoginResponse } from '@bht/domain/auth';
 import { noop } from 'es-toolkit/function';
 import type { Ports } from '../../ports';
-import { type AccountClient, createAccountClient } from '../api/account-client';
+import { createAccountClient, type AccountClient } from '../api/account-client';
 import { createHttpClient, type HttpClient } from '../api/http-client';
 import { definePreference } from '../store/preferences';
 import type { Store } from '../store/store';

@@ -4,7 +4,7 @@ import type { Day } from '@bht/domain/time';
 import type { NotNull, SelectQueryBuilder } from 'kysely';
 import { toSqlList } from '../database/record-table';
 import type { Database, Tables } from '../database/schema';
-import { type Preference, selectPreference } from './preferences';
+import { selectPreference, type Preference } from './preferences';
 
 export interface RecordFilter {
   ids?: readonly string[];

@@ -16,7 +16,7 @@ import {
   toSqlList,
 } from '../database/record-table';
 import type { Database } from '../database/schema';
-import { type Preference, upsertPreference } from './preferences';
+import { upsertPreference, type Preference } from './preferences';
 import { createReader, type StoreReader } from './reader';
 
 /** What a commit changed. Queries declare the topics that they depend on. */

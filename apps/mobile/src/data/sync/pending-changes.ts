@@ -1,5 +1,5 @@
 import type { Day } from '@bht/domain/time';
-import { type NotNull, sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import { IS_DIRTY } from '../database/record-table';
 import type { PhotoRow } from '../database/schema';
 import type { StoreReader } from '../store/reader';

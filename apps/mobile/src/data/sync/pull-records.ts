@@ -1,8 +1,8 @@
 import type { EntityKind } from '@bht/domain/entities';
 import {
   mergeRecords,
-  type PullResponse,
   serializeRecordKey,
+  type PullResponse,
   type SyncRecord,
 } from '@bht/domain/sync';
 import type { Clock } from '../../ports/system';

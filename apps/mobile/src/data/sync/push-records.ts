@@ -2,7 +2,7 @@ import type { PushRequest, PushResponse } from '@bht/domain/sync';
 import { gzipSync, strToU8 } from 'fflate';
 import type { HttpClient } from '../api/http-client';
 import type { Store } from '../store/store';
-import { acknowledgeBatch, type OutboxEntry, selectOutboxBatch } from './outbox';
+import { acknowledgeBatch, selectOutboxBatch, type OutboxEntry } from './outbox';
 import { SYNC_STATE } from './sync-state';
 
 async function pushBatch(store: Store, api: HttpClient, batch: OutboxEntry[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { UNKNOWN_CHECKPOINT } from '@bht/domain/sync';
 import type { Clock } from '../../ports/system';
-import { isApiError } from '../api/errors';
 import type { AccountClient } from '../api/account-client';
+import { isApiError } from '../api/errors';
 import type { Store } from '../store/store';
 import { requeueEverything } from './outbox';
 import { pullRecords } from './pull-records';

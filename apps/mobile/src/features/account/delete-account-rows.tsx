@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useNavigator } from '../../navigation';
 import { ListRow } from '../../ui';
 import { DeletionSheet } from './deletion-sheet';

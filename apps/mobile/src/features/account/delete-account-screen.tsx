@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Card, Screen, ScreenHeader, Text } from '../../ui';
 import { SaveBackupCard } from '../transfer';
-import { t } from './strings';
 import { DeletionSheet } from './deletion-sheet';
+import { t } from './strings';
 
 export function DeleteAccountScreen(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,9 +1,9 @@
 import type { NoParams } from '../../navigation';
 import type { Feature } from '../feature';
+import { DeleteAccountRow } from './delete-account-rows';
 import { DeleteAccountScreen } from './delete-account-screen';
 import { SignInAgainScreen } from './sign-in-again-screen';
 import { SignOutRow } from './sign-out-row';
-import { DeleteAccountRow } from './delete-account-rows';
 
 export { DeleteEmptyAccountRow } from './delete-account-rows';
 export { SignInScreen } from './sign-in-screen';

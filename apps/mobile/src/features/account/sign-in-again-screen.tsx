@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ACCOUNT, IS_SESSION_EXPIRED, usePreference } from '../../data';
 import { useNavigator } from '../../navigation';
 import { Notice, Screen, ScreenHeader } from '../../ui';

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Column } from '../../ui';
 import { AppleSignInButton } from './apple-sign-in-button';
 import { CodeForm } from './code-form';

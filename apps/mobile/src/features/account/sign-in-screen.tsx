@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Column, Screen, Text } from '../../ui';
+import { PrivacyButton } from '../privacy';
 import { SignInArtwork } from './sign-in-artwork';
 import { SignInForm } from './sign-in-form';
 import { t } from './strings';
-import { PrivacyButton } from '../privacy';
 
 export function SignInScreen(): ReactNode {
   return (

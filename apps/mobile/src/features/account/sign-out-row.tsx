@@ -1,6 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../data';
 import { Button, ListRow, Notice, Sheet, Text } from '../../ui';
 import { useUnclearReadingCount } from '../devices';

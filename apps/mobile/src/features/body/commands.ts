@@ -1,8 +1,8 @@
 import {
-  type BodyMeasurement,
-  type BodyRecord,
   isDuplicateReading,
   mergeMeasurements,
+  type BodyMeasurement,
+  type BodyRecord,
 } from '@bht/domain/body';
 import { addDays, getDay, getLocalDay } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../data';

@@ -1,6 +1,7 @@
 import { formatQuantity } from '@bht/domain/units';
 import Flag from 'lucide-react-native/icons/flag';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useNavigator } from '../../navigation';
 import { Card, IconBadge, ListCard, ListRow } from '../../ui';
 import type { HomeCardProps } from '../feature';
 import { useUnits } from '../profiles';
@@ -8,7 +9,6 @@ import { GoalSheet } from './goal-sheet';
 import { GoalSummary } from './goal-summary';
 import { useLatestReading } from './queries';
 import { t } from './strings';
-import { useNavigator } from '../../navigation';
 
 export function GoalCard({ profile, day }: HomeCardProps): ReactNode {
   const { open } = useNavigator();

@@ -1,4 +1,4 @@
-import { type Centile, computeBmiPercentile, computeCentileBmi } from '@bht/domain/body';
+import { computeBmiPercentile, computeCentileBmi, type Centile } from '@bht/domain/body';
 import { getSubject, type Profile } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
 import type { NumberRange } from '@bht/domain/validation';

@@ -1,7 +1,7 @@
 import { computeHeldWeightKg } from '@bht/domain/body';
 import { getDisplayUnits } from '@bht/domain/profiles';
 import { WEIGHT_RANGE_KG } from '@bht/domain/validation';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSettings } from '../../data';
 import { NumberField } from '../../ui';
 import { t } from './strings';

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { type StoreReader, useCommand } from '../../data';
+import { useState, type ReactNode } from 'react';
+import { useCommand, type StoreReader } from '../../data';
 import { Button, Sheet, Text } from '../../ui';
 import { t } from './strings';
 

@@ -1,6 +1,6 @@
-import { type MetricKey, METRICS } from '@bht/domain/body';
+import { METRICS, type MetricKey } from '@bht/domain/body';
 import type { DisplayUnits } from '@bht/domain/profiles';
-import { type DisplayUnit, KCAL_UNIT } from '@bht/domain/units';
+import { KCAL_UNIT, type DisplayUnit } from '@bht/domain/units';
 import { createTranslator } from '../../ui';
 
 export const getMetricLabel = createTranslator<MetricKey>({

@@ -1,8 +1,8 @@
-import { type AssessedMetric, hasStandard } from '@bht/domain/body';
+import { hasStandard, type AssessedMetric } from '@bht/domain/body';
 import { partition } from 'es-toolkit/array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, CARD_GAP, ListCard, Row, Text, Touchable, useWindowLayout } from '../../ui';
 import { useUnits } from '../profiles';

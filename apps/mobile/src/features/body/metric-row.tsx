@@ -1,4 +1,4 @@
-import { type AssessedMetric, type BodyRecord, hasStandard } from '@bht/domain/body';
+import { hasStandard, type AssessedMetric, type BodyRecord } from '@bht/domain/body';
 import type { DisplayUnits } from '@bht/domain/profiles';
 import { splitQuantity, toDisplayValue } from '@bht/domain/units';
 import type { ReactNode } from 'react';

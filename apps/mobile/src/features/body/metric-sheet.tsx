@@ -1,4 +1,4 @@
-import { type AssessedMetric, type BodyRecord, hasStandard } from '@bht/domain/body';
+import { hasStandard, type AssessedMetric, type BodyRecord } from '@bht/domain/body';
 import { getSubject, type Profile, type Settings, type Subject } from '@bht/domain/profiles';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { type AssessedMetric, assessMeasurement, type BodyRecord } from '@bht/domain/body';
+import { assessMeasurement, type AssessedMetric, type BodyRecord } from '@bht/domain/body';
 import { getSubject, type Profile } from '@bht/domain/profiles';
 import { addDays, type Day } from '@bht/domain/time';
 import { useSettings, useStoreQuery } from '../../data';

@@ -1,4 +1,4 @@
-import { type BodyRecord, hasStaleHeight } from '@bht/domain/body';
+import { hasStaleHeight, type BodyRecord } from '@bht/domain/body';
 import { getSubject, type Profile, type Subject } from '@bht/domain/profiles';
 import { formatQuantity } from '@bht/domain/units';
 import type { ReactNode } from 'react';

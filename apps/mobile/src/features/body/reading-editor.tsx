@@ -9,7 +9,7 @@ import { DeletedScreen } from '../../ui/feedback/deleted-screen';
 import { useDiscardGuard } from '../../ui/feedback/discard-guard';
 import { useOwnedRecord, useUnits } from '../profiles';
 import { MetricFields } from './metric-fields';
-import { type ReadingDraft, useReadingForm } from './reading-form';
+import { useReadingForm, type ReadingDraft } from './reading-form';
 import { t } from './strings';
 import { useReadingSubmit } from './use-reading-submit';
 

@@ -1,10 +1,10 @@
 import {
-  type BodyRecord,
   getTypedMetricRange,
   IMPEDANCE_RANGE_OHM,
   METRIC_KEYS,
-  type Metrics,
   METRICS,
+  type BodyRecord,
+  type Metrics,
 } from '@bht/domain/body';
 import { timestampSchema } from '@bht/domain/time';
 import {

@@ -1,7 +1,7 @@
 import type { BodyRecord } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { splitQuantity } from '@bht/domain/units';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, HERO_COLORS, HeroCard, RADIUS, Row, Stat, Text } from '../../ui';
 import { ProfileAvatar, useUnits } from '../profiles';

@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useStoreQuery, useToday } from '../../data';
-import { type Routes, useNavigator } from '../../navigation';
+import { useNavigator, type Routes } from '../../navigation';
 import { Button, formatTimestamp, Screen, ScreenHeader } from '../../ui';
 import { DeletedScreen } from '../../ui/feedback/deleted-screen';
 import { useOwnedRecord } from '../profiles';

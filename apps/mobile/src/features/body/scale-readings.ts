@@ -1,11 +1,11 @@
 import {
-  type BodyMeasurement,
-  type BodyRecord,
   isDuplicateReading,
   matchLiveReading,
   matchStoredReading,
   mergeMeasurements,
   relabelSkeletalMuscle,
+  type BodyMeasurement,
+  type BodyRecord,
 } from '@bht/domain/body';
 import { addDays, getDay } from '@bht/domain/time';
 import type { Services, StoreReader, StoreWriter } from '../../data';

@@ -1,12 +1,12 @@
-import { type BodyRecord, isLargeJump } from '@bht/domain/body';
+import { isLargeJump, type BodyRecord } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { getDay } from '@bht/domain/time';
 import { formatQuantity } from '@bht/domain/units';
-import { type StoreReader, useCommand, useToday } from '../../data';
+import { useCommand, useToday, type StoreReader } from '../../data';
 import { formatShortDay, showToast } from '../../ui';
 import { useUnits } from '../profiles';
-import { deleteReading, saveReading, type TypedReading, updateReading } from './commands';
-import { type JumpConfirmation, useJumpConfirmation } from './jump-confirmation';
+import { deleteReading, saveReading, updateReading, type TypedReading } from './commands';
+import { useJumpConfirmation, type JumpConfirmation } from './jump-confirmation';
 import { t } from './strings';
 
 interface ReadingSubmitOptions {

@@ -2,7 +2,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Plus from 'lucide-react-native/icons/plus';
 import Weight from 'lucide-react-native/icons/weight';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useEntities, useToday } from '../../data';
 import { useNavigator } from '../../navigation';

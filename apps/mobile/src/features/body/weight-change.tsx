@@ -1,6 +1,6 @@
 import type { BodyRecord } from '@bht/domain/body';
 import { countDaysBetween } from '@bht/domain/time';
-import { type DisplayUnit, formatQuantity, toDisplayValue } from '@bht/domain/units';
+import { formatQuantity, toDisplayValue, type DisplayUnit } from '@bht/domain/units';
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';

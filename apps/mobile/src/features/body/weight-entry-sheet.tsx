@@ -1,8 +1,8 @@
 import { getSubject, type Profile } from '@bht/domain/profiles';
-import { createTimestampOnDay, type Day, timestampSchema } from '@bht/domain/time';
+import { createTimestampOnDay, timestampSchema, type Day } from '@bht/domain/time';
 import { WEIGHT_RANGE_KG } from '@bht/domain/validation';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useServices } from '../../data';
 import { useNavigator } from '../../navigation';
 import { Button, NumberField, Row, Sheet, TimestampField, useFormField } from '../../ui';

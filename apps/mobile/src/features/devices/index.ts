@@ -1,7 +1,7 @@
 import type { NoParams } from '../../navigation';
 import type { Feature } from '../feature';
-import { UnclearReadingsScreen } from './history/unclear-readings-screen';
 import { UndatedReadingsCard } from './history/unclear-readings-links';
+import { UnclearReadingsScreen } from './history/unclear-readings-screen';
 import { DeviceScreen } from './pairing/device-screen';
 import { PairDeviceScreen } from './pairing/pair-device-screen';
 import { PairedDevicesRow, PairedDevicesScreen } from './pairing/paired-devices-screen';

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useCommand, useServices } from '../../data';
 import { pairDevice } from './pairing/commands';
 import type { FoundDevice } from './pairing/identify-device';
-import { type DeviceFailure, openDeviceSession } from './session/device-session';
+import { openDeviceSession, type DeviceFailure } from './session/device-session';
 
 interface DeviceSessionState {
   device?: FoundDevice;

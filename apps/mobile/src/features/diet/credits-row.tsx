@@ -1,5 +1,5 @@
 import Apple from 'lucide-react-native/icons/apple';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ListCard, ListRow, Sheet } from '../../ui';
 import { t } from './strings';
 

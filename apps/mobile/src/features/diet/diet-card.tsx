@@ -1,4 +1,4 @@
-import { type Meal, MEAL_SLOTS, sumMeals } from '@bht/domain/diet';
+import { MEAL_SLOTS, sumMeals, type Meal } from '@bht/domain/diet';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { Amount, Meal, MealItem, Nutrients } from '@bht/domain/diet';
-import { type DisplayUnit, formatQuantity, KCAL_UNIT } from '@bht/domain/units';
+import { formatQuantity, KCAL_UNIT, type DisplayUnit } from '@bht/domain/units';
 import { round } from 'es-toolkit/math';
 import { joinCaption } from '../../ui/display/join-caption';
 import { t } from './strings';

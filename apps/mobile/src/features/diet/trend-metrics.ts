@@ -1,4 +1,4 @@
-import { type DisplayUnit, KCAL_UNIT } from '@bht/domain/units';
+import { KCAL_UNIT, type DisplayUnit } from '@bht/domain/units';
 import type { TrendMetric } from '../trend-metric';
 import { MACRO_UNIT } from './format-diet';
 import { loadDailyTotals } from './meals/daily-totals';

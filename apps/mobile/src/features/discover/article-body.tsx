@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type MarkedStyles, useMarkdown } from 'react-native-marked';
+import { useMarkdown, type MarkedStyles } from 'react-native-marked';
 import { useCommand } from '../../data';
-import { type Colors, FONTS, TEXT_STYLES, useTheme } from '../../ui';
+import { FONTS, TEXT_STYLES, useTheme, type Colors } from '../../ui';
 import { ArticleRenderer, ArticleTokenizer } from './article-renderer';
 
 function createMarkdownStyles(colors: Colors): MarkedStyles {

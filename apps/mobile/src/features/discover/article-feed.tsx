@@ -1,4 +1,4 @@
-import { type Content, CONTENT_CATALOG, CONTENT_TOPICS } from '@bht/domain/catalog';
+import { CONTENT_CATALOG, CONTENT_TOPICS, type Content } from '@bht/domain/catalog';
 import { orderBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { type Content, CONTENT_CATALOG } from '@bht/domain/catalog';
+import { CONTENT_CATALOG, type Content } from '@bht/domain/catalog';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import type { Routes } from '../../navigation';

@@ -1,6 +1,6 @@
 import type { Catalog, CatalogItem, Content, ShopItem } from '@bht/domain/catalog';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { CARD_GAP, Chip, GUTTER, Notice } from '../../ui';
 import { useCatalog } from '../catalog';

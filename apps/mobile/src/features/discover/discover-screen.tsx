@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Column, Screen, Segmented, TabHeader } from '../../ui';
 import { ArticleFeed } from './article-feed';
 import { ShopGrid } from './shop-grid';

@@ -1,4 +1,4 @@
-import { type Content, estimateReadingMinutes } from '@bht/domain/catalog';
+import { estimateReadingMinutes, type Content } from '@bht/domain/catalog';
 import Apple from 'lucide-react-native/icons/apple';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Flower from 'lucide-react-native/icons/flower-2';

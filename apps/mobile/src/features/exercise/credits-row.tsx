@@ -1,5 +1,5 @@
 import Flame from 'lucide-react-native/icons/flame';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ListRow, Sheet, Text } from '../../ui';
 import { t } from './strings';
 

@@ -1,20 +1,20 @@
 import {
-  type BodyPart,
   DEFAULT_BODY_WEIGHT_KG,
-  type ExerciseEntry,
   isDurationEstimated,
   listDoneSets,
   SEC_PER_MINUTE,
-  type SetResult,
   sumEntries,
+  type BodyPart,
+  type ExerciseEntry,
+  type SetResult,
 } from '@bht/domain/exercise';
 import {
-  type DisplayUnit,
   formatQuantity,
   KCAL_UNIT,
-  type QuantityPart,
   splitQuantity,
   toDisplayValue,
+  type DisplayUnit,
+  type QuantityPart,
 } from '@bht/domain/units';
 import { groupBy } from 'es-toolkit/array';
 import { joinCaption } from '../../ui/display/join-caption';

@@ -1,4 +1,4 @@
-import { type ExerciseEntry, hasDoneSteps } from '@bht/domain/exercise';
+import { hasDoneSteps, type ExerciseEntry } from '@bht/domain/exercise';
 import type { DisplayUnit } from '@bht/domain/units';
 import { groupBy } from 'es-toolkit/array';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';

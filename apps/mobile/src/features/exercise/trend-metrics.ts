@@ -1,5 +1,5 @@
 import type { ExerciseTotals } from '@bht/domain/exercise';
-import { type DisplayUnit, KCAL_UNIT } from '@bht/domain/units';
+import { KCAL_UNIT, type DisplayUnit } from '@bht/domain/units';
 import type { TrendMetric } from '../trend-metric';
 import { loadDailyExercise } from './entries/daily-totals';
 import { MINUTES_UNIT } from './format-exercise';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { G, Line, Path } from 'react-native-svg';
 import { useTheme } from '../../ui';
-import { type Figure, FIGURE_WIDTH, ROW_HEIGHT } from './figures';
+import { FIGURE_WIDTH, ROW_HEIGHT, type Figure } from './figures';
 
 const TAPE_TARGET_SIZE = 26;
 

@@ -1,9 +1,9 @@
 import type { GirthPart, MeasureRecord } from '@bht/domain/body';
 import { getSubject, type Profile } from '@bht/domain/profiles';
-import { createTimestampOnDay, type Day, getDay, type Timestamp } from '@bht/domain/time';
+import { createTimestampOnDay, getDay, type Day, type Timestamp } from '@bht/domain/time';
 import { LENGTH_RANGE_CM } from '@bht/domain/validation';
 import { isEqual } from 'es-toolkit/predicate';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useServices, useToday } from '../../data';
 import { Button, formatFullDay, NumberField, Screen, ScreenHeader, TimestampField } from '../../ui';
 import { useDiscardGuard } from '../../ui/feedback/discard-guard';

@@ -2,9 +2,9 @@ import type { GirthPart } from '@bht/domain/body';
 import type { Day } from '@bht/domain/time';
 import type { NoParams } from '../../navigation';
 import type { Feature } from '../feature';
+import { EditGirthsScreen, TapeMeasureScreen } from './editor-screens';
 import { GirthCard } from './girth-card';
 import { GirthScreen } from './girth-screen';
-import { EditGirthsScreen, TapeMeasureScreen } from './editor-screens';
 import { girthTimelineSource } from './timeline-source';
 import { girthTrendMetrics } from './trend-metrics';
 

@@ -1,6 +1,6 @@
-import { GIRTH_PARTS, type GirthPart, type Girths, mergeGirths } from '@bht/domain/body';
-import { type Day, getTrailingRange } from '@bht/domain/time';
-import { type NotNull, type RawBuilder, sql } from 'kysely';
+import { GIRTH_PARTS, mergeGirths, type GirthPart, type Girths } from '@bht/domain/body';
+import { getTrailingRange, type Day } from '@bht/domain/time';
+import { sql, type NotNull, type RawBuilder } from 'kysely';
 import type { StoreReader } from '../../data';
 
 const LOOKBACK_DAY_COUNT = 365;

@@ -1,11 +1,11 @@
-import { type GirthPart, type Girths, PET_GIRTH_PARTS } from '@bht/domain/body';
-import { type DisplayUnit, formatQuantity } from '@bht/domain/units';
+import { PET_GIRTH_PARTS, type GirthPart, type Girths } from '@bht/domain/body';
+import { formatQuantity, type DisplayUnit } from '@bht/domain/units';
 import { range as listIntegers } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Column, RADIUS, Text, Touchable, useTheme } from '../../ui';
 import { FigureDrawing } from './figure-drawing';
-import { type PartMarker, PERSON_FIGURE, PET_FIGURE, ROW_HEIGHT } from './figures';
+import { PERSON_FIGURE, PET_FIGURE, ROW_HEIGHT, type PartMarker } from './figures';
 import { t } from './strings';
 
 interface PartPickerProps {

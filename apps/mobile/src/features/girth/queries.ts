@@ -1,7 +1,7 @@
 import type { Girths } from '@bht/domain/body';
 import type { Day } from '@bht/domain/time';
 import { useStoreQuery } from '../../data';
-import { type DatedGirth, loadDayGirths, loadLatestGirths } from './latest-girths';
+import { loadDayGirths, loadLatestGirths, type DatedGirth } from './latest-girths';
 
 export function useLatestGirths(profileId: string, day: Day): DatedGirth[] {
   return useStoreQuery({

@@ -1,7 +1,7 @@
 import type { GirthPart } from '@bht/domain/body';
-import { type DisplayUnit, formatQuantity } from '@bht/domain/units';
+import { formatQuantity, type DisplayUnit } from '@bht/domain/units';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useEntities, useServices } from '../../data';
 import { Button, Card, Notice } from '../../ui';
 import { DeviceFailureState, useTape } from '../devices';

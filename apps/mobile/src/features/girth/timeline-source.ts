@@ -1,8 +1,8 @@
 import {
-  type AbdominalRate,
   assessAbdominalRate,
   getRateGirths,
   GIRTH_PARTS,
+  type AbdominalRate,
   type GirthPart,
 } from '@bht/domain/body';
 import { getSubject } from '@bht/domain/profiles';

@@ -1,9 +1,9 @@
 import {
   findNextPart,
   GIRTH_PARTS,
+  listGirthParts,
   type GirthPart,
   type Girths,
-  listGirthParts,
 } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { isInRange, LENGTH_RANGE_CM } from '@bht/domain/validation';

@@ -2,11 +2,11 @@ import { isLargeJump, type MeasureRecord } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { getDay } from '@bht/domain/time';
 import { formatQuantity } from '@bht/domain/units';
-import { type StoreReader, useCommand, useToday } from '../../data';
+import { useCommand, useToday, type StoreReader } from '../../data';
 import { formatShortDay, showToast } from '../../ui';
-import { type JumpConfirmation, useJumpConfirmation } from '../body';
+import { useJumpConfirmation, type JumpConfirmation } from '../body';
 import { useUnits } from '../profiles';
-import { addGirths, deleteGirths, type TypedGirths, updateGirths } from './commands';
+import { addGirths, deleteGirths, updateGirths, type TypedGirths } from './commands';
 import { loadLatestGirths } from './latest-girths';
 import { t } from './strings';
 

@@ -1,4 +1,4 @@
-import { type Habit, ISO_WEEKDAYS, type RemindedHabit } from '@bht/domain/habits';
+import { ISO_WEEKDAYS, type Habit, type RemindedHabit } from '@bht/domain/habits';
 import { addDays, type Day } from '@bht/domain/time';
 import { uniqBy } from 'es-toolkit/array';
 import { formatDay, formatWallTime } from '../../ui/dates/format-dates';

@@ -2,7 +2,7 @@ import { getHabitCheckId } from '@bht/domain/habits';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { useEntity, useToday } from '../../data';
-import { type Routes, useNavigator } from '../../navigation';
+import { useNavigator, type Routes } from '../../navigation';
 import {
   DeletedScreen,
   EmptyState,

@@ -1,4 +1,4 @@
-import { type HabitIcon, resolveHabitIcon } from '@bht/domain/habits';
+import { resolveHabitIcon, type HabitIcon } from '@bht/domain/habits';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Apple from 'lucide-react-native/icons/apple';

@@ -1,7 +1,7 @@
 import { computeHabitCount, type Habit } from '@bht/domain/habits';
 import type { Day, DayRange } from '@bht/domain/time';
 import { groupBy } from 'es-toolkit/array';
-import { type NotNull, sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { StoreReader } from '../../data';
 
 // Must match the predicate of the partial index `records_done`.

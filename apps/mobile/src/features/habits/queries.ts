@@ -1,6 +1,6 @@
-import { type Habit, isHabitDue } from '@bht/domain/habits';
+import { isHabitDue, type Habit } from '@bht/domain/habits';
 import type { Day, DayRange } from '@bht/domain/time';
-import { type RecordFilter, useStoreQuery } from '../../data';
+import { useStoreQuery, type RecordFilter } from '../../data';
 import { loadDoneChecks, loadHabitCount } from './load-habits';
 
 export interface HabitProgress {

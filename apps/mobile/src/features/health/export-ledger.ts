@@ -1,4 +1,4 @@
-import { type Timestamp, toEpochMs } from '@bht/domain/time';
+import { toEpochMs, type Timestamp } from '@bht/domain/time';
 import { sql } from 'kysely';
 import type { StoreReader, StoreWriter } from '../../data';
 import { HEALTH_VALUE_KEYS, type HealthValueKey, type HealthWeighIn } from '../../ports/health';

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/calendar-clock';
 import Upload from 'lucide-react-native/icons/upload';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand, usePreference, useServices, useStoreQuery } from '../../data';
 import { ListCard, ListRow, SwitchRow } from '../../ui';
 import { listPendingExports } from './export-ledger';

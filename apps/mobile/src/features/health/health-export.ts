@@ -7,9 +7,9 @@ import {
   listFingerprintKeys,
   listPendingExports,
   parseFingerprint,
-  type PendingExport,
   saveFingerprint,
   toUnconfirmedFingerprint,
+  type PendingExport,
 } from './export-ledger';
 import { findLinkedProfileId, HEALTH_LINK, updateHealthLink } from './health-link';
 

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import { createTaskLoop, type Services, type Topic, useServices, useTaskLoop } from '../../data';
+import { createTaskLoop, useServices, useTaskLoop, type Services, type Topic } from '../../data';
 import { exportToHealth } from './health-export';
 import { importFromHealth } from './health-import';
 import { HEALTH_LINK } from './health-link';

@@ -1,4 +1,4 @@
-import { type BodyRecord, findWeighInAt, isSameWeighIn, METRICS } from '@bht/domain/body';
+import { findWeighInAt, isSameWeighIn, METRICS, type BodyRecord } from '@bht/domain/body';
 import { addDays, createTimestamp, getLocalDay, toEpochMs } from '@bht/domain/time';
 import { deriveId, isInRange, WEIGHT_RANGE_KG } from '@bht/domain/validation';
 import { round } from 'es-toolkit/math';

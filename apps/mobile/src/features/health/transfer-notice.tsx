@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { type TaskLoop, useServices } from '../../data';
+import { useServices, type TaskLoop } from '../../data';
 import { Button, Notice } from '../../ui';
 import { t } from './strings';
 

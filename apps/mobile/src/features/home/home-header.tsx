@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { CalendarSheet, formatFullDay, IconButton, Row } from '../../ui';
 import { ProfileHeaderButton, useSelection } from '../profiles';
 import { PendingBadge } from '../sync';

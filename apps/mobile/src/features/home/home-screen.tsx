@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Boundary, CARD_GAP, Row, Screen, useWindowLayout } from '../../ui';
-import { type HomeCard, useFeatures } from '../feature';
+import { useFeatures, type HomeCard } from '../feature';
 import { useSelection } from '../profiles';
 import { HomeHeader } from './home-header';
 import { HomeWeekStrip } from './home-week-strip';

@@ -1,7 +1,7 @@
-import { type Day, getWeekRange } from '@bht/domain/time';
+import { getWeekRange, type Day } from '@bht/domain/time';
 import type { ReactNode } from 'react';
 import { useStoreQuery } from '../../data';
-import { type KindTone, WeekStrip } from '../../ui';
+import { WeekStrip, type KindTone } from '../../ui';
 import { useFeatures } from '../feature';
 import { useSelection, useUnits } from '../profiles';
 

@@ -1,9 +1,9 @@
 import type { AssessedMetric } from '@bht/domain/body';
-import { assessLatestMetrics, type DailyRecords, RECENT_READING_DAYS } from '@bht/domain/insights';
+import { assessLatestMetrics, RECENT_READING_DAYS, type DailyRecords } from '@bht/domain/insights';
 import type { Profile } from '@bht/domain/profiles';
-import { type Day, type DayRange, getTrailingRange } from '@bht/domain/time';
+import { getTrailingRange, type Day, type DayRange } from '@bht/domain/time';
 import { uniqBy } from 'es-toolkit/array';
-import { type StoreReader, type Topic, useEntities, useSettings, useStoreQuery } from '../../data';
+import { useEntities, useSettings, useStoreQuery, type StoreReader, type Topic } from '../../data';
 import { loadDailyTotals } from '../diet';
 import { loadDailyExercise } from '../exercise';
 import { loadHabitsDone } from '../habits';

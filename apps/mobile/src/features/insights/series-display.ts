@@ -1,6 +1,6 @@
 import type { ReviewedSeries } from '@bht/domain/insights';
 import type { DisplayUnits } from '@bht/domain/profiles';
-import { type DisplayUnit, KCAL_UNIT } from '@bht/domain/units';
+import { KCAL_UNIT, type DisplayUnit } from '@bht/domain/units';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Smile from 'lucide-react-native/icons/smile';
 import Sprout from 'lucide-react-native/icons/sprout';

@@ -1,5 +1,5 @@
 import { EMOTIONS, type EmotionTag } from '@bht/domain/mood';
-import { type DisplayUnit, splitDifference } from '@bht/domain/units';
+import { splitDifference, type DisplayUnit } from '@bht/domain/units';
 import { t } from './strings';
 
 export const SCORE_UNIT: DisplayUnit = { symbol: '', decimals: 1 };

@@ -1,7 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../data';
 import { Button, ErrorText, ListCard, ListRow, Sheet, Text } from '../../ui';
 import { t } from './strings';

@@ -2,7 +2,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { ACCOUNT, usePreference } from '../../data';
 import { AppMark, Column, EmptyState, ListCard, ListRow, Screen, TabHeader, Text } from '../../ui';
-import { type SettingsRow, useFeatures } from '../feature';
+import { useFeatures, type SettingsRow } from '../feature';
 import { t } from './strings';
 
 const SECTIONS: SettingsRow['section'][] = ['family', 'preferences', 'data', 'help', 'account'];

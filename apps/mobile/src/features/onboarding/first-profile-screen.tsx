@@ -1,5 +1,5 @@
 import type { UnitSettings } from '@bht/domain/profiles';
-import { type ReactNode, Suspense, useState } from 'react';
+import { Suspense, useState, type ReactNode } from 'react';
 import { useCommand, useEntities, useSettings } from '../../data';
 import { Button, Column, ListCard, Screen, Text } from '../../ui';
 import { DeleteEmptyAccountRow, SignOutRow } from '../account';

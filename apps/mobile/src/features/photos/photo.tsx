@@ -1,6 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
-import { type DimensionValue, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type DimensionValue } from 'react-native';
 import { Icon, RADIUS, useTheme } from '../../ui';
 import { usePhotoUri } from './queries';
 import { t } from './strings';

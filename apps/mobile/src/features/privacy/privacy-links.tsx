@@ -1,5 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Button, ListRow } from '../../ui';
 import { PrivacySheet } from './privacy-sheet';

@@ -1,5 +1,5 @@
 import { MAX_ACTIVE_PROFILES } from '@bht/domain/profiles';
-import { type Day, getLocalDay } from '@bht/domain/time';
+import { getLocalDay, type Day } from '@bht/domain/time';
 import { omit } from 'es-toolkit/object';
 import type { Services, StoreReader, StoreWriter } from '../../data';
 import type { ProfileFormValues } from './profile-form-schema';

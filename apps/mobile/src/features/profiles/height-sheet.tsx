@@ -1,5 +1,5 @@
 import { getHeightCm, type Profile } from '@bht/domain/profiles';
-import { createPastDaySchema, type Day, daySchema } from '@bht/domain/time';
+import { createPastDaySchema, daySchema, type Day } from '@bht/domain/time';
 import { LENGTH_RANGE_CM, lengthCmSchema, requireValue } from '@bht/domain/validation';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';

@@ -4,9 +4,9 @@ import { formatQuantity } from '@bht/domain/units';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand, useEntity, useToday } from '../../data';
-import { type Routes, useNavigator } from '../../navigation';
+import { useNavigator, type Routes } from '../../navigation';
 import {
   Button,
   EmptyState,

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Column, HEIGHT, Icon, RADIUS, Row, Text, Touchable, useTheme } from '../../ui';
 import { ProfileAvatar } from './profile-avatar';
 import { ProfileSwitcherSheet } from './profile-switcher-sheet';

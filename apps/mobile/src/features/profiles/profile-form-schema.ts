@@ -1,5 +1,5 @@
-import { type Profile, profileSchema, SEXES } from '@bht/domain/profiles';
-import { createPastDaySchema, type Day, daySchema } from '@bht/domain/time';
+import { profileSchema, SEXES, type Profile } from '@bht/domain/profiles';
+import { createPastDaySchema, daySchema, type Day } from '@bht/domain/time';
 import { idSchema, lengthCmSchema, weightKgSchema } from '@bht/domain/validation';
 import { z } from 'zod';
 

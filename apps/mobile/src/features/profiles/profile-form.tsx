@@ -1,9 +1,9 @@
 import {
   getDisplayUnits,
-  type Profile,
   PROFILE_NAME_LENGTH,
   PROFILE_TYPES,
   SEXES,
+  type Profile,
   type UnitSettings,
 } from '@bht/domain/profiles';
 import { LENGTH_RANGE_CM, WEIGHT_RANGE_KG } from '@bht/domain/validation';
@@ -24,8 +24,8 @@ import {
 import { PhotoField } from '../photos';
 import {
   createProfileFormSchema,
-  type ProfileFormValues,
   toFormValues,
+  type ProfileFormValues,
 } from './profile-form-schema';
 import { t } from './strings';
 

@@ -1,7 +1,7 @@
 import { MAX_ACTIVE_PROFILES } from '@bht/domain/profiles';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { type Command, useCommand, useEntities } from '../../data';
+import { useCommand, useEntities, type Command } from '../../data';
 import { Button, Column, Notice, showToast } from '../../ui';
 import { archiveProfile, restoreProfile } from './commands';
 import { useActiveProfiles } from './queries';

@@ -1,7 +1,7 @@
 import { isSameName, type Profile } from '@bht/domain/profiles';
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../data';
 import { Button, ListCard, ListRow, Sheet, showToast, Text, TextField } from '../../ui';
 import { archiveProfile, deleteProfile } from './commands';

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useNavigator } from '../../navigation';
 import { Button, Icon, ListCard, Sheet } from '../../ui';
 import { AddProfileButton } from './profile-limit';

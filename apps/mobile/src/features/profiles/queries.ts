@@ -1,5 +1,5 @@
 import type { Entity, EntityKind } from '@bht/domain/entities';
-import { type DisplayUnits, getDisplayUnits, getSubject, type Profile } from '@bht/domain/profiles';
+import { getDisplayUnits, getSubject, type DisplayUnits, type Profile } from '@bht/domain/profiles';
 import { useEntities, useEntity, useSettings, useToday } from '../../data';
 
 /** In order of creation. */

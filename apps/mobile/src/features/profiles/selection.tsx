@@ -1,6 +1,6 @@
 import type { Profile } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
-import { createContext, type ReactNode, startTransition, use, useMemo, useState } from 'react';
+import { createContext, startTransition, use, useMemo, useState, type ReactNode } from 'react';
 import { definePreference, usePreference, useServices, useToday } from '../../data';
 import { showFailureToast } from '../../ui';
 import { useActiveProfiles } from './queries';

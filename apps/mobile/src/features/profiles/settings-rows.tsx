@@ -1,7 +1,7 @@
 import { MAX_ACTIVE_PROFILES } from '@bht/domain/profiles';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand, useSettings } from '../../data';
 import { useNavigator } from '../../navigation';
 import { ListRow, Sheet } from '../../ui';

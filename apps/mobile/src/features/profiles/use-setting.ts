@@ -1,5 +1,5 @@
 import type { Settings } from '@bht/domain/profiles';
-import { saveSettings, type Services, useCommand, useSettings } from '../../data';
+import { saveSettings, useCommand, useSettings, type Services } from '../../data';
 
 export function changeSettings({ store }: Services, patch: Partial<Settings>): Promise<void> {
   return store.write((writer) => saveSettings(writer, patch));

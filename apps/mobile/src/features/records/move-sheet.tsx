@@ -3,7 +3,7 @@ import { ListCard, Notice, Sheet } from '../../ui';
 import { ProfileRow, useActiveProfiles } from '../profiles';
 import { t } from './strings';
 import { useTimelineSource } from './timeline-sources';
-import { type RecordActionTarget, useRecordActions } from './use-record-actions';
+import { useRecordActions, type RecordActionTarget } from './use-record-actions';
 
 export function DestinationList(target: RecordActionTarget): ReactNode {
   const { moveWithUndo } = useRecordActions(target);

@@ -2,12 +2,12 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IconButton, ListCard, ListRow, Sheet } from '../../ui';
 import { DestinationList } from './move-sheet';
 import { t } from './strings';
 import { useTimelineSource } from './timeline-sources';
-import { type RecordActionTarget, useRecordActions } from './use-record-actions';
+import { useRecordActions, type RecordActionTarget } from './use-record-actions';
 
 interface RecordMenuProps extends RecordActionTarget {
   /** Adds an Edit row. */

@@ -2,7 +2,7 @@ import type { EntityKind } from '@bht/domain/entities';
 import type { Day } from '@bht/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useNavigator } from '../../navigation';
 import {
   Button,

@@ -1,5 +1,5 @@
 import type { DisplayUnits, Profile } from '@bht/domain/profiles';
-import { addDays, type Day, toEpochMs } from '@bht/domain/time';
+import { addDays, toEpochMs, type Day } from '@bht/domain/time';
 import { groupBy, orderBy, uniq } from 'es-toolkit/array';
 import type { NotNull } from 'kysely';
 import type { StoreReader } from '../../data';

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { type ReactNode, use } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListPaneContext, useNavigator } from '../../navigation';
 import {

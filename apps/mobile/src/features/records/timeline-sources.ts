@@ -1,5 +1,5 @@
 import type { EntityKind } from '@bht/domain/entities';
-import { type TimelineSource, useFeatures } from '../feature';
+import { useFeatures, type TimelineSource } from '../feature';
 
 export function useTimelineSources(): TimelineSource[] {
   return useFeatures().flatMap(({ timelineSources = [] }) => timelineSources);

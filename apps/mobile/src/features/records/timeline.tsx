@@ -2,7 +2,7 @@ import type { Profile } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
 import { FlashList } from '@shopify/flash-list';
 import { useSuspenseInfiniteQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useServices } from '../../data';
 import { useNavigator } from '../../navigation';
 import { Button, GUTTER } from '../../ui';

@@ -1,6 +1,6 @@
 import { useCommand } from '../../data';
 import { showToast } from '../../ui';
-import { deleteRecords, type RecordSelection, restoreRecords } from './commands';
+import { deleteRecords, restoreRecords, type RecordSelection } from './commands';
 import { t } from './strings';
 
 interface NamedSelection extends RecordSelection {

@@ -1,6 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useEntities, useServices } from '../../data';
 import { useNavigator } from '../../navigation';
 import { Button, EmptyState, Screen, ScreenHeader } from '../../ui';

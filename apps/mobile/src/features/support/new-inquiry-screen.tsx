@@ -10,7 +10,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
-import { type Services, useCommand } from '../../data';
+import { useCommand, type Services } from '../../data';
 import { Button, ChipGroup, Field, Screen, ScreenHeader, TextField, useFormField } from '../../ui';
 import { useDiscardGuard } from '../../ui/feedback/discard-guard';
 import { PhotoField } from '../photos';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { createTaskLoop, type Topic, useServices, useTaskLoop } from '../../data';
+import { createTaskLoop, useServices, useTaskLoop, type Topic } from '../../data';
 import { pullReplies } from './replies';
 
 const POLL_INTERVAL_MS = 60_000;

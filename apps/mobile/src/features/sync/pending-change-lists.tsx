@@ -2,7 +2,7 @@ import { capitalize, lowerCase } from 'es-toolkit/string';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { type PendingChanges, useToday } from '../../data';
+import { useToday, type PendingChanges } from '../../data';
 import { formatShortDay, ListCard, ListRow, SectionHeading, Text } from '../../ui';
 import { t } from './strings';
 

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import {
   ACCOUNT,
   deleteUnreferencedPhotos,
-  type Topic,
   useServices,
   useTaskLoop,
+  type Topic,
 } from '../../data';
 
 const RECORD_TRIGGERS: Topic[] = ['localEdit', ACCOUNT.key];

@@ -8,7 +8,6 @@ import {
   listPendingChanges,
   PENDING_TOPICS,
   requeueRefusedChanges,
-  type Services,
   SYNC_STATE,
   TransportError,
   useCommand,
@@ -16,6 +15,7 @@ import {
   useServices,
   useStoreQuery,
   useToday,
+  type Services,
 } from '../../data';
 import { Button, EmptyState, formatTimestamp, Notice, Screen, ScreenHeader } from '../../ui';
 import { RefusedList, WaitingList } from './pending-change-lists';

@@ -1,10 +1,10 @@
 import {
   FileRefusedError,
-  type ImportSource,
   isBackup,
   MAX_ZIP_BYTES,
   openImport,
   readBackup,
+  type ImportSource,
 } from '@bht/domain/transfer';
 import type { Services } from '../../data';
 import { SYNC_STATE } from '../../data/sync/sync-state';

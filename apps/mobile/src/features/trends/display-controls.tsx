@@ -1,6 +1,6 @@
 import { TREND_PERIODS } from '@bht/domain/trends';
 import type { ReactNode } from 'react';
-import { type ChoiceProps, Column, Row, Segmented, Text } from '../../ui';
+import { Column, Row, Segmented, Text, type ChoiceProps } from '../../ui';
 import { useSetting } from '../profiles';
 import { GRAPH_STYLE_OPTIONS } from './graph-style-row';
 import { t } from './strings';

@@ -1,6 +1,6 @@
 import { groupBy, union } from 'es-toolkit/array';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip, Field, IconButton, Row, Sheet } from '../../ui';
 import type { TrendMetric } from '../trend-metric';

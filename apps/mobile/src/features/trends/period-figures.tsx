@@ -1,5 +1,5 @@
 import { computePeriodFigures, type TrendSample } from '@bht/domain/trends';
-import { type DisplayUnit, splitDifference, splitQuantity } from '@bht/domain/units';
+import { splitDifference, splitQuantity, type DisplayUnit } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { Column, Row, Stat, Text } from '../../ui';
 import { t } from './strings';

@@ -2,7 +2,7 @@ import { countDaysIn } from '@bht/domain/time';
 import { TREND_SPANS } from '@bht/domain/trends';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useToday } from '../../data';
 import { ChipGroup, IconButton, Row, Segmented, Text, useWindowLayout } from '../../ui';
 import { CustomRangeSheet } from './custom-range-sheet';

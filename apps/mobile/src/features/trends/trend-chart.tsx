@@ -1,6 +1,6 @@
 import { countDaysIn } from '@bht/domain/time';
 import { PERIOD_DAY_COUNTS, toAxisRange, type TrendPoint } from '@bht/domain/trends';
-import { type DisplayUnit, formatQuantity } from '@bht/domain/units';
+import { formatQuantity, type DisplayUnit } from '@bht/domain/units';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useSettings, useToday } from '../../data';

@@ -1,4 +1,4 @@
-import { type DisplayUnit, formatQuantity, splitQuantity } from '@bht/domain/units';
+import { formatQuantity, splitQuantity, type DisplayUnit } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { useToday } from '../../data';
 import { Column, Row, Stat, Tag, Text } from '../../ui';

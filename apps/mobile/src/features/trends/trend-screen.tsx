@@ -1,5 +1,5 @@
 import type { Profile } from '@bht/domain/profiles';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import type { Routes } from '../../navigation';
 import { Column, Screen, ScreenHeader, TabHeader } from '../../ui';
 import { useFeatures } from '../feature';

@@ -1,5 +1,5 @@
-import { type DisplayUnit, splitQuantity } from '@bht/domain/units';
-import { type ReactNode, useState } from 'react';
+import { splitQuantity, type DisplayUnit } from '@bht/domain/units';
+import { useState, type ReactNode } from 'react';
 import { useToday } from '../../data';
 import { Button, Column, ListCard, ListRow, Row, Sheet, Stat, Text } from '../../ui';
 import type { TrendMetric } from '../trend-metric';

@@ -4,10 +4,10 @@ import {
   getShiftLimits,
   PERIOD_DAY_COUNTS,
   shiftRange,
+  widenViewport,
   type TrendPeriod,
   type TrendSpan,
   type TrendViewport,
-  widenViewport,
 } from '@bht/domain/trends';
 import type { NumberRange } from '@bht/domain/validation';
 import { startTransition, useState } from 'react';

@@ -7,11 +7,11 @@ import { Text } from '../display/text';
 import { useTheme } from '../theme/theme';
 import type { ChartTick } from './chart-data';
 import {
-  type ChartLayout,
   PLOT_INSET,
   toPixelX,
   toPixelY,
   VALUE_LABELS_WIDTH,
+  type ChartLayout,
 } from './chart-layout';
 
 const TICK_WIDTH = 64;

@@ -4,7 +4,7 @@ import * as echarts from 'echarts/core';
 import 'echarts/lib/chart/bar';
 import 'echarts/lib/chart/line';
 import 'echarts/lib/component/grid';
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import type { ChartRenderer } from '../../ports/charts';
 import type { ChartOption } from './chart-option';
 

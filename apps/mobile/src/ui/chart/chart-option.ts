@@ -4,7 +4,7 @@ import type { ComposeOption } from 'echarts/core';
 import { clamp } from 'es-toolkit/math';
 import type { Theme } from '../theme/theme';
 import type { ChartData, ChartSeries } from './chart-data';
-import { type ChartLayout, listVisiblePoints, PLOT_INSET } from './chart-layout';
+import { listVisiblePoints, PLOT_INSET, type ChartLayout } from './chart-layout';
 
 export type ChartOption = ComposeOption<BarSeriesOption | LineSeriesOption | GridComponentOption>;
 

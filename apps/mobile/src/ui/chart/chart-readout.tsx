@@ -5,7 +5,7 @@ import { Text } from '../display/text';
 import { useTheme } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 import type { PointDescription } from './chart-data';
-import { type ChartLayout, PLOT_INSET, toPixelX, toPixelY } from './chart-layout';
+import { PLOT_INSET, toPixelX, toPixelY, type ChartLayout } from './chart-layout';
 
 const MARKER_SIZE = 14;
 

@@ -1,5 +1,5 @@
 import type { NumberRange } from '@bht/domain/validation';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Boundary, LoadingState } from '../feedback/boundary';
 import { Column } from '../layout/stack';

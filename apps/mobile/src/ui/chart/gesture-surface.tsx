@@ -1,9 +1,9 @@
 import { clamp } from 'es-toolkit/math';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { ChartPan } from './chart-data';
-import { type ChartLayout, TICK_LABELS_HEIGHT } from './chart-layout';
+import { TICK_LABELS_HEIGHT, type ChartLayout } from './chart-layout';
 
 const HOLD_DELAY_MS = 250;
 const DRAG_THRESHOLD = 8;

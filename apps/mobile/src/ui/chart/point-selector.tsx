@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit/array';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { ChartPan, ChartPoint, PointDescription } from './chart-data';
-import { type ChartLayout, toPixelX } from './chart-layout';
+import { toPixelX, type ChartLayout } from './chart-layout';
 import { ChartReadout } from './chart-readout';
 import { GestureSurface } from './gesture-surface';
 

@@ -1,4 +1,4 @@
-import { type Day, getLocalDay } from '@bht/domain/time';
+import { getLocalDay, type Day } from '@bht/domain/time';
 import { parseISO } from 'date-fns/parseISO';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

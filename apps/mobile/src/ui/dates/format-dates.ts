@@ -1,4 +1,4 @@
-import { addDays, type Day, getDay, getWallTime, type Timestamp } from '@bht/domain/time';
+import { addDays, getDay, getWallTime, type Day, type Timestamp } from '@bht/domain/time';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from '../strings';

@@ -1,15 +1,15 @@
 import {
-  type Day,
   DAYS_PER_WEEK,
   getMonthIndex,
   getMonthRange,
   getWeekRange,
   listDays,
+  type Day,
 } from '@bht/domain/time';
 import { chunk } from 'es-toolkit/array';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, startTransition } from 'react';
+import { startTransition, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../buttons/icon-button';
 import { Text } from '../display/text';

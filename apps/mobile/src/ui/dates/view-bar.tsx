@@ -1,8 +1,8 @@
 import type { Day } from '@bht/domain/time';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { IconButton } from '../buttons/icon-button';
-import { type ChoiceProps, Segmented } from '../buttons/segmented';
+import { Segmented, type ChoiceProps } from '../buttons/segmented';
 import { Column, Row } from '../layout/stack';
 import { t } from '../strings';
 import { CalendarSheet } from './calendar-sheet';

@@ -1,5 +1,5 @@
-import { type Day, type DayRange, listDays } from '@bht/domain/time';
-import { type DisplayUnit, formatQuantity, toDisplayValue } from '@bht/domain/units';
+import { listDays, type Day, type DayRange } from '@bht/domain/time';
+import { formatQuantity, toDisplayValue, type DisplayUnit } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../buttons/touchable';

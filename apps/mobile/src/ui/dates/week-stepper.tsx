@@ -1,4 +1,4 @@
-import { addDays, type Day, type DayRange, DAYS_PER_WEEK } from '@bht/domain/time';
+import { addDays, DAYS_PER_WEEK, type Day, type DayRange } from '@bht/domain/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { type Day, getWeekRange, listDays } from '@bht/domain/time';
+import { getWeekRange, listDays, type Day } from '@bht/domain/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../buttons/touchable';
@@ -6,7 +6,7 @@ import { Text } from '../display/text';
 import { Row } from '../layout/stack';
 import { t } from '../strings';
 import { useTheme } from '../theme/theme';
-import { type KindTone, RADIUS } from '../theme/tokens';
+import { RADIUS, type KindTone } from '../theme/tokens';
 import { formatDay } from './format-dates';
 
 interface WeekStripProps {

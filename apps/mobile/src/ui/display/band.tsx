@@ -1,7 +1,7 @@
 import type { Band, BandLevel } from '@bht/domain/body';
 import { clamp } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { t } from '../strings';
 import { useTheme } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Touchable } from '../buttons/touchable';
 import { ListCard } from '../layout/card';
 import { Sheet } from '../layout/sheet';

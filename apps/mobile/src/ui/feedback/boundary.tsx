@@ -2,12 +2,12 @@ import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {
   createContext,
-  type ReactNode,
   startTransition,
   Suspense,
   use,
   useLayoutEffect,
   useState,
+  type ReactNode,
 } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { ActivityIndicator } from 'react-native';

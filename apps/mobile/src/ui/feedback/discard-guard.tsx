@@ -1,10 +1,10 @@
 import {
   CommonActions,
-  type NavigationAction,
   useNavigation,
   usePreventRemove,
+  type NavigationAction,
 } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '../buttons/button';
 import { Text } from '../display/text';
 import { Sheet } from '../layout/sheet';

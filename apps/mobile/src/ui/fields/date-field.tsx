@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Column, Row } from '../layout/stack';
 import { t } from '../strings';
 import { Field, type FieldProps } from './field';

@@ -1,10 +1,10 @@
 import type { RefCallback } from 'react';
 import {
+  useController,
   type Control,
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
-  useController,
 } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 

@@ -1,12 +1,12 @@
 import {
-  type DisplayUnit,
   formatRangeLimits,
   parseQuantity,
   splitQuantity,
+  type DisplayUnit,
 } from '@bht/domain/units';
 import type { NumberRange } from '@bht/domain/validation';
 import { isEqual } from 'es-toolkit/predicate';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Column, Row } from '../layout/stack';
 import { t } from '../strings';
 import { Field, type FieldProps } from './field';

@@ -1,14 +1,14 @@
 import {
   changeTimestamp,
-  type Day,
   getDay,
   getLocalDay,
   parseWallTime,
-  type Timestamp,
   toEpochMs,
+  type Day,
+  type Timestamp,
 } from '@bht/domain/time';
 import Calendar from 'lucide-react-native/icons/calendar-days';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Clock } from '../../ports/system';
 import { Button } from '../buttons/button';
 import { CalendarSheet } from '../dates/calendar-sheet';

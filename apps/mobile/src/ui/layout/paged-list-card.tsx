@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../buttons/button';
 import { t } from '../strings';
 import { ListCard } from './card';

@@ -1,13 +1,13 @@
 import { omit } from 'es-toolkit/object';
 import {
   createContext,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
   use,
   useId,
   useLayoutEffect,
   useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
 } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import { SheetPanel, type SheetProps } from './sheet-panel';

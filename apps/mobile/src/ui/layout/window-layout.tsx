@@ -1,12 +1,12 @@
 import { noop } from 'es-toolkit/function';
 import {
   createContext,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
   use,
   useEffect,
   useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../theme/theme';

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit/object';
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   CARD_SHADOW,

@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type Content, CONTENT_CATALOG } from '@bht/domain/catalog';
+import { CONTENT_CATALOG, type Content } from '@bht/domain/catalog';
 import { getImageUrl } from './catalog-table';
 import { readItemFile } from './item-file';
 

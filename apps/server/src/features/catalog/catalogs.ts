@@ -1,8 +1,8 @@
-import { type Catalog, CONTENT_CATALOG, SHOP_CATALOG } from '@bht/domain/catalog';
-import { readBundledArticles } from './bundled-articles';
+import { CONTENT_CATALOG, SHOP_CATALOG, type Catalog } from '@bht/domain/catalog';
 import { EXERCISE_CATALOG } from '@bht/domain/exercise';
 import { HABIT_TEMPLATE_CATALOG } from '@bht/domain/habits';
 import { REC_CARD_CATALOG } from '@bht/domain/insights';
+import { readBundledArticles } from './bundled-articles';
 
 export interface ServedCatalog extends Catalog {
   /** Whether staff can publish to it. */

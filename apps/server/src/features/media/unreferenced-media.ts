@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { type LockedAccountScope, withLockedAccount } from '../../database/account-scope';
+import { withLockedAccount, type LockedAccountScope } from '../../database/account-scope';
 import type { MediaStore } from '../../ports/media-store';
 import type { ServerContext } from '../../server-context';
 

@@ -1,4 +1,4 @@
-import { type EntityKind, getEntityDefinition } from '@bht/domain/entities';
+import { getEntityDefinition, type EntityKind } from '@bht/domain/entities';
 import {
   applyEdit,
   createTombstone,

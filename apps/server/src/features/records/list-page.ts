@@ -1,7 +1,7 @@
-import { type EntityKind, getEntityDefinition } from '@bht/domain/entities';
+import { getEntityDefinition, type EntityKind } from '@bht/domain/entities';
 import { decodeEntity } from '@bht/domain/sync';
 import { idSchema } from '@bht/domain/validation';
-import { type NotNull, sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import { z } from 'zod';
 import type { AccountScope } from '../../database/account-scope';
 import { presentEntities } from './present-entities';

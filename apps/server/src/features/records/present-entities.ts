@@ -1,4 +1,4 @@
-import { type Entity, type EntityKind, getEntityDefinition } from '@bht/domain/entities';
+import { getEntityDefinition, type Entity, type EntityKind } from '@bht/domain/entities';
 import type { AccountScope } from '../../database/account-scope';
 import type { Fields } from './representation';
 import { getRepresentation } from './representations';

@@ -1,11 +1,11 @@
-import { type EntityKind, getEntityDefinition } from '@bht/domain/entities';
+import { getEntityDefinition, type EntityKind } from '@bht/domain/entities';
 import { decodeEntity, getIndexedValues, type SyncRecord } from '@bht/domain/sync';
 import { differenceBy } from 'es-toolkit';
 import type { AccountScope } from '../../database/account-scope';
 import { ApiError } from '../../http/api-error';
 import { hasMedia } from '../media/media-table';
-import { getRepresentation } from './representations';
 import { selectRecords } from '../sync/record-table';
+import { getRepresentation } from './representations';
 
 interface Reference {
   field: string;

@@ -1,4 +1,4 @@
-import { type EntityKind, getEntityDefinition } from '@bht/domain/entities';
+import { getEntityDefinition, type EntityKind } from '@bht/domain/entities';
 import { getCollectionFields } from '@bht/domain/sync';
 import { idSchema } from '@bht/domain/validation';
 import { mapValues, omit } from 'es-toolkit';

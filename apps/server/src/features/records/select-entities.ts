@@ -1,6 +1,6 @@
 import type { Entity, EntityKind } from '@bht/domain/entities';
 import { decodeEntity } from '@bht/domain/sync';
-import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { AccountScope } from '../../database/account-scope';
 import type { Tables } from '../../database/schema';
 

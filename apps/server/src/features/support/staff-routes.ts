@@ -1,7 +1,7 @@
-import { type Inquiry, inquirySchema } from '@bht/domain/support';
+import { inquirySchema, type Inquiry } from '@bht/domain/support';
 import { idSchema } from '@bht/domain/validation';
 import { z } from 'zod';
-import { type AccountScope, withAccount, withLockedAccount } from '../../database/account-scope';
+import { withAccount, withLockedAccount, type AccountScope } from '../../database/account-scope';
 import type { Database } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import type { RoutePlugin } from '../../server-context';

@@ -1,4 +1,4 @@
-import { type Checkpoint, UNKNOWN_CHECKPOINT } from '@bht/domain/sync';
+import { UNKNOWN_CHECKPOINT, type Checkpoint } from '@bht/domain/sync';
 import { z } from 'zod';
 import type { AccountScope } from '../../database/account-scope';
 import { ApiError } from '../../http/api-error';

@@ -1,7 +1,7 @@
 import {
   getIndexedValues,
-  type RecordKey,
   serializeRecordKey,
+  type RecordKey,
   type SyncRecord,
 } from '@bht/domain/sync';
 import { sql } from 'kysely';

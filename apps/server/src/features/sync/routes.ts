@@ -1,8 +1,8 @@
 import {
   MAX_PUSH_BYTES,
   MAX_PUSH_RECORDS,
-  type PushResponse,
   validateRecord,
+  type PushResponse,
 } from '@bht/domain/sync';
 import { z } from 'zod';
 import { withAccount, withLockedAccount } from '../../database/account-scope';

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 import { playSteps } from '../frame-player';
 import { createJsonPeripheral, sendJsonMessage } from '../json-peripheral';
-import { isPlaying, SAMPLE_MESSAGE, type ScaleState, SETTLING_FRACTIONS } from '../scale-state';
+import { isPlaying, SAMPLE_MESSAGE, SETTLING_FRACTIONS, type ScaleState } from '../scale-state';
 import type { SimulatedPeripheral } from '../simulated-radio';
 
 function listMessages({ behavior, weightKg, impedanceOhm }: ScaleState): object[] {

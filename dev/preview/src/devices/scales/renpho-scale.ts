@@ -4,7 +4,7 @@ import { sum } from 'es-toolkit/math';
 import type { StoreApi } from 'zustand';
 import { encodeBigEndian } from '../frame-encoding';
 import { playSteps } from '../frame-player';
-import { isPlaying, type ScaleState, SETTLING_FRACTIONS } from '../scale-state';
+import { isPlaying, SETTLING_FRACTIONS, type ScaleState } from '../scale-state';
 import type { SimulatedPeripheral } from '../simulated-radio';
 
 const NOTIFY = expandUuid('2A10');

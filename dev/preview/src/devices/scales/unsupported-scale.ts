@@ -2,7 +2,7 @@ import { expandUuid } from '@bht/domain/devices';
 import type { StoreApi } from 'zustand';
 import { encodeBigEndian } from '../frame-encoding';
 import { playSteps } from '../frame-player';
-import { isPlaying, type ScaleState, SETTLING_FRACTIONS } from '../scale-state';
+import { isPlaying, SETTLING_FRACTIONS, type ScaleState } from '../scale-state';
 import type { SimulatedPeripheral } from '../simulated-radio';
 
 const NOTIFY = expandUuid('A621');

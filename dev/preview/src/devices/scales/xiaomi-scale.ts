@@ -2,7 +2,7 @@ import { expandUuid } from '@bht/domain/devices';
 import { noop } from 'es-toolkit/function';
 import type { StoreApi } from 'zustand';
 import { encodeLittleEndian, encodeLocalTime } from '../frame-encoding';
-import { isPlaying, type ScaleState, SETTLING_FRACTIONS, type StoredWeight } from '../scale-state';
+import { isPlaying, SETTLING_FRACTIONS, type ScaleState, type StoredWeight } from '../scale-state';
 import type { SimulatedPeripheral } from '../simulated-radio';
 
 const SERVICE = expandUuid('181B');

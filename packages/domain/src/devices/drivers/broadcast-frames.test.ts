@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { findDriverByAdvertisement } from '.';
 import { buildAdvertisement } from '../../../../../test/support/device-frames';
 import { DEVICE_SAMPLES } from '../../../../../test/support/device-samples';
-import { findDriverByAdvertisement } from '.';
 
 function decodeAdvertisement(fields) {
   const advertisement = buildAdvertisement(fields);

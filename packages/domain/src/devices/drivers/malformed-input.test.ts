@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { DRIVERS } from '.';
+import { advanceWeighIn, endWeighIn, expandUuid, INITIAL_WEIGH_IN } from '..';
 import { buildAdvertisement, toBytes } from '../../../../../test/support/device-frames';
 import { DEVICE_SAMPLES } from '../../../../../test/support/device-samples';
 import { DEFAULT_CONTEXT } from '../../../../../test/support/driver-conversation';
-import { DRIVERS } from '.';
-import { advanceWeighIn, endWeighIn, expandUuid, INITIAL_WEIGH_IN } from '..';
 import { bodyRecordSchema } from '../../body';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 80 };

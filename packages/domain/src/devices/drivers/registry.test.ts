@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { DRIVERS, findDriverByAdvertisement, replayCapture } from '.';
 import { buildAdvertisement } from '../../../../../test/support/device-frames';
 import { DEVICE_SAMPLES, SAMPLE_ADDRESS } from '../../../../../test/support/device-samples';
-import { DRIVERS, findDriverByAdvertisement, replayCapture } from '.';
 
 describe.each(DRIVERS)('$protocol', (driver) => {
   const { protocol, kind } = driver;

@@ -1,6 +1,6 @@
 import crc16modbus from 'crc/calculators/crc16modbus';
 import { sum } from 'es-toolkit/math';
-import { type Bytes, encodeU16be, readU16be } from './bytes';
+import { encodeU16be, readU16be, type Bytes } from './bytes';
 
 export function sumBytes(bytes: Bytes): number {
   return sum([...bytes]) & 0xff;

@@ -1,5 +1,5 @@
 import { getISODay } from 'date-fns/getISODay';
-import { type Bytes, encodeU16be, encodeU16le, readU16be, readU16le } from './bytes';
+import { encodeU16be, encodeU16le, readU16be, readU16le, type Bytes } from './bytes';
 
 type YearByteOrder = 'le' | 'be';
 

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { resolveTerm, type SearchTerm, splitWords } from '../../search';
+import { resolveTerm, splitWords, type SearchTerm } from '../../search';
 
 const MAX_WORD_COUNT = 12;
 const MIN_JOINED_WORD_LENGTH = 3;

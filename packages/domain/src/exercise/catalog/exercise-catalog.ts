@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit/function';
 import type { Catalog } from '../../catalog';
-import { type ExerciseDef, exerciseDefSchema } from '../exercise-def';
+import { exerciseDefSchema, type ExerciseDef } from '../exercise-def';
 import { AEROBIC_EXERCISES } from './aerobic';
 import { BODYWEIGHT_EXERCISES } from './bodyweight';
 import { defineExercises } from './define-exercises';

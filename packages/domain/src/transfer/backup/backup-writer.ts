@@ -3,7 +3,7 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { EntityKind } from '../../entities';
 import type { Timestamp } from '../../time';
 import { forEachSliced } from '../time-slicing';
-import { BACKUP_FORMAT, BACKUP_VERSION, type BackupManifest, MANIFEST_PATH } from './backup-format';
+import { BACKUP_FORMAT, BACKUP_VERSION, MANIFEST_PATH, type BackupManifest } from './backup-format';
 
 /** Builds a backup file by file, so that the caller can yield between files. */
 export class BackupWriter {

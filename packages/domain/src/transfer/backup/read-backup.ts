@@ -9,12 +9,12 @@ import { forEachSliced } from '../time-slicing';
 import { forEachZipFile, isZip, listZipEntries, type ZipEntry } from '../zip-archive';
 import {
   BACKUP_VERSION,
-  type BackupManifest,
   MANIFEST_PATH,
   manifestHeaderSchema,
   manifestSchema,
   PHOTO_PATH_PATTERN,
   RECORDS_PATH_PATTERN,
+  type BackupManifest,
 } from './backup-format';
 
 const pageSchema = z.array(z.looseObject({ id: idSchema }));

@@ -3,13 +3,13 @@ import { mapValues } from 'es-toolkit/object';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import { getItemTotals, type Meal } from '../../diet';
-import { type Entity, type EntityKind, getEntityDefinition } from '../../entities';
-import { type ExerciseEntry, sumEntries } from '../../exercise';
-import { type Habit, habitSchema } from '../../habits';
+import { getEntityDefinition, type Entity, type EntityKind } from '../../entities';
+import { sumEntries, type ExerciseEntry } from '../../exercise';
+import { habitSchema, type Habit } from '../../habits';
 import { getCollectionFields, type RecordData } from '../../sync';
 import { getWallTime, type Timestamp } from '../../time';
 import { forEachSliced } from '../time-slicing';
-import { type Cell, encodeCells } from './field-cells';
+import { encodeCells, type Cell } from './field-cells';
 import { escapeText } from './spreadsheet-text';
 
 /** Every kind that belongs to a profile and has a date. */

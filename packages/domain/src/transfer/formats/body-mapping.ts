@@ -1,15 +1,15 @@
 import {
+  IMPEDANCE_RANGE_OHM,
+  METRICS,
   type GirthPart,
   type Girths,
-  IMPEDANCE_RANGE_OHM,
   type MetricKey,
-  METRICS,
   type Metrics,
 } from '../../body';
 import { CM_PER_INCH } from '../../units';
-import { isInRange, LENGTH_RANGE_CM, type NumberRange, WEIGHT_RANGE_KG } from '../../validation';
-import { type MappedRow, type RowTime, SkippedRowError } from '../import/import-row';
-import { type Heading, roundStored, type RowReader } from '../import/row-reader';
+import { isInRange, LENGTH_RANGE_CM, WEIGHT_RANGE_KG, type NumberRange } from '../../validation';
+import { SkippedRowError, type MappedRow, type RowTime } from '../import/import-row';
+import { roundStored, type Heading, type RowReader } from '../import/row-reader';
 import type { TableFormat } from './table-format';
 
 /** A column whose quantity is not the metric's own, such as a fat mass for `bodyFatPct`. */

@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit/function';
 import type { ImportRow, MappedRow } from '../import/import-row';
 import type { Answers } from '../import/questions';
 import type { Heading, RowReader } from '../import/row-reader';
-import { type Column, readHeading } from '../readers/read-heading';
+import { readHeading, type Column } from '../readers/read-heading';
 import type { TableRow } from '../readers/read-table';
 
 /** A header and the rows below it. */

@@ -1,7 +1,7 @@
 import { SkippedRowError } from '../import/import-row';
 import { applyUtcOffset } from '../import/row-time';
 import { readUtcOffset } from '../readers/read-date';
-import { type BodyMapping, defineBodyFormat, mapBodyRow } from './body-mapping';
+import { defineBodyFormat, mapBodyRow, type BodyMapping } from './body-mapping';
 import type { TableFormat } from './table-format';
 
 const GARMIN_MAPPING: BodyMapping = {

@@ -1,4 +1,4 @@
-import { type MappedRow, type RowTime, SkippedRowError } from '../import/import-row';
+import { SkippedRowError, type MappedRow, type RowTime } from '../import/import-row';
 import type { RowReader } from '../import/row-reader';
 import type { TableFormat } from './table-format';
 

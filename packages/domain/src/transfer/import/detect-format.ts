@@ -8,7 +8,7 @@ import { hasColumns, type Section, type TableFormat } from '../formats/table-for
 import { WEARABLE_APP_FORMATS } from '../formats/wearable-apps';
 import { WEIGHT_TABLE } from '../formats/weight-table';
 import { WORKOUT_APP_FORMATS } from '../formats/workout-apps';
-import { type Column, readHeading } from '../readers/read-heading';
+import { readHeading, type Column } from '../readers/read-heading';
 import { isHeaderLike, type Table, type TableRow } from '../readers/read-table';
 import type { Heading } from './row-reader';
 

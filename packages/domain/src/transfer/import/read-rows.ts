@@ -1,15 +1,15 @@
 import { union, unionBy } from 'es-toolkit/array';
-import { type Day, getDay } from '../../time';
+import { getDay, type Day } from '../../time';
 import { findColumn, type RowMapper, type TableFormat } from '../formats/table-format';
 import { createPickedFormat } from '../formats/weight-table';
 import { forEachSliced } from '../time-slicing';
 import { applyHeadingOverrides } from './detect-format';
 import {
   createNotice,
+  SkippedRowError,
   type ImportRow,
   type MappedRow,
   type RowNotices,
-  SkippedRowError,
 } from './import-row';
 import type { ImportSource, SourceTable } from './open-import';
 import type { Answers, ColumnChoice, Question } from './questions';

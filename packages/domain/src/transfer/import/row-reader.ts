@@ -4,11 +4,11 @@ import type { Column } from '../readers/read-heading';
 import {
   isMissing,
   KG_PER_UNIT,
-  type Quantity,
   readMassUnit,
   readQuantity,
+  type Quantity,
 } from '../readers/read-number';
-import { type AdjustmentReason, type RowTime, SkippedRowError } from './import-row';
+import { SkippedRowError, type AdjustmentReason, type RowTime } from './import-row';
 import type { Answer, QuestionName } from './questions';
 import { toRowTime } from './row-time';
 

@@ -1,5 +1,5 @@
 import { createTimestamp, createTimestampAt, type Timestamp } from '../../time';
-import { type DateTime, toDateTime } from '../readers/read-date';
+import { toDateTime, type DateTime } from '../readers/read-date';
 import type { RowTime } from './import-row';
 
 const MS_PER_MINUTE = 60_000;

@@ -1,15 +1,15 @@
 import { memoize } from 'es-toolkit/function';
 import { findColumn, type TableFormat } from '../formats/table-format';
-import { type DateOrder, detectDateOrder } from '../readers/read-date';
+import { detectDateOrder, type DateOrder } from '../readers/read-date';
 import type { Column } from '../readers/read-heading';
 import { detectDecimalMark, isMissing } from '../readers/read-number';
 import { forEachSliced } from '../time-slicing';
 import type { SourceTable } from './open-import';
 import {
-  type Answers,
   PRESELECTED_ANSWERS,
-  type Question,
   QUESTION_OPTIONS,
+  type Answers,
+  type Question,
   type QuestionName,
 } from './questions';
 import type { Heading, TableContext } from './row-reader';

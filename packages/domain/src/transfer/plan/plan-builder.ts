@@ -1,12 +1,12 @@
-import { type EntityKind, getEntityDefinition } from '../../entities';
+import { getEntityDefinition, type EntityKind } from '../../entities';
 import type { CustomExercise } from '../../exercise';
 import type { Habit } from '../../habits';
 import type { RecordData } from '../../sync';
-import { createTimestamp, type Day, getDay, type Timestamp, toEpochMs } from '../../time';
+import { createTimestamp, getDay, toEpochMs, type Day, type Timestamp } from '../../time';
 import { deriveId, type NumberRange } from '../../validation';
 import {
-  type AdjustmentReason,
   createNotice,
+  type AdjustmentReason,
   type ImportRow,
   type RowNotices,
   type SkipReason,

@@ -1,6 +1,6 @@
 import type { ImportRow } from '../import/import-row';
 import { forEachSliced } from '../time-slicing';
-import { type ImportPlan, PlanBuilder, type PlanContext } from './plan-builder';
+import { PlanBuilder, type ImportPlan, type PlanContext } from './plan-builder';
 import { planMeals } from './plan-meals';
 import { planOwnRecords } from './plan-own-records';
 import { planGirths, planHabitCheck, planMood, planWeighIn } from './plan-single-rows';

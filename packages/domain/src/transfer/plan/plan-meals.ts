@@ -4,11 +4,11 @@ import {
   getCurrentSlot,
   MAX_MEAL_ITEM_COUNT,
   MEAL_SLOTS,
-  type MealItem,
   mealItemSchema,
-  type MealSlot,
   scaleNutrients,
   suggestMealTime,
+  type MealItem,
+  type MealSlot,
 } from '../../diet';
 import { toEpochMs } from '../../time';
 import type { RowOf } from '../import/import-row';

@@ -2,18 +2,18 @@ import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import {
   BODY_PARTS,
-  type BodyPart,
   copyExerciseFields,
   createExerciseIndex,
   DEFAULT_METS,
   EXERCISE_CATALOG,
   EXERCISE_NAME_LENGTH,
-  type ExerciseDef,
-  type ExerciseSet,
   exerciseSetSchema,
   ROUTINE_NAME_LENGTH,
   SET_COUNT_RANGE,
   toExerciseDef,
+  type BodyPart,
+  type ExerciseDef,
+  type ExerciseSet,
 } from '../../exercise';
 import type { RowOf } from '../import/import-row';
 import { groupBySliced, yieldIfDue } from '../time-slicing';

@@ -1,4 +1,4 @@
-import { type Day, daySchema, getDay, MS_PER_DAY, parseWallTime, type Timestamp } from '../../time';
+import { daySchema, getDay, MS_PER_DAY, parseWallTime, type Day, type Timestamp } from '../../time';
 
 export type DateOrder = 'day-first' | 'month-first';
 

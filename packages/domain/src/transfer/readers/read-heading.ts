@@ -1,4 +1,4 @@
-import { type MassUnit, readMassUnit } from './read-number';
+import { readMassUnit, type MassUnit } from './read-number';
 
 export interface Column {
   index: number;

@@ -1,5 +1,5 @@
 import { createTimestamp, type Timestamp } from '@bht/domain/time';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand, useServices } from '../../../data';
 import { Button, Sheet, showToast, TimestampField } from '../../../ui';
 import { t } from '../strings';

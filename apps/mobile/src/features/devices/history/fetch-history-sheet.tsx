@@ -1,11 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../../../data';
 import { Button, Column, EmptyState, Sheet } from '../../../ui';
 import { useSelection } from '../../profiles';
 import { ScaleFailureState } from '../scale/scale-failure-state';
-import { type Attempt, useAttempt } from '../use-attempt';
 import { t } from '../strings';
+import { useAttempt, type Attempt } from '../use-attempt';
 import { fetchHistory, INITIAL_HISTORY_PROGRESS } from './fetch-history';
 import { useReadingInbox } from './use-reading-inbox';
 

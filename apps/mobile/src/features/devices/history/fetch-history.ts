@@ -3,8 +3,8 @@ import { debounce } from 'es-toolkit/function';
 import type { Services } from '../../../data';
 import type { FoundDevice } from '../pairing/identify-device';
 import {
-  type DeviceFailure,
   openDeviceSession,
+  type DeviceFailure,
   type SessionOptions,
 } from '../session/device-session';
 import type { ReadingInbox } from './reading-inbox';

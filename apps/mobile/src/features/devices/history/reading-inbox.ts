@@ -1,8 +1,8 @@
 import {
   isBelievableTime,
+  toMeasurement,
   type ScaleValues,
   type StoredReading,
-  toMeasurement,
 } from '@bht/domain/devices';
 import { createTimestamp, type Timestamp } from '@bht/domain/time';
 import { deriveId, isInRange, WEIGHT_RANGE_KG } from '@bht/domain/validation';

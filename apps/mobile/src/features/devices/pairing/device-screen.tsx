@@ -3,9 +3,9 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, use, useState } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useCommand, useEntity } from '../../../data';
-import { type Routes, useNavigator } from '../../../navigation';
+import { useNavigator, type Routes } from '../../../navigation';
 import {
   Button,
   EmptyState,

@@ -1,9 +1,9 @@
 import {
+  deviceSchema,
+  isSameDevice,
   type Device,
   type DeviceIdentity,
-  deviceSchema,
   type Driver,
-  isSameDevice,
 } from '@bht/domain/devices';
 import { deriveId } from '@bht/domain/validation';
 import type { StoreReader } from '../../../data';

@@ -1,13 +1,13 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import { type ReactNode, use, useState } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useCommand, useStoreQuery } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { Button, ListRow, Screen, ScreenHeader } from '../../../ui';
-import { DeviceFailureState } from '../device-failure-state';
 import { ListSection } from '../../../ui/layout/list-section';
-import { useAttempt } from '../use-attempt';
+import { DeviceFailureState } from '../device-failure-state';
 import { loadDrivers } from '../session/load-drivers';
 import { t } from '../strings';
+import { useAttempt } from '../use-attempt';
 import { pairDevice } from './commands';
 import { FoundDeviceRow } from './found-device-row';
 import { BLE_IDS_BY_DEVICE_ID, identifyDevice, loadPairings } from './identify-device';

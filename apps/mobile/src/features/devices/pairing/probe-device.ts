@@ -4,8 +4,8 @@ import { noop } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Services } from '../../../data';
 import type { Radio, RadioConnection } from '../../../ports/radio';
-import { type Drivers, loadDrivers } from '../session/load-drivers';
-import { type NearbyDevice, type ScanFailure, scanNearby } from '../session/scan';
+import { loadDrivers, type Drivers } from '../session/load-drivers';
+import { scanNearby, type NearbyDevice, type ScanFailure } from '../session/scan';
 import { describeUnpairedDevice, type FoundDevice } from './identify-device';
 
 const MAX_FRAME_COUNT = 1000;

@@ -1,4 +1,4 @@
-import { type Device, DEVICE_NAME_LENGTH, deviceSchema } from '@bht/domain/devices';
+import { DEVICE_NAME_LENGTH, deviceSchema, type Device } from '@bht/domain/devices';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

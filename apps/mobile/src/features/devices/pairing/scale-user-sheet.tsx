@@ -1,4 +1,4 @@
-import { type ScaleUser, scaleUserSchema } from '@bht/domain/devices';
+import { scaleUserSchema, type ScaleUser } from '@bht/domain/devices';
 import type { Profile } from '@bht/domain/profiles';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';

@@ -1,9 +1,9 @@
 import type { Device } from '@bht/domain/devices';
 import type { Profile } from '@bht/domain/profiles';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
-import { ProfileRow, useActiveProfiles } from '../../profiles';
 import { ListSection } from '../../../ui/layout/list-section';
+import { ProfileRow, useActiveProfiles } from '../../profiles';
 import { t } from '../strings';
 import { saveScaleUser } from './commands';
 import { ScaleUserSheet } from './scale-user-sheet';

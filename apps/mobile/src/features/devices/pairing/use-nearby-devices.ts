@@ -1,7 +1,7 @@
 import { throttle } from 'es-toolkit/function';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../data';
-import { type NearbyDevice, type Scan, type ScanFailure, scanNearby } from '../session/scan';
+import { scanNearby, type NearbyDevice, type Scan, type ScanFailure } from '../session/scan';
 
 // A busy room sends hundreds of reports a second.
 const RENDER_INTERVAL_MS = 400;

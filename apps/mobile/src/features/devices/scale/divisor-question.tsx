@@ -1,10 +1,10 @@
 import {
   applyDivisor,
-  type ScaleReading,
   WEIGHT_DIVISORS,
+  type ScaleReading,
   type WeightDivisor,
 } from '@bht/domain/devices';
-import { type DisplayUnit, formatQuantity } from '@bht/domain/units';
+import { formatQuantity, type DisplayUnit } from '@bht/domain/units';
 import { isInRange, WEIGHT_RANGE_KG } from '@bht/domain/validation';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';

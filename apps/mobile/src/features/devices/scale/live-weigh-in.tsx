@@ -1,6 +1,6 @@
 import { applyDivisor, type ScaleReading, type WeightDivisor } from '@bht/domain/devices';
 import type { Profile } from '@bht/domain/profiles';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Services } from '../../../data';
 import { Button } from '../../../ui';
 import { useUnits } from '../../profiles';
@@ -8,9 +8,9 @@ import { useReadingInbox } from '../history/use-reading-inbox';
 import { pairDevice } from '../pairing/commands';
 import type { FoundDevice } from '../pairing/identify-device';
 import { t } from '../strings';
+import type { Attempt } from '../use-attempt';
 import { DivisorQuestion } from './divisor-question';
 import { ScaleFailureState } from './scale-failure-state';
-import type { Attempt } from '../use-attempt';
 import { useSaveWeighIn } from './use-save-weigh-in';
 import { useWeighIn } from './use-weigh-in';
 import { WeighInProgress } from './weigh-in-progress';

@@ -1,7 +1,7 @@
 import type { ListedUser, ScaleUser } from '@bht/domain/devices';
 import type { Profile } from '@bht/domain/profiles';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
 import { Button, EmptyState } from '../../../ui';
 import { DeviceFailureState } from '../device-failure-state';

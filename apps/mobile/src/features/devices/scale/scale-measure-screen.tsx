@@ -2,16 +2,16 @@ import { getSubject, type Profile } from '@bht/domain/profiles';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { Button, Screen, ScreenHeader, useWindowLayout } from '../../../ui';
 import { WeightEntrySheet } from '../../body';
 import { ProfileAvatar, useSelection } from '../../profiles';
 import { t } from '../strings';
+import { useAttempt } from '../use-attempt';
 import { InArmsWeighIn } from './in-arms-weigh-in';
 import { LiveWeighIn } from './live-weigh-in';
-import { useAttempt } from '../use-attempt';
 
 function WeighInScreen({ profile }: { profile: Profile }): ReactNode {
   const today = useToday();

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { type Services, useCommand, useServices } from '../../../data';
+import { useCommand, useServices, type Services } from '../../../data';
 import { useNavigator } from '../../../navigation';
 
 /**

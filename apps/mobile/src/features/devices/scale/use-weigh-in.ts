@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
 import { INITIAL_WEIGH_IN } from '@bht/domain/devices';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../data';
 import { useReadingInbox } from '../history/use-reading-inbox';
 import {

@@ -12,7 +12,7 @@ import type { Services } from '../../../data';
 import type { ReadingInbox } from '../history/reading-inbox';
 import { hasReceipt } from '../history/receipts';
 import type { FoundDevice } from '../pairing/identify-device';
-import { type DeviceFailure, openDeviceSession } from '../session/device-session';
+import { openDeviceSession, type DeviceFailure } from '../session/device-session';
 
 // A broadcast scale has no connection to lose, so every unfinished phase has a timeout.
 const PHASE_TIMEOUTS_MS = { waiting: 60_000, settling: 30_000, analyzing: COMPOSITION_TIMEOUT_MS };

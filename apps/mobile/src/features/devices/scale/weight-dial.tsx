@@ -1,4 +1,4 @@
-import { type DisplayUnit, splitQuantity } from '@bht/domain/units';
+import { splitQuantity, type DisplayUnit } from '@bht/domain/units';
 import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

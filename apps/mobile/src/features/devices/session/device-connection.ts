@@ -1,7 +1,7 @@
 import type { Services } from '../../../data';
 import type { FoundDevice } from '../pairing/identify-device';
-import { type ConnectionOptions, loadDriverContext } from './driver-context';
-import { type DriverEvent, type EffectRunner, runEffects } from './effect-runner';
+import { loadDriverContext, type ConnectionOptions } from './driver-context';
+import { runEffects, type DriverEvent, type EffectRunner } from './effect-runner';
 import { loadDrivers } from './load-drivers';
 
 // A scale erases some history as it sends it, so a closed connection stays up until this is idle.

@@ -8,11 +8,11 @@ import type {
 import { noop } from 'es-toolkit/function';
 import type { Services } from '../../../data';
 import { pairDevice, saveScaleUser } from '../pairing/commands';
-import { type FoundDevice, loadPairings } from '../pairing/identify-device';
+import { loadPairings, type FoundDevice } from '../pairing/identify-device';
 import { openDeviceConnection } from './device-connection';
 import type { ConnectionOptions } from './driver-context';
 import type { DriverEvent } from './effect-runner';
-import { type DeviceFilter, scanForCandidates } from './find-device';
+import { scanForCandidates, type DeviceFilter } from './find-device';
 import { loadDrivers } from './load-drivers';
 import type { Scan, ScanFailure } from './scan';
 

@@ -1,4 +1,4 @@
-import { type DriverContext, getScalePerson } from '@bht/domain/devices';
+import { getScalePerson, type DriverContext } from '@bht/domain/devices';
 import { getLocalDay } from '@bht/domain/time';
 import type { Services } from '../../../data';
 import { loadSettings } from '../../../data/hooks/use-settings';

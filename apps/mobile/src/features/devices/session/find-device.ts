@@ -1,8 +1,8 @@
 import type { BroadcastDecoder, DeviceKind, ScaleReading } from '@bht/domain/devices';
 import type { Services } from '../../../data';
-import { type FoundDevice, identifyDevice, type Pairings } from '../pairing/identify-device';
+import { identifyDevice, type FoundDevice, type Pairings } from '../pairing/identify-device';
 import type { Drivers } from './load-drivers';
-import { type Scan, type ScanFailure, scanNearby } from './scan';
+import { scanNearby, type Scan, type ScanFailure } from './scan';
 
 export interface DeviceFilter {
   kind: DeviceKind;

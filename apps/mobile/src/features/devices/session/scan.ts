@@ -1,4 +1,4 @@
-import { type Advertisement, mergeAdvertisements } from '@bht/domain/devices';
+import { mergeAdvertisements, type Advertisement } from '@bht/domain/devices';
 import { noop } from 'es-toolkit/function';
 import type { Radio, RadioFailure } from '../../../ports/radio';
 

@@ -1,4 +1,4 @@
-import { hasUnknownMacro, type Meal, MEAL_SLOTS, sumMeals } from '@bht/domain/diet';
+import { hasUnknownMacro, MEAL_SLOTS, sumMeals, type Meal } from '@bht/domain/diet';
 import { splitQuantity } from '@bht/domain/units';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';

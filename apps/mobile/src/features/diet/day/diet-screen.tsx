@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import {
   Button,

@@ -1,4 +1,4 @@
-import { type Meal, type MealSlot, type Nutrients, sumMeals } from '@bht/domain/diet';
+import { sumMeals, type Meal, type MealSlot, type Nutrients } from '@bht/domain/diet';
 import Apple from 'lucide-react-native/icons/apple';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';

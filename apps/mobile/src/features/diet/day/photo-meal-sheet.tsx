@@ -1,6 +1,6 @@
 import { getCurrentSlot, suggestMealTime } from '@bht/domain/diet';
 import type { Day } from '@bht/domain/time';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand, useServices } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { Sheet } from '../../../ui';

@@ -1,4 +1,4 @@
-import { type MealItem, sumItems } from '@bht/domain/diet';
+import { sumItems, type MealItem } from '@bht/domain/diet';
 import Repeat from 'lucide-react-native/icons/repeat-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

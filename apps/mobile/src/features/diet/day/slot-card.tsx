@@ -1,10 +1,10 @@
 import {
   getUsualWallTime,
+  suggestMealTime,
+  sumMeals,
   type Meal,
   type MealItem,
   type MealSlot,
-  suggestMealTime,
-  sumMeals,
 } from '@bht/domain/diet';
 import type { Day } from '@bht/domain/time';
 import Plus from 'lucide-react-native/icons/plus';

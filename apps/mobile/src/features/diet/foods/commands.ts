@@ -1,4 +1,4 @@
-import { type Food, type FoodFacts, getBarcodeFoodId } from '@bht/domain/diet';
+import { getBarcodeFoodId, type Food, type FoodFacts } from '@bht/domain/diet';
 import type { Services } from '../../../data';
 import { LocalFoodLookup } from '../lookup/local-food-lookup';
 

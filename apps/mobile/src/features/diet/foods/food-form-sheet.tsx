@@ -1,13 +1,13 @@
 import {
   applyFoodFacts,
-  type Food,
   FOOD_NAME_LENGTH,
-  type FoodFacts,
   manualFoodSchema,
   toManualFoodEntry,
+  type Food,
+  type FoodFacts,
 } from '@bht/domain/diet';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
 import type { OnlineProduct } from '../../../ports/food-lookup';

@@ -1,13 +1,13 @@
 import {
   AMOUNT_RANGE_G,
-  type FoodFacts,
   MACRO_G_PER_100G,
   MANUAL_KCAL_PER_100G,
+  type FoodFacts,
   type ManualFoodEntry,
 } from '@bht/domain/diet';
 import { formatRangeLimits, KCAL_UNIT } from '@bht/domain/units';
 import type { ReactNode } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { Column, NumberField, Row, Segmented, useFormField } from '../../../ui';
 import { MACRO_UNIT } from '../format-diet';
 import { useFoodUnit } from '../items/use-food-unit';

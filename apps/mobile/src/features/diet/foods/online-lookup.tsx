@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit/array';
 import Globe from 'lucide-react-native/icons/globe';
-import { type ReactNode, useState } from 'react';
-import { type Services, useCommand } from '../../../data';
+import { useState, type ReactNode } from 'react';
+import { useCommand, type Services } from '../../../data';
 import type { OnlineProduct } from '../../../ports/food-lookup';
 import { Button, joinCaption, ListCard, ListRow, Notice, Row, Text } from '../../../ui';
 import { formatKcal } from '../format-diet';

@@ -1,10 +1,10 @@
-import { type Amount, AMOUNT_RANGE_G, type Serving, stepAmount } from '@bht/domain/diet';
+import { AMOUNT_RANGE_G, stepAmount, type Amount, type Serving } from '@bht/domain/diet';
 import type { DisplayUnit } from '@bht/domain/units';
 import { isInRange } from '@bht/domain/validation';
 import { round } from 'es-toolkit/math';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, Column, describeRange, ErrorText, IconButton, NumberField, Row } from '../../../ui';
 import { t } from '../strings';

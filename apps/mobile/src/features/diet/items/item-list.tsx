@@ -1,5 +1,5 @@
 import { getItemTotals, listServings, type MealItem } from '@bht/domain/diet';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { joinCaption, ListCard, ListRow } from '../../../ui';
 import { useItemFoods } from '../foods/queries';
 import { formatAmount, formatCarbs } from '../format-diet';

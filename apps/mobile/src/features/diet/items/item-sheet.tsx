@@ -2,14 +2,14 @@ import {
   getItemTotals,
   isValidItem,
   listInvalidFields,
-  type MealItem,
-  type Nutrients,
   QUICK_CARBS_RANGE_G,
   QUICK_RANGE_KCAL,
+  type MealItem,
+  type Nutrients,
   type Serving,
 } from '@bht/domain/diet';
 import { KCAL_UNIT } from '@bht/domain/units';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Card, NumberField, Sheet, useSheetDiscardGuard } from '../../../ui';
 import { formatAmount, MACRO_UNIT } from '../format-diet';
 import { KcalStat } from '../kcal-stat';

@@ -1,9 +1,9 @@
 import {
-  type Food,
   indexNames,
   listSearchQueries,
   normalizeBarcode,
   UNLISTED_FOOD_WORDS,
+  type Food,
 } from '@bht/domain/diet';
 import { createQueryMatcher, type SearchTerm } from '@bht/domain/search';
 import { union, unionBy } from 'es-toolkit/array';

@@ -1,6 +1,6 @@
 import type { Nutrients } from '@bht/domain/diet';
 import type { Day, DayRange } from '@bht/domain/time';
-import { type NotNull, type RawBuilder, sql } from 'kysely';
+import { sql, type NotNull, type RawBuilder } from 'kysely';
 import type { StoreReader } from '../../../data';
 
 export type DailyTotals = Nutrients & { day: Day };

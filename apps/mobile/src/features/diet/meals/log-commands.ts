@@ -1,4 +1,4 @@
-import { findMealAt, type Meal, type MealItem, type MealTime, scaleItem } from '@bht/domain/diet';
+import { findMealAt, scaleItem, type Meal, type MealItem, type MealTime } from '@bht/domain/diet';
 import { getDay } from '@bht/domain/time';
 import { partition } from 'es-toolkit/array';
 import type { Services, Store, StoreWriter } from '../../../data';

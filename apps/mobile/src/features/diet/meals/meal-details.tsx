@@ -1,8 +1,8 @@
-import { type Meal, sumMeals } from '@bht/domain/diet';
+import { sumMeals, type Meal } from '@bht/domain/diet';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import { Card, ListCard, ListRow } from '../../../ui';
 import { Photo, PhotoField } from '../../photos';

@@ -1,6 +1,6 @@
 import type { MealSlot, MealTime } from '@bht/domain/diet';
 import type { Timestamp } from '@bht/domain/time';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../data';
 import { Button, Sheet, TimestampField } from '../../../ui';
 import { t } from '../strings';

@@ -1,6 +1,6 @@
 import type { Meal, MealItem, MealSlot } from '@bht/domain/diet';
 import { addDays, type Day } from '@bht/domain/time';
-import { type RecordQuery, useStoreQuery } from '../../../data';
+import { useStoreQuery, type RecordQuery } from '../../../data';
 import { refreshItems } from '../foods/load-foods';
 import { getRecentMealsQuery, loadMeals } from './load-meals';
 

@@ -1,4 +1,4 @@
-import { type Satiety, SATIETY_LEVELS } from '@bht/domain/diet';
+import { SATIETY_LEVELS, type Satiety } from '@bht/domain/diet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LevelPicker, RADIUS, Row, Text, useTheme } from '../../../ui';

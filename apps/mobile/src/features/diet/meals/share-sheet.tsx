@@ -1,6 +1,6 @@
-import { type MealItem, sumItems } from '@bht/domain/diet';
+import { sumItems, type MealItem } from '@bht/domain/diet';
 import type { Profile } from '@bht/domain/profiles';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Card, Segmented, Sheet } from '../../../ui';
 import { ProfileRow, useActiveProfiles } from '../../profiles';
 import { formatKcal } from '../format-diet';

@@ -1,9 +1,9 @@
 import { sumItems } from '@bht/domain/diet';
-import { type Command, useCommand } from '../../../data';
+import { useCommand, type Command } from '../../../data';
 import { showToast } from '../../../ui';
 import { formatKcal } from '../format-diet';
 import { t } from '../strings';
-import { logItems, type MealEntry, undoAdditions } from './log-commands';
+import { logItems, undoAdditions, type MealEntry } from './log-commands';
 
 /** Logs food, and confirms it with a toast that offers Undo. */
 export function useLogItems(onLogged?: () => void): Command<MealEntry> {

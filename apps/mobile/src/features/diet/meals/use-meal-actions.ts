@@ -4,14 +4,14 @@ import { useNavigator } from '../../../navigation';
 import { showToast } from '../../../ui';
 import { t } from '../strings';
 import {
-  type MealEditResult,
-  type MealPatch,
   removeItem,
   restoreMealContent,
   updateItem,
   updateMeal,
+  type MealEditResult,
+  type MealPatch,
 } from './edit-commands';
-import { type Portion, shareMeal, undoAdditions } from './log-commands';
+import { shareMeal, undoAdditions, type Portion } from './log-commands';
 
 interface MealActions {
   updateMeal: (patch: MealPatch) => void;

@@ -1,5 +1,5 @@
 import { getCurrentSlot, type MealItem } from '@bht/domain/diet';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../data';
 import { Button, Screen, TabHeader } from '../../../ui';
 import { useSelection } from '../../profiles';

@@ -1,14 +1,14 @@
 import {
   MAX_MEAL_ITEM_COUNT,
-  type MealItem,
   MY_MEAL_NAME_LENGTH,
   myMealSchema,
   sumItems,
+  type MealItem,
 } from '@bht/domain/diet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand, useServices } from '../../../data';
 import type { Routes } from '../../../navigation';

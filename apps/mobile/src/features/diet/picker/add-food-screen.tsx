@@ -1,8 +1,8 @@
-import { getCurrentSlot, type MealSlot, type MealTime, suggestMealTime } from '@bht/domain/diet';
+import { getCurrentSlot, suggestMealTime, type MealSlot, type MealTime } from '@bht/domain/diet';
 import type { Timestamp } from '@bht/domain/time';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useEntity, useServices, useToday } from '../../../data';
 import type { Routes } from '../../../navigation';
 import {

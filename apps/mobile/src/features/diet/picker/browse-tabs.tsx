@@ -1,6 +1,6 @@
 import { differenceBy } from 'es-toolkit/array';
 import Star from 'lucide-react-native/icons/star';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EmptyState, Segmented } from '../../../ui';
 import { t } from '../strings';
 import { FoodList } from './food-list';

@@ -2,7 +2,7 @@ import { parseBarcode } from '@bht/domain/diet';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommand, useServices } from '../../../data';
 import { Button, IconButton, Notice, RADIUS, useTheme } from '../../../ui';

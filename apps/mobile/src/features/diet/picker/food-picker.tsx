@@ -1,6 +1,6 @@
 import type { Food, MealSlot } from '@bht/domain/diet';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
 import { IconButton, SearchField } from '../../../ui';
 import { findFoodByBarcode } from '../foods/commands';

@@ -1,4 +1,4 @@
-import { type Food, getItemTotals, isValidItem } from '@bht/domain/diet';
+import { getItemTotals, isValidItem, type Food } from '@bht/domain/diet';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';

@@ -1,8 +1,8 @@
 import type { DisplayUnit } from '@bht/domain/units';
 import { createContext, use } from 'react';
 import type { FoodFormSubject } from '../foods/food-form-sheet';
-import type { FoodSelection } from './use-food-selection';
 import type { PickerFoods } from './picker-foods';
+import type { FoodSelection } from './use-food-selection';
 
 /** What every list and row of the food picker shares. */
 interface Picker {

@@ -1,9 +1,9 @@
 import {
+  getDefaultAmount,
+  rankUsualFoods,
   type Amount,
   type Food,
-  getDefaultAmount,
   type MealSlot,
-  rankUsualFoods,
 } from '@bht/domain/diet';
 import { sortBy, uniq } from 'es-toolkit/array';
 import type { Services } from '../../../data';

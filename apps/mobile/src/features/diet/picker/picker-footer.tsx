@@ -1,4 +1,4 @@
-import { isValidItem, type MealItem, sumItems } from '@bht/domain/diet';
+import { isValidItem, sumItems, type MealItem } from '@bht/domain/diet';
 import type { ReactNode } from 'react';
 import { Button, Column, joinCaption, Text, useWindowLayout } from '../../../ui';
 import { formatCarbs } from '../format-diet';

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactNode, use } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { Button, EmptyState, Notice } from '../../../ui';
 import type { FoodMatches } from '../lookup/local-food-lookup';
 import { t } from '../strings';

@@ -1,5 +1,5 @@
 import { parseBarcode } from '@bht/domain/diet';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Card, Column, ErrorText, Input, Row } from '../../../ui';
 import { t } from '../strings';
 import { CameraPane } from './camera-pane';

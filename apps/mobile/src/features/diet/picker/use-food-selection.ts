@@ -1,8 +1,8 @@
 import {
-  type Amount,
   copyFoodFields,
-  type Food,
   isValidItem,
+  type Amount,
+  type Food,
   type MealItem,
   type MyMeal,
   type Nutrients,

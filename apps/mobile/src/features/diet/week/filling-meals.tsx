@@ -1,5 +1,5 @@
 import { rankFillingMeals } from '@bht/domain/diet';
-import { type Day, getTrailingRange } from '@bht/domain/time';
+import { getTrailingRange, type Day } from '@bht/domain/time';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import { joinCaption, ListCard, ListRow, SectionHeading, Stat, Text } from '../../../ui';

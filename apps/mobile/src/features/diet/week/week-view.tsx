@@ -1,5 +1,5 @@
 import { averageNutrients } from '@bht/domain/diet';
-import { type Day, DAYS_PER_WEEK, getTrailingRange } from '@bht/domain/time';
+import { DAYS_PER_WEEK, getTrailingRange, type Day } from '@bht/domain/time';
 import { KCAL_UNIT } from '@bht/domain/units';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Wheat from 'lucide-react-native/icons/wheat';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { Button, HEIGHT, IconButton } from '../../../ui';
-import { type ProfileDay, useDayEntries } from '../entries/queries';
+import { useDayEntries, type ProfileDay } from '../entries/queries';
 import { finishWorkout } from '../entries/workout-commands';
 import { RestTimer } from '../rest/rest-timer';
 import { JumpRopeIcon } from '../rope/jump-rope-icon';

@@ -1,4 +1,4 @@
-import { countSteps, type ExerciseEntry, SET_COUNT_RANGE } from '@bht/domain/exercise';
+import { countSteps, SET_COUNT_RANGE, type ExerciseEntry } from '@bht/domain/exercise';
 import type { DisplayUnit } from '@bht/domain/units';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';

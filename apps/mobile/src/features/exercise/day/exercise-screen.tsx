@@ -1,7 +1,7 @@
 import type { Day } from '@bht/domain/time';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import { Button, EmptyState, Screen, ScreenHeader, ViewBar } from '../../../ui';
 import { ProfileAvatarButton, useSelection } from '../../profiles';

@@ -1,4 +1,4 @@
-import { type ExerciseEntry, sumByBodyPart } from '@bht/domain/exercise';
+import { sumByBodyPart, type ExerciseEntry } from '@bht/domain/exercise';
 import { toDisplayValue } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

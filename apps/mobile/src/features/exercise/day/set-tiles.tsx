@@ -1,4 +1,4 @@
-import { type ExerciseEntry, type ExerciseSet, findPersonalBest } from '@bht/domain/exercise';
+import { findPersonalBest, type ExerciseEntry, type ExerciseSet } from '@bht/domain/exercise';
 import type { DisplayUnit } from '@bht/domain/units';
 import Check from 'lucide-react-native/icons/check';
 import Trophy from 'lucide-react-native/icons/trophy';

@@ -1,4 +1,4 @@
-import { type ExerciseEntry, sumEntries } from '@bht/domain/exercise';
+import { sumEntries, type ExerciseEntry } from '@bht/domain/exercise';
 import { KCAL_UNIT, splitQuantity } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { Row, Stat } from '../../../ui';

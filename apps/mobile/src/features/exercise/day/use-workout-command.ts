@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '@bht/domain/exercise';
-import { type Command, type Services, useCommand } from '../../../data';
+import { useCommand, type Command, type Services } from '../../../data';
 import { showToast } from '../../../ui';
 import { restoreRecords } from '../../records';
 import type { ProfileDay } from '../entries/queries';

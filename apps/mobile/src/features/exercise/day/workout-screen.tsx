@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useEntity } from '../../../data';
 import { DeletedScreen, Screen, ScreenHeader } from '../../../ui';
-import { type ProfileDay, useDayEntries } from '../entries/queries';
+import { useDayEntries, type ProfileDay } from '../entries/queries';
 import { t } from '../strings';
 import { DayFooter } from './day-footer';
 import { DayView } from './day-view';

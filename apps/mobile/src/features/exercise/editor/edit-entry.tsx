@@ -1,8 +1,8 @@
-import { type ExerciseEntry, hasDoneSteps } from '@bht/domain/exercise';
+import { hasDoneSteps, type ExerciseEntry } from '@bht/domain/exercise';
 import type { Profile } from '@bht/domain/profiles';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Flame from 'lucide-react-native/icons/flame';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { Button, ListCard, ListRow, Screen, ScreenHeader, useDiscardGuard } from '../../../ui';

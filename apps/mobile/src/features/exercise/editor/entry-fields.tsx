@@ -2,7 +2,7 @@ import type { ExerciseDef } from '@bht/domain/exercise';
 import type { Timestamp } from '@bht/domain/time';
 import type { DisplayUnit } from '@bht/domain/units';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../../data';
 import { Segmented, TimestampField, useFormField } from '../../../ui';
@@ -11,9 +11,9 @@ import { t } from '../strings';
 import { DurationFields } from './duration-fields';
 import {
   createEntryFormSchema,
+  toFormValues,
   type EntryFormOutput,
   type EntryFormValues,
-  toFormValues,
 } from './entry-form';
 import { SetsFields } from './sets-fields';
 

@@ -1,15 +1,15 @@
 import {
-  type ExerciseDef,
-  type ExerciseEntry,
   exerciseSetSchema,
   jumpsSchema,
   listDoneSets,
   loadKgSchema,
   repsSchema,
   SET_SCHEMES,
+  type ExerciseDef,
+  type ExerciseEntry,
   type SetResult,
 } from '@bht/domain/exercise';
-import { type Timestamp, timestampSchema } from '@bht/domain/time';
+import { timestampSchema, type Timestamp } from '@bht/domain/time';
 import { requireValue } from '@bht/domain/validation';
 import { range } from 'es-toolkit/math';
 import type { Control } from 'react-hook-form';

@@ -1,8 +1,8 @@
 import type { ExerciseDef } from '@bht/domain/exercise';
 import type { Profile } from '@bht/domain/profiles';
-import { createTimestampOnDay, type Day, getDay } from '@bht/domain/time';
+import { createTimestampOnDay, getDay, type Day } from '@bht/domain/time';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useServices, useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import {

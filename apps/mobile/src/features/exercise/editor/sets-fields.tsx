@@ -1,8 +1,8 @@
-import { estimateSetsSec, type ExerciseDef, SET_COUNT_RANGE } from '@bht/domain/exercise';
+import { estimateSetsSec, SET_COUNT_RANGE, type ExerciseDef } from '@bht/domain/exercise';
 import type { DisplayUnit } from '@bht/domain/units';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useRef } from 'react';
-import { useFieldArray, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useRef, type ReactNode } from 'react';
+import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../../data';
 import { Button, Card, Row, Text, useFormField } from '../../../ui';
 import { DurationField } from '../fields/number-fields';

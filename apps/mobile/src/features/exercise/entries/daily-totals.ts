@@ -1,12 +1,12 @@
 import {
   DEFAULT_BODY_WEIGHT_KG,
-  type ExerciseTotals,
   SEC_PER_HOUR,
   SEC_PER_REP,
   SEC_PER_SET,
+  type ExerciseTotals,
 } from '@bht/domain/exercise';
 import type { Day, DayRange } from '@bht/domain/time';
-import { type NotNull, sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { StoreReader } from '../../../data';
 
 export type DailyExercise = ExerciseTotals & { day: Day };

@@ -1,10 +1,10 @@
 import { mergeFields, mergeItems } from '@bht/domain/edits';
 import {
   copyExerciseFields,
-  type ExerciseDef,
-  type ExerciseEntry,
   hasDoneSteps,
   resolveMet,
+  type ExerciseDef,
+  type ExerciseEntry,
 } from '@bht/domain/exercise';
 import { getDay, type Timestamp } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../../data';

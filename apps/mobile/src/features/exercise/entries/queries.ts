@@ -3,7 +3,7 @@ import type { Day, DayRange } from '@bht/domain/time';
 import { sortBy } from 'es-toolkit/array';
 import { useEntities, useStoreQuery } from '../../../data';
 import { loadDailyExercise } from './daily-totals';
-import { type BestSet, type HistoryQuery, loadBestSet, loadHistory } from './history';
+import { loadBestSet, loadHistory, type BestSet, type HistoryQuery } from './history';
 
 export interface ProfileDay {
   profileId: string;

@@ -1,4 +1,4 @@
-import { type Command, useCommand } from '../../../data';
+import { useCommand, type Command } from '../../../data';
 import { showToast } from '../../../ui';
 import { deleteRecords } from '../../records';
 import { t } from '../strings';

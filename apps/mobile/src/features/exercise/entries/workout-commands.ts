@@ -1,9 +1,9 @@
 import {
-  type ExerciseEntry,
   hasDoneSteps,
   hasPlannedSteps,
   listDoneSets,
   SET_COUNT_RANGE,
+  type ExerciseEntry,
 } from '@bht/domain/exercise';
 import { getLocalDay } from '@bht/domain/time';
 import type { Services, StoreReader } from '../../../data';

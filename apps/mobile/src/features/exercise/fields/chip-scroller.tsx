@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { ChipGroup, type ChoiceProps, GUTTER } from '../../../ui';
+import { ChipGroup, GUTTER, type ChoiceProps } from '../../../ui';
 
 /** Scrolls one line of controls from edge to edge of the screen. */
 export function EdgeScroller({ children }: { children: ReactNode }): ReactNode {

@@ -1,6 +1,6 @@
 import { DURATION_RANGE_SEC, LOAD_RANGE_KG, SEC_PER_MINUTE } from '@bht/domain/exercise';
-import { type DisplayUnit, toDisplayValue } from '@bht/domain/units';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { toDisplayValue, type DisplayUnit } from '@bht/domain/units';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { NumberField } from '../../../ui';
 import { MINUTES_UNIT, SECONDS_UNIT } from '../format-exercise';
 import { t } from '../strings';

@@ -1,13 +1,13 @@
 import {
   BODY_PARTS,
-  type CustomExercise,
   customExerciseSchema,
   DEFAULT_METS,
   EXERCISE_GROUPS,
   EXERCISE_NAME_LENGTH,
-  type ExerciseGroup,
   MET_RANGE,
   TRACKING_TYPES,
+  type CustomExercise,
+  type ExerciseGroup,
 } from '@bht/domain/exercise';
 import { requireValue } from '@bht/domain/validation';
 import { zodResolver } from '@hookform/resolvers/zod';

@@ -1,17 +1,17 @@
 import {
   BODY_PARTS,
-  type BodyPart,
   createExerciseIndex,
-  type CustomExercise,
   DEFAULT_METS,
   EXERCISE_GROUPS,
+  toExerciseDef,
+  type BodyPart,
+  type CustomExercise,
   type ExerciseDef,
   type ExerciseGroup,
-  toExerciseDef,
 } from '@bht/domain/exercise';
 import { union } from 'es-toolkit/array';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useServices } from '../../../data';
 import { IconButton, SearchField, Segmented } from '../../../ui';
 import { ChipScroller } from '../fields/chip-scroller';

@@ -1,4 +1,4 @@
-import { EXERCISE_CATALOG, type ExerciseDef, toExerciseDef } from '@bht/domain/exercise';
+import { EXERCISE_CATALOG, toExerciseDef, type ExerciseDef } from '@bht/domain/exercise';
 import { uniq } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useEntities } from '../../../data';

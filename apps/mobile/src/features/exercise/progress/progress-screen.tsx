@@ -2,9 +2,9 @@ import { listProgressMeasures, type ProgressMeasure } from '@bht/domain/exercise
 import type { Profile } from '@bht/domain/profiles';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useEntity, useToday } from '../../../data';
-import { type Routes, useNavigator } from '../../../navigation';
+import { useNavigator, type Routes } from '../../../navigation';
 import {
   Button,
   DeletedScreen,

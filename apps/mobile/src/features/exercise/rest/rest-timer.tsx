@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import Timer from 'lucide-react-native/icons/timer';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useCommand, usePreference, useServices } from '../../../data';
 import { Button, ChipGroup, HEIGHT, IconButton, Sheet, Text } from '../../../ui';
 import { formatClock } from '../format-exercise';

@@ -1,7 +1,7 @@
 import type { RopeGoal } from '@bht/domain/devices';
 import type { RopeMode } from '@bht/domain/exercise';
 import { createTimestamp, getDay, type Timestamp } from '@bht/domain/time';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useServices, useToday } from '../../../data';
 import { useDraft } from '../../../data/hooks/use-drafts';
 import type { Routes } from '../../../navigation';

@@ -9,7 +9,7 @@ import { DeviceFailureState } from '../../devices';
 import { formatClock } from '../format-exercise';
 import { t } from '../strings';
 import { RopeDial } from './rope-dial';
-import { type RopeListeners, useRopeWorkout } from './use-rope-workout';
+import { useRopeWorkout, type RopeListeners } from './use-rope-workout';
 
 const JUMPS_PER_FREE_LAP = 100;
 

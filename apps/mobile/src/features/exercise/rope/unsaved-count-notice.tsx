@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { use, type ReactNode } from 'react';
 import { usePreference } from '../../../data';
 import { ListPaneContext, useNavigator } from '../../../navigation';
 import { Button, Notice } from '../../../ui';

@@ -1,13 +1,13 @@
 import { mergeFields, mergeItems } from '@bht/domain/edits';
 import {
-  type ExerciseDef,
   findCatalogExercise,
   hasPlannedSteps,
   listDoneSets,
+  toExerciseDef,
+  type ExerciseDef,
   type Routine,
   type RoutineItem,
   type SetResult,
-  toExerciseDef,
 } from '@bht/domain/exercise';
 import { createTimestampOnDay, type Day } from '@bht/domain/time';
 import { range } from 'es-toolkit/math';

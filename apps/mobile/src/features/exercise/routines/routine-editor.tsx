@@ -1,8 +1,8 @@
-import { type Routine, ROUTINE_GOAL_LENGTH, ROUTINE_NAME_LENGTH } from '@bht/domain/exercise';
+import { ROUTINE_GOAL_LENGTH, ROUTINE_NAME_LENGTH, type Routine } from '@bht/domain/exercise';
 import type { Profile } from '@bht/domain/profiles';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
 import {

@@ -1,9 +1,9 @@
 import {
   loadKgSchema,
   repsSchema,
-  type RoutineItem,
   routineItemSchema,
   routineSchema,
+  type RoutineItem,
 } from '@bht/domain/exercise';
 import { requireValue } from '@bht/domain/validation';
 import type { UseFormReturn } from 'react-hook-form';

@@ -1,7 +1,7 @@
-import { type ExerciseDef, MAX_ROUTINE_ITEM_COUNT, proposeRoutineItem } from '@bht/domain/exercise';
+import { MAX_ROUTINE_ITEM_COUNT, proposeRoutineItem, type ExerciseDef } from '@bht/domain/exercise';
 import type { Profile } from '@bht/domain/profiles';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useServices } from '../../../data';
 import { Button, ErrorText, SectionHeading, Sheet, Text } from '../../../ui';
@@ -9,7 +9,7 @@ import { useUnits } from '../../profiles';
 import { ExercisePicker } from '../picker/exercise-picker';
 import { useExerciseDefs } from '../picker/queries';
 import { t } from '../strings';
-import { type RoutineForm, toItemFormValues } from './routine-form';
+import { toItemFormValues, type RoutineForm } from './routine-form';
 import { RoutineItemCard } from './routine-item-card';
 
 export function RoutineItems({

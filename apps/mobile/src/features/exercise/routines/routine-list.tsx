@@ -1,4 +1,4 @@
-import { isRoutinePurpose, type Routine, STARTER_ROUTINES } from '@bht/domain/exercise';
+import { isRoutinePurpose, STARTER_ROUTINES, type Routine } from '@bht/domain/exercise';
 import Copy from 'lucide-react-native/icons/copy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -1,5 +1,5 @@
-import { listStarterItems, type Routine, STARTER_ROUTINES } from '@bht/domain/exercise';
-import { type ReactNode, useState } from 'react';
+import { listStarterItems, STARTER_ROUTINES, type Routine } from '@bht/domain/exercise';
+import { useState, type ReactNode } from 'react';
 import { useEntity, useServices } from '../../../data';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';

@@ -1,5 +1,5 @@
 import { hasDoneSteps, sumByBodyPart } from '@bht/domain/exercise';
-import { type Day, DAYS_PER_WEEK, getTrailingRange } from '@bht/domain/time';
+import { DAYS_PER_WEEK, getTrailingRange, type Day } from '@bht/domain/time';
 import { uniqBy } from 'es-toolkit/array';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';

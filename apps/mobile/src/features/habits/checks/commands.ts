@@ -1,11 +1,11 @@
 import {
   createHabitCheck,
   getHabitCheckId,
-  type Habit,
   HABIT_FORMED_COUNT,
   isCheckableDay,
+  type Habit,
 } from '@bht/domain/habits';
-import { type Day, getLocalDay } from '@bht/domain/time';
+import { getLocalDay, type Day } from '@bht/domain/time';
 import type { Services } from '../../../data';
 import { loadDoneChecks, loadHabitCount } from '../load-habits';
 

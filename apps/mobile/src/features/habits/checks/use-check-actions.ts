@@ -5,9 +5,9 @@ import { formatTitles } from '../format-habits';
 import { t } from '../strings';
 import {
   checkHabits,
+  undoChecks,
   type CheckRequest,
   type CheckResult,
-  undoChecks,
   type UndoRequest,
 } from './commands';
 

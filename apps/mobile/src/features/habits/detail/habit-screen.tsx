@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useEntities } from '../../../data';
-import { type Routes, useNavigator } from '../../../navigation';
+import { useNavigator, type Routes } from '../../../navigation';
 import {
   DeletedScreen,
   EmptyState,

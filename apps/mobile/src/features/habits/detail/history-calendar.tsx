@@ -1,6 +1,6 @@
 import { isCheckableDay } from '@bht/domain/habits';
-import { type Day, getMonthIndex, getMonthRange } from '@bht/domain/time';
-import { type ReactNode, useState } from 'react';
+import { getMonthIndex, getMonthRange, type Day } from '@bht/domain/time';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay, HEIGHT, MonthCalendar, Text, Touchable } from '../../../ui';
 import { CheckMark, getDayState } from '../checks/check-mark';

@@ -1,7 +1,7 @@
 import type { Habit } from '@bht/domain/habits';
 import type { Profile } from '@bht/domain/profiles';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
 import { ListCard, ListRow, Sheet, showToast } from '../../../ui';
 import { ProfileRow } from '../../profiles';

@@ -1,4 +1,4 @@
-import { type Habit, HABIT_FORMED_COUNT } from '@bht/domain/habits';
+import { HABIT_FORMED_COUNT, type Habit } from '@bht/domain/habits';
 import type { Day } from '@bht/domain/time';
 import type { ReactNode } from 'react';
 import { Card, IconBadge, Row, Text, useHasLargeText } from '../../../ui';

@@ -1,5 +1,5 @@
 import { pickChangedValues } from '@bht/domain/edits';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
 import { useOwnedRecord } from '../../profiles';

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { type Services, useCommand } from '../../../data';
+import { useCommand, type Services } from '../../../data';
 import {
   Button,
   formatWallTime,
@@ -20,7 +20,7 @@ import {
 import { PermissionNotice } from '../reminders/reminder-notices';
 import { useNotificationPermission } from '../reminders/use-notification-permission';
 import { t } from '../strings';
-import { habitFormSchema, type HabitValues, toFormInput } from './habit-form-schema';
+import { habitFormSchema, toFormInput, type HabitValues } from './habit-form-schema';
 import { IconPicker } from './icon-picker';
 import { WeekdayPicker } from './weekday-picker';
 

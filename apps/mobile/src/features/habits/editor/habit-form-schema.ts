@@ -1,4 +1,4 @@
-import { type Habit, habitSchema, ISO_WEEKDAYS } from '@bht/domain/habits';
+import { habitSchema, ISO_WEEKDAYS, type Habit } from '@bht/domain/habits';
 import { parseWallTime } from '@bht/domain/time';
 import { z } from 'zod';
 import { formatWallTime } from '../../../ui/dates/format-dates';

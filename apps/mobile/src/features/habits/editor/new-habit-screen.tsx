@@ -1,7 +1,7 @@
 import { DEFAULT_HABIT_ICON, HABIT_TEMPLATE_CATALOG } from '@bht/domain/habits';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../../data';
-import { type Routes, useNavigator } from '../../../navigation';
+import { useNavigator, type Routes } from '../../../navigation';
 import { DeletedScreen, showToast } from '../../../ui';
 import { useCatalog } from '../../catalog';
 import { createHabit } from '../commands';

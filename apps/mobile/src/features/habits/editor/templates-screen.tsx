@@ -1,8 +1,8 @@
 import { HABIT_CATEGORIES, HABIT_TEMPLATE_CATALOG, type HabitCategory } from '@bht/domain/habits';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useEntities } from '../../../data';
-import { type Routes, useNavigator } from '../../../navigation';
+import { useNavigator, type Routes } from '../../../navigation';
 import { ListCard, ListRow, Screen, ScreenHeader, Segmented, Tag } from '../../../ui';
 import { useCatalog } from '../../catalog';
 import { getHabitGlyph } from '../habit-glyphs';

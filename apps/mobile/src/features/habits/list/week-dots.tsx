@@ -1,4 +1,4 @@
-import { type Day, getWeekRange, listDays } from '@bht/domain/time';
+import { getWeekRange, listDays, type Day } from '@bht/domain/time';
 import type { ReactNode } from 'react';
 import { Column, formatDay, Row, Text } from '../../../ui';
 import { CheckMark, getDayState } from '../checks/check-mark';

@@ -1,4 +1,4 @@
-import { type PlannedReminder, planReminders, type ReminderPlan } from '@bht/domain/habits';
+import { planReminders, type PlannedReminder, type ReminderPlan } from '@bht/domain/habits';
 import { createTimestamp, getDay } from '@bht/domain/time';
 import { uniqBy } from 'es-toolkit/array';
 import type { Services, StoreReader, Topic } from '../../../data';

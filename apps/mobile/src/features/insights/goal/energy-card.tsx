@@ -3,7 +3,7 @@ import {
   estimateEnergyExpenditure,
   PACE_WINDOW_DAYS,
 } from '@bht/domain/insights';
-import { type Day, type DayRange, getTrailingRange } from '@bht/domain/time';
+import { getTrailingRange, type Day, type DayRange } from '@bht/domain/time';
 import { groupBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useEntities, useToday } from '../../../data';

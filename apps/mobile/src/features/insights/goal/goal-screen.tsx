@@ -1,7 +1,7 @@
 import { planWeightGoal } from '@bht/domain/body';
 import { getSubject } from '@bht/domain/profiles';
 import Flag from 'lucide-react-native/icons/flag';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Card, EmptyState, formatFullDay, Screen, ScreenHeader, Text } from '../../../ui';
 import { GoalSheet, GoalSummary, useLatestReading } from '../../body';
 import type { HomeCardProps } from '../../feature';

@@ -1,8 +1,8 @@
-import { type DailyRecords, REVIEWED_SERIES, type ReviewedSeries } from '@bht/domain/insights';
+import { REVIEWED_SERIES, type DailyRecords, type ReviewedSeries } from '@bht/domain/insights';
 import type { DisplayUnits } from '@bht/domain/profiles';
-import { type Day, DAYS_PER_WEEK } from '@bht/domain/time';
+import { DAYS_PER_WEEK, type Day } from '@bht/domain/time';
 import { formatQuantity } from '@bht/domain/units';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, formatDay, Row, Text, ToneContext } from '../../../ui';
 import { getSeriesUnit, SERIES_STYLES } from '../series-display';

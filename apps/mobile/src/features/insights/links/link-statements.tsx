@@ -1,7 +1,7 @@
 import type { Finding, OutcomeGroup } from '@bht/domain/insights';
 import type { DisplayUnits } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
-import { type QuantityPart, splitDifference, splitQuantity } from '@bht/domain/units';
+import { splitDifference, splitQuantity, type QuantityPart } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../data';
 import { Column, formatShortDay, Row, Stat, Text, ToneContext } from '../../../ui';

@@ -1,6 +1,6 @@
 import { getTrailingRange, listDays } from '@bht/domain/time';
 import PawPrint from 'lucide-react-native/icons/paw-print';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import {
   Card,
   EmptyState,

@@ -1,11 +1,11 @@
 import {
-  type Finding,
   findLinks,
   getLinkSchedule,
   LINK_WINDOW_DAYS,
+  type Finding,
   type LinkAnalysis,
 } from '@bht/domain/insights';
-import { type Day, getTrailingRange } from '@bht/domain/time';
+import { getTrailingRange, type Day } from '@bht/domain/time';
 import { useStoreQuery } from '../../../data';
 import { DAILY_KINDS, DAILY_TOPICS, loadDailyRecords } from '../queries';
 

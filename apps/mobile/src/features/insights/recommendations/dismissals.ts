@@ -1,5 +1,5 @@
 import type { RuleKey } from '@bht/domain/insights';
-import { addDays, type Day, DAYS_PER_WEEK, getLocalDay } from '@bht/domain/time';
+import { addDays, DAYS_PER_WEEK, getLocalDay, type Day } from '@bht/domain/time';
 import { definePreference, type Services } from '../../../data';
 
 /** By profile id and rule: the day on which a dismissed card may return. */

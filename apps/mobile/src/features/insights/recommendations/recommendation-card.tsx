@@ -1,13 +1,13 @@
 import type { RecCard } from '@bht/domain/insights';
-import { type Day, toEpochDay } from '@bht/domain/time';
+import { toEpochDay, type Day } from '@bht/domain/time';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type RouteTarget, useNavigator } from '../../../navigation';
+import { useNavigator, type RouteTarget } from '../../../navigation';
 import {
   Button,
   Card,

@@ -6,7 +6,7 @@ import {
   type RuleKey,
 } from '@bht/domain/insights';
 import type { Profile } from '@bht/domain/profiles';
-import { type Day, DAYS_PER_WEEK } from '@bht/domain/time';
+import { DAYS_PER_WEEK, type Day } from '@bht/domain/time';
 import { useCatalog } from '../../catalog';
 import { useDailyRecords, useRecentMetrics } from '../queries';
 import { t } from '../strings';

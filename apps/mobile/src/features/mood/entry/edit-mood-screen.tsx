@@ -1,9 +1,9 @@
 import { pickChangedValues } from '@bht/domain/edits';
 import type { EmotionEntry } from '@bht/domain/mood';
 import type { Profile } from '@bht/domain/profiles';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
-import { type Routes, useNavigator } from '../../../navigation';
+import { useNavigator, type Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
 import { useOwnedRecord } from '../../profiles';
 import { RecordMenuButton } from '../../records';

@@ -18,7 +18,7 @@ import {
 import { t } from '../strings';
 import { SupportLink } from '../support-link';
 import { TagGrid } from './tag-grid';
-import { type MoodFormValues, useMoodForm } from './use-mood-form';
+import { useMoodForm, type MoodFormValues } from './use-mood-form';
 
 interface MoodEditorProps {
   profileName: string;

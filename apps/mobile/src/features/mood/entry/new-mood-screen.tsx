@@ -1,8 +1,8 @@
 import { DEFAULT_INTENSITY } from '@bht/domain/mood';
 import { createTimestampOnDay } from '@bht/domain/time';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand, useEntity, useServices } from '../../../data';
-import { type Routes, useNavigator } from '../../../navigation';
+import { useNavigator, type Routes } from '../../../navigation';
 import { DeletedScreen, showToast } from '../../../ui';
 import { deleteRecords } from '../../records';
 import { t } from '../strings';

@@ -1,7 +1,7 @@
-import { EMOTION_TAGS, EMOTIONS, type EmotionTag, MAX_TAG_COUNT } from '@bht/domain/mood';
+import { EMOTION_TAGS, EMOTIONS, MAX_TAG_COUNT, type EmotionTag } from '@bht/domain/mood';
 import { xor } from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import {
   Card,

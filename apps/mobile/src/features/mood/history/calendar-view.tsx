@@ -1,6 +1,6 @@
-import { computeDailyMoods, type EmotionEntry, EMOTIONS, findDominantTag } from '@bht/domain/mood';
-import { type Day, getMonthIndex, getMonthRange } from '@bht/domain/time';
-import { type ReactNode, useState } from 'react';
+import { computeDailyMoods, EMOTIONS, findDominantTag, type EmotionEntry } from '@bht/domain/mood';
+import { getMonthIndex, getMonthRange, type Day } from '@bht/domain/time';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEntities } from '../../../data';
 import { formatDay, MonthCalendar, RADIUS, Text, Touchable, useTheme } from '../../../ui';

@@ -1,4 +1,4 @@
-import { countTags, type EmotionEntry, EMOTIONS } from '@bht/domain/mood';
+import { countTags, EMOTIONS, type EmotionEntry } from '@bht/domain/mood';
 import type { ReactNode } from 'react';
 import { Card, Column, ProgressBar, Row, Text } from '../../../ui';
 import { getEmotionLabel } from '../format-mood';

@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactNode, startTransition, useDeferredValue, useState } from 'react';
+import { startTransition, useDeferredValue, useState, type ReactNode } from 'react';
 import { useStoreQuery } from '../../../data';
 import { Button, EmptyState, formatTimestamp, SearchField, Text } from '../../../ui';
 import { useSelection } from '../../profiles';

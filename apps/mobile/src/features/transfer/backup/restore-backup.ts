@@ -1,8 +1,8 @@
 import { getEntityDefinition } from '@bht/domain/entities';
 import { isSameName, type Profile } from '@bht/domain/profiles';
 import {
-  type Backup,
   forEachSliced,
+  type Backup,
   type PlannedRecord,
   type ProgressListener,
 } from '@bht/domain/transfer';

@@ -1,10 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { SYNC_STATE, useCommand, usePreference } from '../../../data';
 import { Button, Card, Notice, ProgressBar, Text } from '../../../ui';
 import { t } from '../strings';
 import { useProgress } from '../use-progress';
-import { type BackupResult, saveBackup } from './save-backup';
+import { saveBackup, type BackupResult } from './save-backup';
 
 export function SaveBackupCard({ variant }: { variant?: 'tint' }): ReactNode {
   const hasAllRecords = usePreference(SYNC_STATE).completedAtMs !== null;

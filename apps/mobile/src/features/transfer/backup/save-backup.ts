@@ -4,8 +4,8 @@ import { createTimestamp, getDay } from '@bht/domain/time';
 import {
   BackupWriter,
   MAX_ZIP_BYTES,
-  type ProgressListener,
   yieldIfDue,
+  type ProgressListener,
 } from '@bht/domain/transfer';
 import type { Services } from '../../../data';
 import { ApiError, TransportError } from '../../../data/api/errors';

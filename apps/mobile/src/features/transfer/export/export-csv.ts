@@ -1,7 +1,7 @@
-import { type Entity, getEntityDefinition } from '@bht/domain/entities';
+import { getEntityDefinition, type Entity } from '@bht/domain/entities';
 import type { Profile } from '@bht/domain/profiles';
 import type { DayRange } from '@bht/domain/time';
-import { CSV_KINDS, type CsvKind, writeCsv } from '@bht/domain/transfer';
+import { CSV_KINDS, writeCsv, type CsvKind } from '@bht/domain/transfer';
 import { sql } from 'kysely';
 import type { RecordFilter, Services, StoreReader } from '../../../data';
 import { forEachPage } from '../storage/read-pages';

@@ -1,7 +1,7 @@
 import type { DayRange } from '@bht/domain/time';
 import { CSV_KINDS } from '@bht/domain/transfer';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { type ReactNode, startTransition, useState } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useCommand, useEntities, useStoreQuery } from '../../../data';
 import { Button, ListCard, ListRow, Screen, ScreenHeader, Text } from '../../../ui';
 import { ChoiceRow } from '../../../ui/display/choice-row';

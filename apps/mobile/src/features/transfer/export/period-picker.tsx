@@ -1,6 +1,6 @@
-import { type Day, type DayRange, getTrailingRange } from '@bht/domain/time';
+import { getTrailingRange, type Day, type DayRange } from '@bht/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../data';
 import { CalendarSheet, formatDay, ListCard, ListRow, Segmented } from '../../../ui';
 import { t } from '../strings';

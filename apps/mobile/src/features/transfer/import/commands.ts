@@ -1,12 +1,12 @@
-import { type Entity, isEntityKind } from '@bht/domain/entities';
+import { isEntityKind, type Entity } from '@bht/domain/entities';
 import { createTimestamp } from '@bht/domain/time';
 import {
   FILE_NAME_LENGTH,
   groupBySliced,
   IMPORT_PAGE_SIZE,
+  yieldIfDue,
   type PlannedRecord,
   type ProgressListener,
-  yieldIfDue,
 } from '@bht/domain/transfer';
 import { chunk, partition } from 'es-toolkit/array';
 import type { Services, StoreWriter } from '../../../data';

@@ -1,7 +1,7 @@
 import {
+  QUESTION_OPTIONS,
   type Answer,
   type Question,
-  QUESTION_OPTIONS,
   type QuestionName,
 } from '@bht/domain/transfer';
 import type { ReactNode } from 'react';

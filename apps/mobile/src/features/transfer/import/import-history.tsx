@@ -1,5 +1,5 @@
 import type { Entity } from '@bht/domain/entities';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useEntities, useToday } from '../../../data';
 import { Button, formatTimestamp, ListRow, Sheet, Text } from '../../../ui';
 import { joinCaption } from '../../../ui/display/join-caption';

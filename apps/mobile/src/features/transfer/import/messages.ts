@@ -1,9 +1,9 @@
 import {
   BYTES_PER_MB,
-  type FileRefusedError,
   MAX_CSV_BYTES,
   MAX_UNPACKED_BYTES,
   MAX_ZIP_BYTES,
+  type FileRefusedError,
   type RowNotice,
 } from '@bht/domain/transfer';
 import { createTranslator } from '../../../ui/translator';

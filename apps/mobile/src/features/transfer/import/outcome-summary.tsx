@@ -1,7 +1,7 @@
 import type { DayRange } from '@bht/domain/time';
 import { CSV_KINDS, type ImportSource, type RowNotice } from '@bht/domain/transfer';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Column, formatDay, ListRow, Notice, Text } from '../../../ui';
 import { joinCaption } from '../../../ui/display/join-caption';
 import { ListSection } from '../../../ui/layout/list-section';

@@ -1,23 +1,23 @@
 import type { EntityKind } from '@bht/domain/entities';
-import { type Day, type DayRange, getLocalDay } from '@bht/domain/time';
+import { getLocalDay, type Day, type DayRange } from '@bht/domain/time';
 import {
-  type Answers,
-  type ColumnChoice,
-  type DatedRecord,
   findMoodLevel,
   forEachSliced,
   groupBySliced,
+  planImport,
+  readRows,
+  type Answers,
+  type ColumnChoice,
+  type DatedRecord,
   type ImportReading,
   type ImportSource,
   type MoodMeaning,
   type PlanContext,
-  planImport,
-  readRows,
   type RowNotices,
 } from '@bht/domain/transfer';
 import { memoize } from 'es-toolkit/function';
 import type { Services } from '../../../data';
-import { type FilePerson, listFilePeople } from './file-people';
+import { listFilePeople, type FilePerson } from './file-people';
 import { selectNewRecords } from './select-new-records';
 
 export interface ImportChoices {

@@ -3,7 +3,7 @@ import type { ImportSource } from '@bht/domain/transfer';
 import { uniq } from 'es-toolkit/array';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
 import {
   Button,

@@ -1,7 +1,7 @@
-import { type BodyRecord, isSameWeighIn } from '@bht/domain/body';
+import { isSameWeighIn, type BodyRecord } from '@bht/domain/body';
 import type { EntityKind } from '@bht/domain/entities';
 import { getCollectionFields } from '@bht/domain/sync';
-import { addDays, type Day, toEpochMs } from '@bht/domain/time';
+import { addDays, toEpochMs, type Day } from '@bht/domain/time';
 import type { DatedRecord } from '@bht/domain/transfer';
 import { deriveId } from '@bht/domain/validation';
 import { uniq } from 'es-toolkit/array';

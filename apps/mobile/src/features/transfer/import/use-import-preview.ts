@@ -2,7 +2,7 @@ import type { ImportSource } from '@bht/domain/transfer';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useServices } from '../../../data';
-import { type ImportChoices, type ImportPreview, previewImport } from './preview-import';
+import { previewImport, type ImportChoices, type ImportPreview } from './preview-import';
 
 /** While a changed answer is applied, the questions stay and the stale outcome is withheld. */
 export function useImportPreview(

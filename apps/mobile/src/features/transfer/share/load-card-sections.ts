@@ -1,11 +1,11 @@
-import { type BodyRecord, type MeasureRecord, mergeGirths } from '@bht/domain/body';
-import { type Meal, sumMeals } from '@bht/domain/diet';
-import { type ExerciseEntry, hasDoneSteps, SEC_PER_MINUTE, sumEntries } from '@bht/domain/exercise';
-import { countTags, type EmotionEntry, EMOTIONS } from '@bht/domain/mood';
+import { mergeGirths, type BodyRecord, type MeasureRecord } from '@bht/domain/body';
+import { sumMeals, type Meal } from '@bht/domain/diet';
+import { hasDoneSteps, SEC_PER_MINUTE, sumEntries, type ExerciseEntry } from '@bht/domain/exercise';
+import { countTags, EMOTIONS, type EmotionEntry } from '@bht/domain/mood';
 import type { DisplayUnits } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
 import type { CsvKind } from '@bht/domain/transfer';
-import { formatQuantity, KCAL_UNIT, type QuantityPart, splitQuantity } from '@bht/domain/units';
+import { formatQuantity, KCAL_UNIT, splitQuantity, type QuantityPart } from '@bht/domain/units';
 import { uniq } from 'es-toolkit/array';
 import type { StoreReader } from '../../../data';
 import { joinCaption } from '../../../ui/display/join-caption';

@@ -5,9 +5,9 @@ import { xor } from 'es-toolkit/array';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { type ReactNode, type RefObject, startTransition, useRef, useState } from 'react';
+import { startTransition, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Services, useCommand, useEntity, useStoreQuery, useToday } from '../../../data';
+import { useCommand, useEntity, useStoreQuery, useToday, type Services } from '../../../data';
 import type { Routes } from '../../../navigation';
 import {
   Button,

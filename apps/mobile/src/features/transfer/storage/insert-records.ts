@@ -1,9 +1,9 @@
 import type { EntityInput, EntityKind } from '@bht/domain/entities';
 import {
   groupBySliced,
+  yieldIfDue,
   type PlannedRecord,
   type ProgressListener,
-  yieldIfDue,
 } from '@bht/domain/transfer';
 import { chunk } from 'es-toolkit/array';
 import type { StoreReader, StoreWriter } from '../../../data';

@@ -1,12 +1,12 @@
 import {
   copyFoodFields,
-  type Food,
   getDietTargetId,
   MANUAL_KCAL_PER_100G,
   MAX_MEAL_ITEM_COUNT,
-  type MealItem,
   mealItemSchema,
   sumItems,
+  type Food,
+  type MealItem,
 } from '@bht/domain/diet';
 import { z } from 'zod';
 import type { AccountScope } from '../../../database/account-scope';

@@ -1,13 +1,13 @@
 import {
   copyExerciseFields,
   customExerciseSchema,
-  type ExerciseDef,
-  type ExerciseEntry,
   findCatalogExercise,
   resolveMet,
-  type Routine,
   sumEntries,
   toExerciseDef,
+  type ExerciseDef,
+  type ExerciseEntry,
+  type Routine,
 } from '@bht/domain/exercise';
 import { decodeEntity } from '@bht/domain/sync';
 import { idSchema } from '@bht/domain/validation';

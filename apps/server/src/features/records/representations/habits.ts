@@ -2,11 +2,11 @@ import {
   computeHabitCount,
   DEFAULT_HABIT_ICON,
   getHabitCheckId,
+  habitSchema,
   type Habit,
   type HabitCheck,
-  habitSchema,
 } from '@bht/domain/habits';
-import { type Day, DAYS_PER_WEEK, daySchema } from '@bht/domain/time';
+import { DAYS_PER_WEEK, daySchema, type Day } from '@bht/domain/time';
 import { idSchema } from '@bht/domain/validation';
 import { z } from 'zod';
 import type { AccountScope } from '../../../database/account-scope';

@@ -1,4 +1,4 @@
-import { getHeightCm, MAX_ACTIVE_PROFILES, type Profile, SETTINGS_ID } from '@bht/domain/profiles';
+import { getHeightCm, MAX_ACTIVE_PROFILES, SETTINGS_ID, type Profile } from '@bht/domain/profiles';
 import { getLocalDay } from '@bht/domain/time';
 import { lengthCmSchema } from '@bht/domain/validation';
 import { z } from 'zod';

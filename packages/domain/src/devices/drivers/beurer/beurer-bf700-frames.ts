@@ -1,6 +1,6 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { StoredReading } from '../../reading';
-import { type Bytes, divideOptional, readU16be, readU32be, readU8 } from '../../wire/bytes';
+import { divideOptional, readU8, readU16be, readU32be, type Bytes } from '../../wire/bytes';
 
 export const OPCODES = {
   createUser: 0x31,

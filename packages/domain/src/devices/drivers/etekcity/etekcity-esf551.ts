@@ -2,7 +2,7 @@ import { expandUuid } from '../../bluetooth-uuid';
 import type { Driver } from '../../driver';
 import { divideOptional, hasBytesAt, readU16le, readUintLe } from '../../wire/bytes';
 import { sumBytes } from '../../wire/checksums';
-import { type LiveValues, reportLive, subscribeTo, writeTo } from '../../wire/effects';
+import { reportLive, subscribeTo, writeTo, type LiveValues } from '../../wire/effects';
 import { readEtekcityAddress, readEtekcityModel } from './etekcity-advertisement';
 
 const NOTIFY = expandUuid('FFF1');

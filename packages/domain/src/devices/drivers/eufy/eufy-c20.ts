@@ -1,7 +1,7 @@
 import { isInRange } from '../../../validation';
 import type { Driver } from '../../driver';
 import { getManufacturerPayload, hasName } from '../../wire/advertised-data';
-import { readMacAddress, readU16le, readU8 } from '../../wire/bytes';
+import { readMacAddress, readU8, readU16le } from '../../wire/bytes';
 import { createScaleReading } from '../../wire/effects';
 
 const FRAME_LENGTH = { min: 18, max: 24 };

@@ -8,18 +8,18 @@ import {
   divideOptional,
   hasBytesAt,
   readMacAddress,
-  readU16le,
   readU8,
+  readU16le,
 } from '../../wire/bytes';
 import { appendXor, endsWithXor } from '../../wire/checksums';
 import { decodeDateTime, encodeDateTime } from '../../wire/clock';
 import {
   createScaleReading,
-  type LiveValues,
   reportLive,
   reportStored,
   subscribeTo,
   writeTo,
+  type LiveValues,
 } from '../../wire/effects';
 
 const NOTIFY = expandUuid('FFF4');

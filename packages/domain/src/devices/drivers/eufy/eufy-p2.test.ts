@@ -1,8 +1,8 @@
+import { createCipheriv, createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { appendXor, toHex } from '../../../../../../test/support/device-frames';
-import { connectDriver, effect } from '../../../../../../test/support/driver-conversation';
-import { createCipheriv, createHash } from 'node:crypto';
 import { DEVICE_SAMPLES } from '../../../../../../test/support/device-samples';
+import { connectDriver, effect } from '../../../../../../test/support/driver-conversation';
 
 const KEY = createHash('md5').update('02A1B2C3D4E5').digest();
 

@@ -12,11 +12,11 @@ import {
 import { endsWithXor } from '../../wire/checksums';
 import {
   createScaleReading,
-  type LiveValues,
   reportFailure,
   reportLive,
   subscribeTo,
   writeTo,
+  type LiveValues,
 } from '../../wire/effects';
 import { decryptMessage, encodeMessage } from './eufy-p2-cipher';
 

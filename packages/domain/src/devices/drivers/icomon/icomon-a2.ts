@@ -5,9 +5,9 @@ import {
   divideOptional,
   encodeU16be,
   encodeU32be,
+  readU8,
   readU16be,
   readU32be,
-  readU8,
 } from '../../wire/bytes';
 import { getUtcOffsetMinutes, toUnixSeconds } from '../../wire/clock';
 import { reportLive, reportStored, subscribeTo, writeTo } from '../../wire/effects';

@@ -2,8 +2,8 @@ import { KG_PER_LB } from '../../../units';
 import { WEIGHT_RANGE_KG } from '../../../validation';
 import type { Driver, DriverContext, DriverEffect, DriverSession } from '../../driver';
 import { getManufacturerPayload, hasName } from '../../wire/advertised-data';
-import { divideOptional, hasBytesAt, readMacAddress, readU16be, readU8 } from '../../wire/bytes';
-import { type LiveValues, reportLive, startTimer, subscribeTo, writeTo } from '../../wire/effects';
+import { divideOptional, hasBytesAt, readMacAddress, readU8, readU16be } from '../../wire/bytes';
+import { reportLive, startTimer, subscribeTo, writeTo, type LiveValues } from '../../wire/effects';
 import {
   decodeResult,
   encodeHandshake,

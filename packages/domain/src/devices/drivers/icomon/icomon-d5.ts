@@ -6,18 +6,18 @@ import {
   encodeU32be,
   hasBit,
   hasBytesAt,
+  readU8,
   readU16be,
   readU32be,
-  readU8,
 } from '../../wire/bytes';
 import { appendSum } from '../../wire/checksums';
 import { toUnixSeconds } from '../../wire/clock';
 import {
-  type LiveValues,
   reportLive,
   reportStored,
   subscribeTo,
   writeTo,
+  type LiveValues,
 } from '../../wire/effects';
 import {
   encodeBody,

@@ -1,6 +1,6 @@
 import { expandUuid } from '../../bluetooth-uuid';
 import type { DriverContext } from '../../driver';
-import { type Bytes, encodeU16be, readU8, readUintBe } from '../../wire/bytes';
+import { encodeU16be, readU8, readUintBe, type Bytes } from '../../wire/bytes';
 import { sumBytes } from '../../wire/checksums';
 import { addMaleBit, PLACEHOLDER_PERSON, PLACEHOLDER_WEIGHT_KG } from '../../wire/person';
 

@@ -2,7 +2,7 @@ import { expandUuid } from '../../bluetooth-uuid';
 import type { Driver, DriverContext, DriverEffect, DriverSession } from '../../driver';
 import type { ScaleValues } from '../../reading';
 import { hasName } from '../../wire/advertised-data';
-import { divideOptional, encodeU32le, readU16le, readU32le, readU8 } from '../../wire/bytes';
+import { divideOptional, encodeU32le, readU8, readU16le, readU32le } from '../../wire/bytes';
 import { toUnixSeconds } from '../../wire/clock';
 import { subscribeTo, writeTo } from '../../wire/effects';
 import { createResultCollector } from '../../wire/result-collector';

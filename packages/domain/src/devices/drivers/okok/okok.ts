@@ -2,7 +2,7 @@ import { KG_PER_LB } from '../../../units';
 import type { Advertisement } from '../../advertisement';
 import type { BroadcastDecoder, Driver } from '../../driver';
 import { getManufacturerPayload } from '../../wire/advertised-data';
-import { hasBit, readMacAddress, readU16be, readU16le, readU8 } from '../../wire/bytes';
+import { hasBit, readMacAddress, readU8, readU16be, readU16le } from '../../wire/bytes';
 import { xorBytes } from '../../wire/checksums';
 import { createScaleReading } from '../../wire/effects';
 

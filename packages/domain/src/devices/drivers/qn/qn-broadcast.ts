@@ -1,7 +1,7 @@
 import type { Advertisement } from '../../advertisement';
 import type { Driver } from '../../driver';
 import { getManufacturerPayload } from '../../wire/advertised-data';
-import { hasBit, hasBytesAt, readMacAddress, readU16le, readU8 } from '../../wire/bytes';
+import { hasBit, hasBytesAt, readMacAddress, readU8, readU16le } from '../../wire/bytes';
 import { createScaleReading } from '../../wire/effects';
 import { QN_COMPANY_ID } from './qn-frames';
 

@@ -2,7 +2,7 @@ import type { Metrics } from '../../../body';
 import { isInRange } from '../../../validation';
 import type { ScaleValues, StoredReading } from '../../reading';
 import type { ScalePerson } from '../../scale-user';
-import { divideOptional, encodeU16be, readU16be, readU32le, readU8 } from '../../wire/bytes';
+import { divideOptional, encodeU16be, readU8, readU16be, readU32le } from '../../wire/bytes';
 import { appendSum, endsWithSum } from '../../wire/checksums';
 import type { LiveValues } from '../../wire/effects';
 

@@ -2,15 +2,15 @@ import { expandUuid } from '../../bluetooth-uuid';
 import type { Driver, DriverContext, DriverEffect, DriverSession } from '../../driver';
 import { getManufacturerPayload, hasName } from '../../wire/advertised-data';
 import { hasBit, readMacAddress, readU8 } from '../../wire/bytes';
-import { type LiveValues, reportLive, startTimer } from '../../wire/effects';
+import { reportLive, startTimer, type LiveValues } from '../../wire/effects';
 import { sigRenphoWbe28Driver } from '../sig/sig-renpho-wbe28';
 import { qnBroadcastDriver } from './qn-broadcast';
 import {
   FFE0_LAYOUT,
   FFF0_LAYOUT,
-  type QnCommand,
   subscribeToScale,
   writeCommand,
+  type QnCommand,
 } from './qn-commands';
 import {
   addMetricFrame,

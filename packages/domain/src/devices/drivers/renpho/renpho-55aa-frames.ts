@@ -5,9 +5,9 @@ import {
   encodeU16be,
   encodeU32be,
   hasBytesAt,
+  readU8,
   readU16be,
   readU32be,
-  readU8,
 } from '../../wire/bytes';
 import { appendSum, endsWithSum } from '../../wire/checksums';
 import { getUtcOffsetMinutes, toUnixSeconds } from '../../wire/clock';

@@ -1,7 +1,7 @@
 import { expandUuid } from '../../bluetooth-uuid';
 import type { Driver, DriverContext, DriverEffect, DriverSession } from '../../driver';
 import { hasName, hasService } from '../../wire/advertised-data';
-import { readU16be, readU32be, readU8 } from '../../wire/bytes';
+import { readU8, readU16be, readU32be } from '../../wire/bytes';
 import { reportLive, reportStored, subscribeTo, writeTo } from '../../wire/effects';
 import { createFragmentJoiner } from '../../wire/fragments';
 import {

@@ -1,6 +1,6 @@
 import { KG_PER_LB, KJ_PER_KCAL } from '../../../units';
 import type { ScaleValues } from '../../reading';
-import { hasBit, readU16le, readU8 } from '../../wire/bytes';
+import { hasBit, readU8, readU16le } from '../../wire/bytes';
 import { decodeDateTime } from '../../wire/clock';
 
 const MEASUREMENT_FAILED = 0xffff;

@@ -6,7 +6,7 @@ import type { StoredReading } from '../../reading';
 import { getManufacturerPayload } from '../../wire/advertised-data';
 import { readMacAddress } from '../../wire/bytes';
 import { encodeDateTime } from '../../wire/clock';
-import { type LiveValues, reportStored, subscribeTo, writeTo } from '../../wire/effects';
+import { reportStored, subscribeTo, writeTo, type LiveValues } from '../../wire/effects';
 
 const COMPANY_ID = 0x0157;
 const CURRENT_TIME = expandUuid('2A2B');

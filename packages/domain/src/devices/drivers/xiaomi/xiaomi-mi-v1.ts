@@ -2,7 +2,7 @@ import { KG_PER_LB } from '../../../units';
 import { expandUuid } from '../../bluetooth-uuid';
 import type { Driver, DriverContext, DriverSession } from '../../driver';
 import { hasName } from '../../wire/advertised-data';
-import { hasBit, readU16le, readU8 } from '../../wire/bytes';
+import { hasBit, readU8, readU16le } from '../../wire/bytes';
 import { decodeDateTime } from '../../wire/clock';
 import { createScaleReading, reportLive, subscribeTo } from '../../wire/effects';
 import { createHistorySession, readXiaomiAddress, type XiaomiFrame } from './xiaomi-history';

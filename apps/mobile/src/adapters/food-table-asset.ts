@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 // `npm ci` generates this file; see food-table/build.ts.
-import foodTableModule from '../assets/generated/foods.db';
+import foodTableModule from '../../assets/generated/foods.db';
 
 /** The URI from which the bundled food table can be read. */
 export async function getFoodTableUri(): Promise<string> {

@@ -1,10 +1,4 @@
-import { captureView } from '@bht/mobile/src/adapters/view-shot-capture';
-import type { TransferPorts } from '@bht/mobile/src/ports/transfer';
-import type { SimulatedSystem } from '../system/simulated-system';
-
-export interface SimulatedTransfer {
-  ports: TransferPorts;
-}
+import type { PickFile } from '@bht/mobile/src/ports/transfer';
 
 function openFileDialog(): Promise<File | undefined> {
   return new Promise((resolve) => {
@@ -15,13 +9,9 @@ function openFileDialog(): Promise<File | undefined> {
   });
 }
 
-const pickFile: TransferPorts['pickFile'] = async (maxBytes) => {
+export const pickFile: PickFile = async (maxBytes) => {
   const file = await openFileDialog();
   if (!file) return { status: 'canceled' };
   if (file.size > maxBytes) return { status: 'tooLarge' };
   return { status: 'picked', name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
 };
-
-export const createSimulatedTransfer: (system: SimulatedSystem) => SimulatedTransfer = () => ({
-  ports: { pickFile, captureView },
-});

@@ -1,0 +1,3 @@
+import { createTranslator } from '../ui';
+
+export const t = createTranslator({ reminderChannel: 'Habit reminders' });
