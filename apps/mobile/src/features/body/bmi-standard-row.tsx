@@ -1,7 +1,7 @@
 import { BMI_LIMITS } from '@bht/domain/body';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
-import { ChoiceRow } from '../../ui/display/choice-row';
+import { ChoiceRow } from '../../ui';
 import { useSetting } from '../profiles';
 import { t } from './strings';
 

@@ -4,9 +4,16 @@ import { WEIGHT_RANGE_KG } from '@bht/domain/validation';
 import type { ReactNode } from 'react';
 import { useEntity, useServices } from '../../data';
 import type { Routes } from '../../navigation';
-import { Button, NumberField, Screen, ScreenHeader, TimestampField, useFormField } from '../../ui';
-import { DeletedScreen } from '../../ui/feedback/deleted-screen';
-import { useDiscardGuard } from '../../ui/feedback/discard-guard';
+import {
+  Button,
+  DeletedScreen,
+  NumberField,
+  Screen,
+  ScreenHeader,
+  TimestampField,
+  useDiscardGuard,
+  useFormField,
+} from '../../ui';
 import { useOwnedRecord, useUnits } from '../profiles';
 import { MetricFields } from './metric-fields';
 import { useReadingForm, type ReadingDraft } from './reading-form';

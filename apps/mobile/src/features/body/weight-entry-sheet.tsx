@@ -5,8 +5,15 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../data';
 import { useNavigator } from '../../navigation';
-import { Button, NumberField, Row, Sheet, TimestampField, useFormField } from '../../ui';
-import { useSheetDiscardGuard } from '../../ui/feedback/sheet-discard-guard';
+import {
+  Button,
+  NumberField,
+  Row,
+  Sheet,
+  TimestampField,
+  useFormField,
+  useSheetDiscardGuard,
+} from '../../ui';
 import { useUnits } from '../profiles';
 import { InArmsFields } from './in-arms-fields';
 import { useLatestReading } from './queries';

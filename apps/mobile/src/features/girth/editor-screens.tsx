@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useEntity } from '../../data';
 import type { Routes } from '../../navigation';
-import { DeletedScreen } from '../../ui/feedback/deleted-screen';
+import { DeletedScreen } from '../../ui';
 import { useOwnedRecord } from '../profiles';
 import { GirthsEditor } from './girths-editor';
 import { t } from './strings';

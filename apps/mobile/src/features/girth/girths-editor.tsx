@@ -5,8 +5,15 @@ import { LENGTH_RANGE_CM } from '@bht/domain/validation';
 import { isEqual } from 'es-toolkit/predicate';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useServices, useToday } from '../../data';
-import { Button, formatFullDay, NumberField, Screen, ScreenHeader, TimestampField } from '../../ui';
-import { useDiscardGuard } from '../../ui/feedback/discard-guard';
+import {
+  Button,
+  formatFullDay,
+  NumberField,
+  Screen,
+  ScreenHeader,
+  TimestampField,
+  useDiscardGuard,
+} from '../../ui';
 import { useUnits } from '../profiles';
 import { RecordMenuButton } from '../records';
 import { PartPicker } from './part-picker';

@@ -2,16 +2,8 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
 import { startTransition, useState, type ReactNode } from 'react';
 import { useNavigator } from '../../navigation';
-import {
-  Button,
-  EmptyState,
-  formatFullDay,
-  joinCaption,
-  Screen,
-  ScreenHeader,
-  Segmented,
-} from '../../ui';
-import { ProfileAvatarButton, useSelection } from '../profiles';
+import { Button, EmptyState, Screen, Segmented } from '../../ui';
+import { SelectionHeader, useSelection } from '../profiles';
 import { CalendarView } from './history/calendar-view';
 import { GraphView } from './history/graph-view';
 import { MemosView } from './history/memos-view';
@@ -29,16 +21,10 @@ const VIEW_OPTIONS = (Object.keys(VIEWS) as ViewName[]).map((value) => ({
 
 export function MoodScreen(): ReactNode {
   const { open } = useNavigator();
-  const { profile, day, today } = useSelection();
+  const { profile, day } = useSelection();
   const [viewName, setViewName] = useState<ViewName>('graph');
   const SelectedView = VIEWS[viewName];
-  const header = (
-    <ScreenHeader
-      title={t('title')}
-      subtitle={joinCaption(profile.name, formatFullDay(day, today))}
-      actions={<ProfileAvatarButton />}
-    />
-  );
+  const header = <SelectionHeader title={t('title')} />;
   if (profile.type === 'pet') {
     return (
       <Screen tone="mood" header={header}>

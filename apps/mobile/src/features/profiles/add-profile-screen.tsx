@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useCommand } from '../../data';
-import { Button, Screen, ScreenHeader } from '../../ui';
-import { useDiscardGuard } from '../../ui/feedback/discard-guard';
+import { Button, Screen, ScreenHeader, useDiscardGuard } from '../../ui';
 import { addProfile } from './commands';
 import { ProfileFields, useProfileForm } from './profile-form';
 import { useSelection } from './selection';

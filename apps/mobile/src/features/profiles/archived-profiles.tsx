@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useEntities } from '../../data';
-import { Button } from '../../ui';
-import { ListSection } from '../../ui/layout/list-section';
+import { Button, ListSection } from '../../ui';
 import { useIsAtProfileLimit, useRestoreProfile } from './profile-limit';
 import { ProfileRow } from './profile-row';
 import { t } from './strings';

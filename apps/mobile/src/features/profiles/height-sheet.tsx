@@ -6,8 +6,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCommand, useToday } from '../../data';
-import { Button, DateField, formatRelativeDay, NumberField, Sheet, useFormField } from '../../ui';
-import { useSheetDiscardGuard } from '../../ui/feedback/sheet-discard-guard';
+import {
+  Button,
+  DateField,
+  formatRelativeDay,
+  NumberField,
+  Sheet,
+  useFormField,
+  useSheetDiscardGuard,
+} from '../../ui';
 import { saveHeight } from './commands';
 import { useUnits } from './queries';
 import { t } from './strings';

@@ -9,6 +9,7 @@ import { useCommand, useEntity, useToday } from '../../data';
 import { useNavigator, type Routes } from '../../navigation';
 import {
   Button,
+  DeletedScreen,
   EmptyState,
   formatRelativeDay,
   IconButton,
@@ -19,7 +20,6 @@ import {
   ScreenHeader,
   showToast,
 } from '../../ui';
-import { DeletedScreen } from '../../ui/feedback/deleted-screen';
 import { saveHeight } from './commands';
 import { HeightSheet } from './height-sheet';
 import { useUnits } from './queries';

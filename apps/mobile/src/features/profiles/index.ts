@@ -16,6 +16,7 @@ export type { ProfileFormValues } from './profile-form-schema';
 export { ProfileRow } from './profile-row';
 export { useActiveProfiles, useOwnedRecord, useUnits } from './queries';
 export { SelectionProvider, useSelection } from './selection';
+export { SelectionHeader } from './selection-header';
 export { UnitPicker } from './unit-picker';
 export { useSetting } from './use-setting';
 

@@ -11,8 +11,16 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { useCommand, type Services } from '../../data';
-import { Button, ChipGroup, Field, Screen, ScreenHeader, TextField, useFormField } from '../../ui';
-import { useDiscardGuard } from '../../ui/feedback/discard-guard';
+import {
+  Button,
+  ChipGroup,
+  Field,
+  Screen,
+  ScreenHeader,
+  TextField,
+  useDiscardGuard,
+  useFormField,
+} from '../../ui';
 import { PhotoField } from '../photos';
 import { t } from './strings';
 

@@ -1,6 +1,6 @@
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import type { ReactNode } from 'react';
-import { ChoiceRow } from '../../ui/display/choice-row';
+import { ChoiceRow } from '../../ui';
 import { useSetting } from '../profiles';
 import { t } from './strings';
 

@@ -6,8 +6,14 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { usePreference, useSettings, useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import { EmptyState, formatTimestamp, ListRow, Screen, ScreenHeader } from '../../../ui';
-import { ListSection } from '../../../ui/layout/list-section';
+import {
+  EmptyState,
+  formatTimestamp,
+  ListRow,
+  ListSection,
+  Screen,
+  ScreenHeader,
+} from '../../../ui';
 import { UNASSIGNED_READINGS } from '../../body';
 import { t } from '../strings';
 import { DateReadingSheet } from './date-reading-sheet';

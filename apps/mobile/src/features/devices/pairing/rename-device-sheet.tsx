@@ -3,8 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
-import { Button, Sheet, TextField, useFormField } from '../../../ui';
-import { useSheetDiscardGuard } from '../../../ui/feedback/sheet-discard-guard';
+import { Button, Sheet, TextField, useFormField, useSheetDiscardGuard } from '../../../ui';
 import { t } from '../strings';
 import { updateDevice } from './commands';
 

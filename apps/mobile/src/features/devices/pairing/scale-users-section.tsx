@@ -2,7 +2,7 @@ import type { Device } from '@bht/domain/devices';
 import type { Profile } from '@bht/domain/profiles';
 import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
-import { ListSection } from '../../../ui/layout/list-section';
+import { ListSection } from '../../../ui';
 import { ProfileRow, useActiveProfiles } from '../../profiles';
 import { t } from '../strings';
 import { saveScaleUser } from './commands';

@@ -4,8 +4,16 @@ import Share from 'lucide-react-native/icons/share';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { useCommand, useServices } from '../../../data';
 import { useNavigator, type Routes } from '../../../navigation';
-import { Button, Card, ListCard, ListRow, Screen, ScreenHeader, Text } from '../../../ui';
-import { ListSection } from '../../../ui/layout/list-section';
+import {
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  ListSection,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../ui';
 import { WeightEntrySheet } from '../../body';
 import { useSelection } from '../../profiles';
 import { DeviceFailureState } from '../device-failure-state';

@@ -4,18 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { startTransition, useState, type ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
-import {
-  Button,
-  EmptyState,
-  formatFullDay,
-  HEIGHT,
-  IconButton,
-  joinCaption,
-  Screen,
-  ScreenHeader,
-  ViewBar,
-} from '../../../ui';
-import { ProfileAvatarButton, useSelection } from '../../profiles';
+import { Button, EmptyState, HEIGHT, IconButton, Screen, ViewBar } from '../../../ui';
+import { SelectionHeader, useSelection } from '../../profiles';
 import { t } from '../strings';
 import { WeekView } from '../week/week-view';
 import { DayView } from './day-view';
@@ -31,13 +21,7 @@ export function DietScreen(): ReactNode {
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const selectView = (nextView: typeof view): void => startTransition(() => setView(nextView));
 
-  const header = (
-    <ScreenHeader
-      title={t('title')}
-      subtitle={joinCaption(profile.name, formatFullDay(day, today))}
-      actions={<ProfileAvatarButton />}
-    />
-  );
+  const header = <SelectionHeader title={t('title')} />;
   if (profile.type === 'pet') {
     return (
       <Screen tone="diet" header={header}>

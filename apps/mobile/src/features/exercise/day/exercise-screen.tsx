@@ -3,14 +3,13 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
 import { startTransition, useState, type ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
-import { Button, EmptyState, Screen, ScreenHeader, ViewBar } from '../../../ui';
-import { ProfileAvatarButton, useSelection } from '../../profiles';
+import { Button, EmptyState, Screen, ViewBar } from '../../../ui';
+import { SelectionHeader, useSelection } from '../../profiles';
 import { RoutineList } from '../routines/routine-list';
 import { t } from '../strings';
 import { WeekView } from '../week/week-view';
 import { DayFooter } from './day-footer';
 import { DayView } from './day-view';
-import { useDaySubtitle } from './use-day-subtitle';
 
 const VIEWS = ['day', 'week', 'routines'] as const;
 const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: t(value) }));
@@ -18,7 +17,6 @@ const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: t(value) }));
 export function ExerciseScreen(): ReactNode {
   const { open } = useNavigator();
   const { profile, day, today, selectDay } = useSelection();
-  const subtitle = useDaySubtitle(profile.id, day);
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   const selectView = (nextView: typeof view): void => startTransition(() => setView(nextView));
 
@@ -27,9 +25,7 @@ export function ExerciseScreen(): ReactNode {
     selectView('day');
   }
 
-  const header = (
-    <ScreenHeader title={t('title')} subtitle={subtitle} actions={<ProfileAvatarButton />} />
-  );
+  const header = <SelectionHeader title={t('title')} />;
   if (profile.type === 'pet') {
     return (
       <Screen tone="exercise" header={header}>

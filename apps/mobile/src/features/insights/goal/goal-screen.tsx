@@ -2,10 +2,10 @@ import { planWeightGoal } from '@bht/domain/body';
 import { getSubject } from '@bht/domain/profiles';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, EmptyState, formatFullDay, Screen, ScreenHeader, Text } from '../../../ui';
+import { Button, Card, EmptyState, Screen, Text } from '../../../ui';
 import { GoalSheet, GoalSummary, useLatestReading } from '../../body';
 import type { HomeCardProps } from '../../feature';
-import { ProfileAvatarButton, useSelection } from '../../profiles';
+import { SelectionHeader, useSelection } from '../../profiles';
 import { t } from '../strings';
 import { EnergyCard } from './energy-card';
 import { OwnPaceCard } from './own-pace-card';
@@ -37,17 +37,11 @@ function GoalPlanCards({ profile, day }: HomeCardProps): ReactNode {
 }
 
 export function GoalScreen(): ReactNode {
-  const { profile, day, today } = useSelection();
+  const { profile, day } = useSelection();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('goal')}
-          subtitle={`${profile.name} · ${formatFullDay(day, today)}`}
-          actions={<ProfileAvatarButton />}
-        />
-      }
+      header={<SelectionHeader title={t('goal')} />}
       footer={<Button grow label={t('editGoal')} onPress={() => setIsEditing(true)} />}
     >
       <GoalPlanCards profile={profile} day={day} />

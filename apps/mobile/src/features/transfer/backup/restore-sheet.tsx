@@ -5,6 +5,7 @@ import {
   Button,
   ErrorText,
   formatDay,
+  joinCaption,
   ListCard,
   ListRow,
   Notice,
@@ -13,7 +14,6 @@ import {
   showToast,
   Text,
 } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
 import { t } from '../strings';
 import { useProgress } from '../use-progress';
 import { restoreBackup, type RestorePreview } from './restore-backup';

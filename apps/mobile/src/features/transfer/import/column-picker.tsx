@@ -2,8 +2,7 @@ import { COLUMN_ROLES, type ColumnChoice, type SourceTable } from '@bht/domain/t
 import { omitBy } from 'es-toolkit/object';
 import Columns from 'lucide-react-native/icons/columns-3';
 import type { ReactNode } from 'react';
-import { ListCard, Notice } from '../../../ui';
-import { ChoiceRow } from '../../../ui/display/choice-row';
+import { ChoiceRow, ListCard, Notice } from '../../../ui';
 import { t } from '../strings';
 import { getMessage } from './messages';
 

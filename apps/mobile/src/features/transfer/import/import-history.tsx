@@ -1,9 +1,15 @@
 import type { Entity } from '@bht/domain/entities';
 import { useState, type ReactNode } from 'react';
 import { useEntities, useToday } from '../../../data';
-import { Button, formatTimestamp, ListRow, Sheet, Text } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
-import { ListSection } from '../../../ui/layout/list-section';
+import {
+  Button,
+  formatTimestamp,
+  joinCaption,
+  ListRow,
+  ListSection,
+  Sheet,
+  Text,
+} from '../../../ui';
 import { t } from '../strings';
 
 export function ImportHistory({ onUndo }: { onUndo: (batchId: string) => void }): ReactNode {

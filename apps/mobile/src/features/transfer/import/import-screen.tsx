@@ -1,8 +1,16 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { useCommand } from '../../../data';
-import { Button, ListRow, Notice, Screen, ScreenHeader, showToast, Text } from '../../../ui';
-import { ListSection } from '../../../ui/layout/list-section';
+import {
+  Button,
+  ListRow,
+  ListSection,
+  Notice,
+  Screen,
+  ScreenHeader,
+  showToast,
+  Text,
+} from '../../../ui';
 import { RestoreSheet } from '../backup/restore-sheet';
 import { getKindDisplay } from '../kind-display';
 import { t } from '../strings';

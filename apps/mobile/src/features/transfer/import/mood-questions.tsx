@@ -2,8 +2,7 @@ import { EMOTION_TAGS, EMOTIONS } from '@bht/domain/mood';
 import { MOOD_LEVELS, type MoodMeaning } from '@bht/domain/transfer';
 import Smile from 'lucide-react-native/icons/smile';
 import type { ReactNode } from 'react';
-import { ChoiceRow } from '../../../ui/display/choice-row';
-import { ListSection } from '../../../ui/layout/list-section';
+import { ChoiceRow, ListSection } from '../../../ui';
 import { getEmotionLabel } from '../../mood';
 import { t } from '../strings';
 

@@ -2,9 +2,16 @@ import type { DayRange } from '@bht/domain/time';
 import { CSV_KINDS, type ImportSource, type RowNotice } from '@bht/domain/transfer';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
-import { Button, Column, formatDay, ListRow, Notice, Text } from '../../../ui';
-import { joinCaption } from '../../../ui/display/join-caption';
-import { ListSection } from '../../../ui/layout/list-section';
+import {
+  Button,
+  Column,
+  formatDay,
+  joinCaption,
+  ListRow,
+  ListSection,
+  Notice,
+  Text,
+} from '../../../ui';
 import { getKindDisplay } from '../kind-display';
 import { listNames, t } from '../strings';
 import { describeNotice, getMessage } from './messages';

@@ -12,6 +12,7 @@ import type { Routes } from '../../../navigation';
 import {
   Button,
   CalendarSheet,
+  DeletedScreen,
   EmptyState,
   formatFullDay,
   IconButton,
@@ -22,7 +23,6 @@ import {
   SwitchRow,
   Text,
 } from '../../../ui';
-import { DeletedScreen } from '../../../ui/feedback/deleted-screen';
 import { useUnits } from '../../profiles';
 import { getKindDisplay } from '../kind-display';
 import { t } from '../strings';
