@@ -3,7 +3,7 @@ import type { Profile } from '@bht/domain/profiles';
 import type { DayRange } from '@bht/domain/time';
 import { CSV_KINDS, writeCsv, type CsvKind } from '@bht/domain/transfer';
 import { sql } from 'kysely';
-import type { RecordFilter, Services, StoreReader } from '../../../data';
+import type { Services, StoreReader } from '../../../data';
 import { forEachPage } from '../storage/read-pages';
 
 const UNSAFE_FILE_NAME_PATTERN = /[\s"#%*./:<>?[\\\]^`{|}]+/g;
@@ -11,13 +11,23 @@ const UNSAFE_FILE_NAME_PATTERN = /[\s"#%*./:<>?[\\\]^`{|}]+/g;
 /** The number of records that each kind's file would hold. An undone habit check is not one. */
 export function countCsvRecords(
   store: StoreReader,
-  filter: RecordFilter,
+  profileId: string,
+  range: DayRange | undefined,
 ): Promise<{ kind: CsvKind; count: number }[]> {
+  // By habit, so that the count reads the `records_done` index and no rows.
+  const doneChecks = store.db
+    .selectFrom('records')
+    .where('kind', '=', 'habitCheck')
+    .where('lookup_key', 'in', store.selectRows('habit', { profileId }).select('id'))
+    .where(sql<boolean>`data ->> '$.done'`)
+    .$if(range !== undefined, (query) =>
+      query.where(sql<boolean>`day between ${range?.from} and ${range?.to}`),
+    );
   return Promise.all(
     CSV_KINDS.map(async (kind) => {
-      const { count } = await store
-        .selectRows(kind, filter)
-        .$if(kind === 'habitCheck', (query) => query.where(sql<boolean>`data ->> '$.done'`))
+      const rows =
+        kind === 'habitCheck' ? doneChecks : store.selectRows(kind, { profileId, ...range });
+      const { count } = await rows
         .select(sql<number>`count(*)`.as('count'))
         .executeTakeFirstOrThrow();
       return { kind, count };

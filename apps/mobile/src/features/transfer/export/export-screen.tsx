@@ -19,7 +19,7 @@ export function ExportScreen(): ReactNode {
   const counts = useStoreQuery({
     key: ['csvRecordCounts', profile.id, range],
     topics: CSV_KINDS,
-    load: (store) => countCsvRecords(store, { profileId: profile.id, ...range }),
+    load: (store) => countCsvRecords(store, profile.id, range),
   });
   const exporting = useCommand(exportCsv);
   const listedCounts = counts.filter(
