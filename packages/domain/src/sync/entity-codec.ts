@@ -62,7 +62,8 @@ export function decodeEntity<Kind extends EntityKind>(
 ): Entity<Kind> {
   const { timeField } = getEntityDefinition(kind);
   const { lists, maps } = getCollectionFields(kind);
-  const entity: RecordData = { ...data, id };
+  // Not a spread: in V8, adding properties to a spread copy is several times slower.
+  const entity: RecordData = Object.assign({}, data, { id });
   for (const field of lists) entity[field] = decodeList(data[field] as StoredList | undefined);
   for (const field of maps) entity[field] ??= {};
   const time = timeField && data[timeField];

@@ -80,6 +80,9 @@ export async function createEntity(
   key: EntityKey,
   fields: Fields,
 ): Promise<Fields> {
+  // One query fills the scope's cache for both checks that follow.
+  if (typeof fields.profileId === 'string')
+    await selectRecords(scope, [key, { kind: 'profile', id: fields.profileId }]);
   const [existing] = await selectRecords(scope, [key]);
   if (existing?.data)
     throw new ApiError(409, 'already_exists', `id: A ${key.kind} with this id exists`);
