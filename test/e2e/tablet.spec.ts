@@ -13,6 +13,25 @@ test('a half-typed weight survives splitting the screen', async ({ openHome }) =
   await expect(phone.findByRole('group', 'Weight')).toContainText('72.5 kg');
 });
 
+test('the Records filter survives rotating to two panes', async ({ openHome }) => {
+  const phone = await openHome();
+  await phone.tap('Records', 'tab');
+  await phone.tap('Body', 'radio');
+  await phone.switchToTablet();
+
+  await expect(phone.findByRole('radio', 'Body')).toBeChecked();
+});
+
+test('the shop category survives rotating to two panes', async ({ openHome }) => {
+  const phone = await openHome();
+  await phone.tap('Discover', 'tab');
+  await phone.tap('Shop', 'radio');
+  await phone.tap('Yoga', 'radio');
+  await phone.switchToTablet();
+
+  await expect(phone.findByRole('radio', 'Yoga')).toBeChecked();
+});
+
 test('the list pane replaces an edited form only after asking', async ({ openHome, account }) => {
   await account.seedRecords((writer) =>
     writer.create('bodyRecord', buildBodyRecord(account.profileId)),

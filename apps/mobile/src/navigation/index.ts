@@ -7,6 +7,8 @@ import {
 } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
 
+export { TabStateProvider, useTabState } from './tab-state';
+
 export const TABS_ROUTE = 'Tabs';
 
 export type TabName = 'Home' | 'Records' | 'Habits' | 'Discover' | 'My';

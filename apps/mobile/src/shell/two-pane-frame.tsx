@@ -2,7 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ListPaneContext } from '../navigation';
+import { ListPaneContext, TabStateProvider } from '../navigation';
 import { Boundary, useTheme, useWindowLayout } from '../ui';
 import { TabRail, useTabs } from './tab-bar';
 
@@ -33,10 +33,12 @@ export function TwoPaneFrame({
   const { isTwoPane } = useWindowLayout();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {isTwoPane && <ListPane state={state} />}
-      <View style={styles.detailPane}>{children}</View>
-    </View>
+    <TabStateProvider>
+      <View style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+        {isTwoPane && <ListPane state={state} />}
+        <View style={styles.detailPane}>{children}</View>
+      </View>
+    </TabStateProvider>
   );
 }
 

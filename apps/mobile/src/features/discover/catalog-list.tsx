@@ -1,7 +1,8 @@
 import type { Catalog, CatalogItem, Content, ShopItem } from '@bht/domain/catalog';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { useTabState } from '../../navigation';
 import { CARD_GAP, Chip, GUTTER, Notice } from '../../ui';
 import { useCatalog } from '../catalog';
 import { CatalogPlaceholder } from './catalog-placeholder';
@@ -26,7 +27,10 @@ export function CatalogList<Item extends CatalogItem>({
   columnCount = 1,
 }: CatalogListProps<Item>): ReactNode {
   const catalog = useCatalog(definition);
-  const [filter, setFilter] = useState<Filter>();
+  const [filter, setFilter] = useTabState<Filter | undefined>(
+    `${definition.path}.filter`,
+    undefined,
+  );
   const items = selectItems(catalog.items, filter);
   const showsCachedCopy = catalog.status === 'unreachable' && items.length > 0;
   return (

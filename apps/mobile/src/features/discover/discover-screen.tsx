@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useTabState } from '../../navigation';
 import { Column, Screen, Segmented, TabHeader } from '../../ui';
 import { ArticleFeed } from './article-feed';
 import { ShopGrid } from './shop-grid';
@@ -10,7 +11,7 @@ const SECTIONS = [
 ];
 
 export function DiscoverScreen(): ReactNode {
-  const [section, setSection] = useState('articles');
+  const [section, setSection] = useTabState('discover.section', 'articles');
   return (
     <Screen
       scroll={false}

@@ -3,7 +3,7 @@ import type { Day } from '@bht/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { startTransition, useState, type ReactNode } from 'react';
-import { useNavigator } from '../../navigation';
+import { useNavigator, useTabState } from '../../navigation';
 import {
   Button,
   CalendarSheet,
@@ -48,7 +48,7 @@ function EmptyTimeline({
 
 export function RecordsScreen(): ReactNode {
   const { profile, today } = useSelection();
-  const [{ kind, lastDay }, setFilter] = useState<TimelineFilter>({});
+  const [{ kind, lastDay }, setFilter] = useTabState<TimelineFilter>('records.filter', {});
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const sources = useTimelineSources().filter(
     ({ appliesToPets }) => appliesToPets || profile.type !== 'pet',
