@@ -1,8 +1,8 @@
 import { Column, Text } from '@bht/mobile/src/ui';
 import type { ReactNode } from 'react';
-import { usePreview } from '../create-preview';
 import { PanelSection } from '../panel/controls';
 import { usePolledValue } from '../panel/use-polled-value';
+import { fetchDevJson } from './fetch-dev-json';
 
 interface Mail {
   to: string;
@@ -11,10 +11,7 @@ interface Mail {
 }
 
 export function InboxSection(): ReactNode {
-  const { apiUrl } = usePreview().ports;
-  const [latest] =
-    usePolledValue(async () => (await fetch(`${apiUrl}/dev/inbox`)).json() as Promise<Mail[]>) ??
-    [];
+  const [latest] = usePolledValue(() => fetchDevJson<Mail[]>('inbox')) ?? [];
   return (
     <PanelSection title="Mail inbox">
       {latest ? (

@@ -1,11 +1,11 @@
 import { Text } from '@bht/mobile/src/ui';
 import { sql } from 'kysely';
 import type { ReactNode } from 'react';
-import { API_URL } from '../api-url';
 import type { AppBridge } from '../app-bridge';
 import { usePreview } from '../create-preview';
 import { PanelSection } from '../panel/controls';
 import { usePolledValue } from '../panel/use-polled-value';
+import { fetchDevJson } from './fetch-dev-json';
 
 interface DeletionRequest {
   requested_at: string;
@@ -32,10 +32,7 @@ function describeDeletion({ requested_at, completed_at }: DeletionRequest): stri
 export function StorageSection(): ReactNode {
   const { bridge } = usePreview();
   const rowCount = usePolledValue(() => countLocalRows(bridge));
-  const [deletion] =
-    usePolledValue(
-      async () => (await fetch(`${API_URL}/dev/deletions`)).json() as Promise<DeletionRequest[]>,
-    ) ?? [];
+  const [deletion] = usePolledValue(() => fetchDevJson<DeletionRequest[]>('deletions')) ?? [];
   return (
     <PanelSection title="Storage">
       {rowCount !== undefined && <Text>Local rows: {rowCount}</Text>}
