@@ -42,6 +42,17 @@ test('raw HTML and links other than https are inert', async ({ openHome, serverU
   await expect(article.getByRole('link')).toHaveText(['safe']);
 });
 
+test('an inert link is readable in the dark theme', async ({ openHome, serverUrl }) => {
+  await publishArticle(serverUrl, 'Plain link', 'See <http://example.com>');
+  const phone = await openHome({ colorScheme: 'dark' });
+  await phone.tap('Discover', 'tab');
+  await phone.tap(/Plain link/);
+
+  const link = phone.page.getByRole('article').getByText('http://example.com', { exact: true });
+  await expect(link).toBeVisible();
+  await expect(link).not.toHaveCSS('color', 'rgb(0, 0, 0)');
+});
+
 test('the shop shows an offline notice until it can load, and Buy opens the web shop', async ({
   openHome,
 }) => {

@@ -34,7 +34,7 @@ export class ArticleRenderer extends Renderer {
 
   // Reference links and autolinks bypass the tokenizer's check.
   override link(children: string | ReactNode[], href: string, style?: TextStyle): ReactNode {
-    if (!isHttpsUrl(href)) return this.text(children);
+    if (!isHttpsUrl(href)) return this.text(children, { ...style, textDecorationLine: 'none' });
     return (
       <Text key={this.getKey()} role="link" style={style} onPress={() => this.openUrl(href)}>
         {children}
