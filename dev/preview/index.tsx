@@ -7,11 +7,13 @@ import { enableScreens } from 'react-native-screens';
 import { BrowserFrame } from './src/browser-frame';
 import { createPreview, PreviewContext } from './src/create-preview';
 import { PanelDrawer } from './src/panel/panel-drawer';
+import { simulateFontScale } from './src/system/browser-font-scale';
 
 // On a phone this is the default. It takes inactive tabs out of the focus order.
 enableScreens();
 
 const preview = createPreview();
+if (Platform.OS === 'web') simulateFontScale(preview.system);
 const App = createApp(preview.ports, [preview.bridge.feature]);
 
 function PreviewApp(): ReactNode {

@@ -36,6 +36,10 @@
           background: #2e2b27;
         }
       }
+      [data-scaled] {
+        font-size: var(--font-size) !important;
+        line-height: var(--line-height) !important;
+      }
     </style>
   </head>
   <body>

@@ -58,7 +58,6 @@ export function createPreview(): Preview {
     system,
     devices,
     health,
-
     reminders,
     diet,
   };

@@ -8,6 +8,7 @@ type Permission = (typeof PERMISSIONS)[number];
 
 interface SystemState {
   formFactor: 'phone' | 'tablet';
+  fontScale: number;
   isAirplaneMode: boolean;
   deniedPermissions: Permission[];
   /** What the app last asked the operating system to do. */
@@ -48,6 +49,7 @@ function createSecrets(): Secrets {
 export function createSimulatedSystem(): SimulatedSystem {
   const state = createPersistedStore<SystemState>('system', {
     formFactor: 'phone',
+    fontScale: 1,
     isAirplaneMode: false,
     deniedPermissions: [],
     lastAction: null,

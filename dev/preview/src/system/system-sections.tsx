@@ -12,7 +12,7 @@ const FORM_FACTORS = [
 
 export function SystemSection(): ReactNode {
   const { state } = usePreview().system;
-  const { formFactor, isAirplaneMode, lastAction } = useStore(state);
+  const { formFactor, fontScale, isAirplaneMode, lastAction } = useStore(state);
   return (
     <PanelSection title="System">
       <Segmented
@@ -20,6 +20,11 @@ export function SystemSection(): ReactNode {
         options={FORM_FACTORS}
         value={formFactor}
         onChange={(value) => state.setState({ formFactor: value })}
+      />
+      <PanelSwitch
+        label="Text at 200 %"
+        value={fontScale === 2}
+        onChange={(isOn) => state.setState({ fontScale: isOn ? 2 : 1 })}
       />
       <PanelSwitch
         label="Airplane mode"
