@@ -15,7 +15,7 @@ import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import * as SQLite from 'expo-sqlite';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Alert, Linking, PermissionsAndroid, Platform } from 'react-native';
 import * as BlePlx from 'react-native-ble-plx';
 import * as Compressor from 'react-native-compressor';
 import * as HealthConnect from 'react-native-health-connect';
@@ -43,6 +43,8 @@ import { createFoodTable } from './src/adapters/sqlite-food-table';
 import { captureView } from './src/adapters/view-shot-capture';
 import { createApp } from './src/shell/create-app';
 import { t } from './src/shell/strings';
+
+const ANDROID_10_API_LEVEL = 29;
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the server URL at build time');
@@ -89,13 +91,15 @@ registerRootComponent(
       fetch,
     }),
     photoFiles: createPhotoFiles(FileSystem),
-    photoPicker: createPhotoPicker(ImagePicker),
+    photoPicker: createPhotoPicker(ImagePicker, {
+      cameraNeedsStorage: Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL,
+    }),
     pickFile: createFilePicker(DocumentPicker, FileSystem),
     radio: createBleRadio(
       BlePlx,
       async () =>
         Platform.OS !== 'android' ||
-        requestAndroidBluetoothPermission(PermissionsAndroid, Platform.Version),
+        requestAndroidBluetoothPermission({ Alert, PermissionsAndroid }, Platform.Version),
     ),
     reminders: createReminders(Notifications, { platform, channelName: t('reminderChannel') }),
     secrets: createSecrets(SecureStore),

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { MOBILE_DIRECTORY, runExpo } from './run-expo';
 
+const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+
 const readProjectFile = (path) => readFileSync(join(MOBILE_DIRECTORY, path), 'utf8');
 const listMatches = (text, pattern) =>
   Array.from(text.matchAll(pattern), ([, match]) => match).sort();
@@ -44,7 +46,7 @@ test('iOS has the entitlements in use and no other', () => {
 });
 
 test('Android requests the permissions in use and no other', () => {
-  const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+  const manifest = readProjectFile(MANIFEST_PATH);
   expect(
     listMatches(
       manifest,
@@ -60,6 +62,7 @@ test('Android requests the permissions in use and no other', () => {
     'CAMERA',
     'INTERNET',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
     'health.READ_BODY_FAT',
     'health.READ_BODY_WATER_MASS',
     'health.READ_BONE_MASS',
@@ -74,10 +77,18 @@ test('Android requests the permissions in use and no other', () => {
   ]);
 });
 
-test('Android excludes the app from backups', () => {
-  expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(
-    'android:allowBackup="false"',
+test('Android requests storage only up to Android 9, where the camera needs it', () => {
+  expect(readProjectFile(MANIFEST_PATH)).toContain(
+    'WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"',
   );
+});
+
+test('Android has a notification icon', () => {
+  expect(readProjectFile(MANIFEST_PATH)).toContain('@drawable/notification_icon');
+});
+
+test('Android excludes the app from backups', () => {
+  expect(readProjectFile(MANIFEST_PATH)).toContain('android:allowBackup="false"');
 });
 
 test.each([

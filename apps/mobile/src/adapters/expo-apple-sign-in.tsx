@@ -1,5 +1,6 @@
 import type * as AppleAuthentication from 'expo-apple-authentication';
 import type { AppleSignIn } from '../ports/apple-sign-in';
+import { hasErrorCode } from './expo-error';
 
 export function createAppleSignIn(library: typeof AppleAuthentication): AppleSignIn {
   const { WHITE, BLACK } = library.AppleAuthenticationButtonStyle;
@@ -25,7 +26,7 @@ export function createAppleSignIn(library: typeof AppleAuthentication): AppleSig
           throw new Error('signInAsync returned no identityToken or authorizationCode');
         return { identityToken, authorizationCode };
       } catch (error) {
-        if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
+        if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
         throw error;
       }
     },

@@ -1,4 +1,4 @@
-import { noop, once } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function';
 import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 import {
   CompiledQuery,
@@ -40,15 +40,20 @@ async function executeSql(connection: DatabaseConnection, sql: string): Promise<
 
 // Kysely queues all work on the one connection; expo-sqlite's own transactions take no lock.
 function createDriver(openDatabase: () => Promise<SQLiteDatabase>): Driver {
-  const getDatabase = once(openDatabase);
+  let database: SQLiteDatabase;
+  let connection: DatabaseConnection;
   return {
-    init: () => Promise.resolve(),
-    acquireConnection: once(async () => createConnection(await getDatabase())),
+    // Kysely repeats a failed `init`. After a failed `acquireConnection` every later query would hang.
+    async init() {
+      database = await openDatabase();
+      connection = createConnection(database);
+    },
+    acquireConnection: () => Promise.resolve(connection),
     releaseConnection: () => Promise.resolve(),
     beginTransaction: (connection) => executeSql(connection, 'begin immediate'),
     commitTransaction: (connection) => executeSql(connection, 'commit'),
     rollbackTransaction: (connection) => executeSql(connection, 'rollback'),
-    destroy: async () => (await getDatabase()).closeAsync(),
+    destroy: () => database.closeAsync(),
   };
 }
 

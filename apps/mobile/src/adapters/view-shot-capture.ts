@@ -1,8 +1,9 @@
+import { toByteArray } from 'base64-js';
 import type { CaptureView } from '../ports/transfer';
 
 // Base64 and not a temporary file, so that no image of health data is left on disk.
 export const captureView: CaptureView = async (viewRef) => {
   const { captureRef } = await import('react-native-view-shot');
   const base64 = await captureRef(viewRef, { format: 'png', result: 'base64' });
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return toByteArray(base64);
 };

@@ -6,7 +6,7 @@ export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<string | null>;
 }
 
-/** Resolves to a JPEG of at most `MAX_PHOTO_EDGE_PX`, and deletes the temporary file at `uri`. */
+/** Resolves to a JPEG of at most `MAX_PHOTO_EDGE_PX` without metadata, and deletes the file at `uri`. */
 export type CompressPhoto = (uri: string) => Promise<Uint8Array>;
 
 export interface PhotoFiles {

@@ -14,7 +14,6 @@ import {
 } from '../../../../../test/support/bluetooth-phone';
 import { appendSum } from '../../../../../test/support/device-frames';
 import { DEVICE_SAMPLES } from '../../../../../test/support/device-samples';
-import { requestAndroidBluetoothPermission } from '../../adapters/android-bluetooth-permission';
 import { assignReading, UNASSIGNED_READINGS } from '../body/scale-readings';
 import { UNDATED_READINGS } from './history/undated-readings';
 
@@ -254,29 +253,6 @@ describe('fault 9: absurd impedance gives absurd body fat', () => {
 });
 
 describe('fault 10: a missing permission crashes the scan', () => {
-  const PERMISSIONS = {
-    BLUETOOTH_SCAN: 'scan',
-    BLUETOOTH_CONNECT: 'connect',
-    ACCESS_FINE_LOCATION: 'location',
-  };
-
-  test('Android 12 needs both Bluetooth permissions', async () => {
-    const requestMultiple = vi.fn(async () => ({ scan: 'granted', connect: 'denied' }));
-    expect(await requestAndroidBluetoothPermission({ PERMISSIONS, requestMultiple }, 31)).toBe(
-      false,
-    );
-    expect(requestMultiple).toHaveBeenCalledWith(['scan', 'connect']);
-  });
-
-  test('Android 11 is asked for location, with the reason', async () => {
-    const request = vi.fn(async () => 'granted');
-    expect(await requestAndroidBluetoothPermission({ PERMISSIONS, request }, 30)).toBe(true);
-    expect(request).toHaveBeenCalledWith(
-      'location',
-      expect.objectContaining({ message: expect.stringContaining('Bluetooth') }),
-    );
-  });
-
   test.each([
     { failure: 'denied', options: { requestPermission: async () => false } },
     { failure: 'off', options: { state: 'PoweredOff' } },

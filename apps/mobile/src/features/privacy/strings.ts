@@ -14,7 +14,7 @@ export const t = createTranslator({
     'No other account. Support staff see only your email address and the inquiries that you send. Whoever runs the server has technical access to its database. Nothing is sold or used for advertising, and the shop never uses your records.',
   'others.title': 'What goes to others',
   'others.text':
-    'A crash report to Sentry holds the place in the code, your phone’s model and its system version, and no health value. A barcode goes to Open Food Facts only when you tap “Look up online”.',
+    'A crash report to Sentry holds the place in the code and technical details of your phone, such as its model and system version, and no health value. A barcode or a food’s name goes to Open Food Facts only when you tap “Look up online”.',
   'deletion.title': 'Taking it with you, or deleting it',
   'deletion.text':
     'Under My you can export everything, or delete the account. Deleting clears this phone at once, and the server within 30 days.',
