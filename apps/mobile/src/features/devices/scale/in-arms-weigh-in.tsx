@@ -13,6 +13,7 @@ import { useReadingInbox } from '../history/use-reading-inbox';
 import { pairDevice } from '../pairing/commands';
 import { t } from '../strings';
 import { useAttempt } from '../use-attempt';
+import { DivisorQuestion } from './divisor-question';
 import { useSaveWeighIn } from './use-save-weigh-in';
 import { useWeighIn } from './use-weigh-in';
 import { WeighInProgress } from './weigh-in-progress';
@@ -57,11 +58,15 @@ function AloneStep({
   ...props
 }: StepProps & { onNext: (aloneKg: number) => void }): ReactNode {
   const inbox = useReadingInbox();
+  const unit = useUnits(props.profile).weight;
   const state = useWeighIn({});
+  const { device } = state;
   const reading = getSettledReading(state);
   const next = useCommand((_, settled: ScaleReading) => inbox.markReceived(settled), {
     onSuccess: (_, { weightKg }) => onNext(weightKg),
   });
+  if (device && reading?.isDivisorAssumed)
+    return <DivisorQuestion device={device} reading={reading} unit={unit} onConfirm={next.run} />;
   const action = reading && <Button label={t('next')} onPress={() => next.run(reading)} />;
   return <StepProgress {...props} step="alone" state={state} action={action} />;
 }

@@ -1,12 +1,9 @@
-import { applyDivisor, type ScaleReading, type WeightDivisor } from '@bht/domain/devices';
+import type { ScaleReading } from '@bht/domain/devices';
 import type { Profile } from '@bht/domain/profiles';
 import { useState, type ReactNode } from 'react';
-import type { Services } from '../../../data';
 import { Button } from '../../../ui';
 import { useUnits } from '../../profiles';
 import { useReadingInbox } from '../history/use-reading-inbox';
-import { pairDevice } from '../pairing/commands';
-import type { FoundDevice } from '../pairing/identify-device';
 import { t } from '../strings';
 import type { Attempt } from '../use-attempt';
 import { DivisorQuestion } from './divisor-question';
@@ -29,23 +26,12 @@ export function LiveWeighIn({
   const inbox = useReadingInbox();
   const unit = useUnits(profile).weight;
   const state = useWeighIn({ profileId: profile.id, shouldCreateUser: attempt.shouldCreateUser });
-  const [weightDivisor, setWeightDivisor] = useState<WeightDivisor>();
+  const [confirmedReading, setConfirmedReading] = useState<ScaleReading>();
   const { weighIn, device, failure = 'disconnected' } = state;
-  const result = weighIn.phase === 'complete' ? weighIn.reading : undefined;
-  const needsDivisor = result?.isDivisorAssumed && !weightDivisor;
-
-  async function saveResult(
-    services: Services,
-    reading: ScaleReading,
-    scale: FoundDevice,
-  ): Promise<string> {
-    if (!weightDivisor) return inbox.receiveLive(reading, scale, profile.id);
-    await pairDevice(services, scale, { weightDivisor });
-    return inbox.receiveLive(applyDivisor(reading, weightDivisor), scale, profile.id);
-  }
+  const result = confirmedReading ?? (weighIn.phase === 'complete' ? weighIn.reading : undefined);
   const saveAgain = useSaveWeighIn(
-    result && device && !needsDivisor
-      ? (services) => saveResult(services, result, device)
+    result && device && !result.isDivisorAssumed
+      ? () => inbox.receiveLive(result, device, profile.id)
       : undefined,
   );
 
@@ -57,8 +43,15 @@ export function LiveWeighIn({
 
   if (weighIn.phase === 'dropped')
     return <ScaleFailureState {...state} failure={failure} profile={profile} attempt={attempt} />;
-  if (needsDivisor)
-    return <DivisorQuestion reading={result} unit={unit} onAnswer={setWeightDivisor} />;
+  if (device && result?.isDivisorAssumed)
+    return (
+      <DivisorQuestion
+        device={device}
+        reading={result}
+        unit={unit}
+        onConfirm={setConfirmedReading}
+      />
+    );
   return (
     <WeighInProgress
       state={state}

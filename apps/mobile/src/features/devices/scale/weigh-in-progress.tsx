@@ -1,5 +1,6 @@
 import type { WeighIn } from '@bht/domain/devices';
 import type { DisplayUnit } from '@bht/domain/units';
+import { useKeepAwake } from 'expo-keep-awake';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { ReactNode } from 'react';
 import { Column, Icon, Row, Text } from '../../../ui';
@@ -31,6 +32,8 @@ export function WeighInProgress({
   action,
   steps,
 }: WeighInProgressProps): ReactNode {
+  // A locked phone stops scanning, and nobody touches the screen while standing on a scale.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Column gap={12} align="center" justify="space-evenly" style={{ flexGrow: 1 }}>
       <Row gap={4}>
