@@ -26,8 +26,9 @@ export default {
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/*.test.tsx'],
+    testMatch: ['<rootDir>/test/*.test.tsx', `<rootDir>/test/*.${platform}-test.tsx`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/globals.cjs'],
+    setupFilesAfterEnv: ['<rootDir>/test/query-timers.ts'],
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',

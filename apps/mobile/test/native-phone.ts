@@ -3,6 +3,7 @@ import { SqliteDialect } from 'kysely';
 import { Platform } from 'react-native';
 import { createFakeHealthConnect } from '../../../test/support/fake-health-connect';
 import { createFakeHealthKit } from '../../../test/support/fake-health-kit';
+import { createTestPhone } from '../../../test/support/test-phone';
 import { createHealthConnect } from '../src/adapters/health-connect';
 import { createHealthKit } from '../src/adapters/health-kit';
 import { createFoodTable } from '../src/adapters/sqlite-food-table';
@@ -31,9 +32,10 @@ async function fetchCatalogs({ url }) {
   return new Response(JSON.stringify({ items: [item], next: null }));
 }
 
-export function createNativeTestPorts() {
+/** A signed-in phone with the ports that the screens need under the current preset. */
+export async function createNativePhone() {
   const subscribeToNothing = () => () => undefined;
-  return {
+  const phone = await createTestPhone({
     foodTable: createFoodTable(
       new SqliteDialect({
         database: new Database('assets/generated/foods.db', { readonly: true }),
@@ -48,5 +50,11 @@ export function createNativeTestPorts() {
       (await import('@wuba/react-native-echarts/svgChart')).SVGRenderer,
     network: { fetch: fetchCatalogs, subscribe: subscribeToNothing },
     radio: { requestAccess: async () => 'ready', startScan: subscribeToNothing },
-  };
+  });
+  await phone.session.signIn({
+    account: { id: 'account', email: 'maya@example.com' },
+    accessToken: 'a',
+    refreshToken: 'r',
+  });
+  return phone;
 }

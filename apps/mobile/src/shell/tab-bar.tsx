@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeatures, type Tab } from '../features/feature';
 import { useNavigator } from '../navigation';
@@ -64,23 +64,27 @@ export function TabRail({ activeIndex }: { activeIndex: number }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.rail,
-        { paddingTop: insets.top + 12, backgroundColor: colors.card, borderColor: colors.line },
+    <ScrollView
+      showsVerticalScrollIndicator={false}
+      alwaysBounceVertical={false}
+      style={[styles.rail, { backgroundColor: colors.card, borderColor: colors.line }]}
+      contentContainerStyle={[
+        styles.railContent,
+        { paddingTop: insets.top + 12, paddingBottom: insets.bottom },
       ]}
     >
       <AppMark size={44} />
       <TabButtons activeIndex={activeIndex} isVertical />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  rail: { width: 88, alignItems: 'center', gap: 24, borderRightWidth: StyleSheet.hairlineWidth },
+  railContent: { flexGrow: 1, alignItems: 'center', gap: 24 },
+  rail: { width: 88, flexGrow: 0, flexShrink: 0, borderRightWidth: StyleSheet.hairlineWidth },
   horizontalList: { flexDirection: 'row', paddingHorizontal: 8 },
-  verticalList: { flex: 1, maxHeight: 340, justifyContent: 'space-between' },
+  verticalList: { flexGrow: 1, maxHeight: 340, justifyContent: 'space-between' },
   fill: { flex: 1 },
   tab: { alignItems: 'center', gap: 2, paddingVertical: 7 },
   pill: {

@@ -1,11 +1,11 @@
 import { debounce } from 'es-toolkit/function';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Touchable } from '../buttons/touchable';
 import { Text } from '../display/text';
 import { Row } from '../layout/stack';
+import { useKeyboard } from '../layout/use-keyboard';
 import { t } from '../strings';
 import { useTheme } from '../theme/theme';
 import { GUTTER, HEIGHT, RADIUS } from '../theme/tokens';
@@ -82,13 +82,15 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboard();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+      // The library ignores Android's keyboard, and covers the footer above that of iOS.
+      avoidKeyboard={false}
+      bottomOffset={keyboard.height + keyboard.uncoveredInset + FOOTER_CLEARANCE}
     />
   );
 }

@@ -1,14 +1,17 @@
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Boundary } from '../feedback/boundary';
 import { ToneContext, useTheme } from '../theme/theme';
 import { CARD_GAP, GUTTER, type Tone } from '../theme/tokens';
 import { HeroSurface } from './card';
+import { FormScrollView } from './form-scroll-view';
+import { PinnedHeader } from './pinned-header';
+import { useKeyboard } from './use-keyboard';
 
 const NARROW_CONTENT_WIDTH = 480;
 
-/** True above the tab bar, which already covers the bottom safe area. */
+/** True above the tab bar, which already covers the bottom safe area. A tab's own screen has no text field. */
 export const HasTabBarContext = createContext(false);
 
 interface ScreenProps {
@@ -33,7 +36,9 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors } = useTheme('neutral');
   const insets = useSafeAreaInsets();
-  const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
+  const keyboard = useKeyboard();
+  const hasTabBar = use(HasTabBarContext);
+  const bottomInset = hasTabBar ? 0 : keyboard.uncoveredInset;
   const Surface = tone === 'hero' ? HeroSurface : View;
   const widthStyle = narrow && styles.narrow;
   const footerSurface = tone !== 'hero' && {
@@ -44,32 +49,42 @@ export function Screen({
 
   return (
     <ToneContext value={tone}>
-      <Surface style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.page }]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          {header ? <View style={[styles.header, widthStyle]}>{header}</View> : null}
-          <Boundary>
-            {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                  styles.content,
-                  widthStyle,
-                  { paddingBottom: GUTTER + (footer ? 0 : bottomInset) },
-                ]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-          </Boundary>
-          {footer ? (
-            <View style={[footerSurface, { paddingBottom: bottomInset }]}>
-              <View style={[styles.footer, widthStyle]}>{footer}</View>
-            </View>
-          ) : null}
-        </KeyboardAvoidingView>
+      <Surface
+        style={[
+          styles.fill,
+          {
+            paddingTop: insets.top,
+            paddingBottom: hasTabBar ? 0 : keyboard.height,
+            backgroundColor: colors.page,
+          },
+        ]}
+      >
+        {header ? (
+          <PinnedHeader>
+            <View style={[styles.header, widthStyle]}>{header}</View>
+          </PinnedHeader>
+        ) : null}
+        <Boundary>
+          {scroll ? (
+            <FormScrollView
+              tabIndex={0}
+              contentContainerStyle={[
+                styles.content,
+                widthStyle,
+                { paddingBottom: GUTTER + (footer ? 0 : bottomInset) },
+              ]}
+            >
+              {children}
+            </FormScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+        </Boundary>
+        {footer ? (
+          <View style={[footerSurface, { paddingBottom: bottomInset }]}>
+            <View style={[styles.footer, widthStyle]}>{footer}</View>
+          </View>
+        ) : null}
       </Surface>
     </ToneContext>
   );

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../buttons/icon-button';
 import { Text } from '../display/text';
@@ -10,7 +10,10 @@ import { useHasRecentFailure } from '../feedback/toast';
 import { t } from '../strings';
 import { ToneContext, useTheme } from '../theme/theme';
 import { CARD_GAP, GUTTER, RADIUS, SCRIM_COLOR, type Tone } from '../theme/tokens';
+import { FormScrollView } from './form-scroll-view';
+import { PinnedHeader } from './pinned-header';
 import { Column, Row } from './stack';
+import { useKeyboard } from './use-keyboard';
 import { useWindowLayout } from './window-layout';
 
 export interface SheetProps {
@@ -36,43 +39,50 @@ export function SheetPanel({
   const { colors } = useTheme(tone);
   const { isTwoPane } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const keyboard = useKeyboard();
   const hasRecentFailure = useHasRecentFailure();
+  const placementStyle = isTwoPane
+    ? [styles.dialog, { marginBottom: GUTTER + keyboard.uncoveredInset }]
+    : {
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: keyboard.uncoveredInset,
+      };
 
   return (
     <ToneContext value={tone}>
-      <KeyboardAvoidingView
+      <View
         aria-hidden={isCovered}
-        behavior="padding"
         style={[
           StyleSheet.absoluteFill,
           styles.scrim,
-          { paddingTop: insets.top + GUTTER, justifyContent: isTwoPane ? 'center' : 'flex-end' },
+          {
+            paddingTop: insets.top + GUTTER,
+            paddingBottom: keyboard.height,
+            justifyContent: isTwoPane ? 'center' : 'flex-end',
+          },
         ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          style={[
-            styles.sheet,
-            { backgroundColor: colors.page },
-            isTwoPane ? styles.dialog : { paddingBottom: insets.bottom },
-          ]}
-        >
-          <Row gap={8} style={styles.header}>
-            <Column grow>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" color="muted">
-                  {subtitle}
+        <View style={[styles.sheet, { backgroundColor: colors.page }, placementStyle]}>
+          <PinnedHeader>
+            <Row gap={8} style={styles.header}>
+              <Column grow>
+                <Text role="heading" variant="heading">
+                  {title}
                 </Text>
-              ) : null}
-            </Column>
-            <IconButton icon={X} label={t('close')} onPress={onClose} />
-          </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {subtitle ? (
+                  <Text variant="caption" color="muted">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Column>
+              <IconButton icon={X} label={t('close')} onPress={onClose} />
+            </Row>
+          </PinnedHeader>
+          <FormScrollView contentContainerStyle={styles.content}>
             <Boundary>{children}</Boundary>
-          </ScrollView>
+          </FormScrollView>
           {hasRecentFailure && (
             <View style={styles.content}>
               <Notice tone="danger" message={t('saveFailed')} />
@@ -80,7 +90,7 @@ export function SheetPanel({
           )}
           {footer ? <Row style={styles.content}>{footer}</Row> : null}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </ToneContext>
   );
 }
@@ -93,7 +103,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
-  dialog: { maxWidth: 440, marginBottom: GUTTER, borderRadius: RADIUS.card },
+  dialog: { maxWidth: 440, borderRadius: RADIUS.card },
   header: { padding: GUTTER, paddingLeft: 20, paddingBottom: 12 },
   content: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 });

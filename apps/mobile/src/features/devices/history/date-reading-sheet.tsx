@@ -1,7 +1,7 @@
 import { createTimestamp, type Timestamp } from '@bht/domain/time';
 import { useState, type ReactNode } from 'react';
 import { useCommand, useServices } from '../../../data';
-import { Button, Sheet, showToast, TimestampField } from '../../../ui';
+import { Button, Sheet, showToast, TimestampField, useSheetDiscardGuard } from '../../../ui';
 import { t } from '../strings';
 import { addUndatedReading, removeUndatedReading, type UndatedReading } from './undated-readings';
 import { useReadingInbox } from './use-reading-inbox';
@@ -32,11 +32,12 @@ export function DateReadingSheet({
       showToast(t('readingDiscarded'), { onUndo: () => restore.run(reading) });
     },
   });
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(timestamp !== openedAt, onClose);
   return (
     <Sheet
       title={t('whenWasThis')}
       subtitle={weightText}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           <Button
@@ -60,6 +61,7 @@ export function DateReadingSheet({
         initialValue={openedAt}
         onChange={setTimestamp}
       />
+      {discardPrompt}
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, Sheet, TextField, useFormField } from '../../../ui';
+import { Button, Sheet, TextField, useFormField, useSheetDiscardGuard } from '../../../ui';
 import { t } from '../strings';
 
 const formSchema = z.object({
@@ -37,7 +37,7 @@ export function ScaleUserSheet({
   onSave,
   onClose,
 }: ScaleUserSheetProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       userId: user?.userId ?? '',
@@ -46,6 +46,7 @@ export function ScaleUserSheet({
   });
   const userId = useFormField(control, 'userId', t('userNumberError'));
   const consentCode = useFormField(control, 'consentCode', t('codeError'));
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const submitForm = (): void =>
     void handleSubmit((values) =>
       onSave({ ...values, isCreatedByApp: values.userId === user?.userId && user.isCreatedByApp }),
@@ -54,7 +55,7 @@ export function ScaleUserSheet({
     <Sheet
       title={t('scaleUser')}
       subtitle={profile.name}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           {user && (
@@ -84,6 +85,7 @@ export function ScaleUserSheet({
           onSubmitEditing={submitForm}
         />
       )}
+      {discardPrompt}
     </Sheet>
   );
 }
