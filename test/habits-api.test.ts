@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { checkHabits, undoChecks } from '../apps/mobile/src/features/habits/checks/commands';
-import { loadHabitCount } from '../apps/mobile/src/features/habits/load-habits';
+import { loadHabitProgress } from '../apps/mobile/src/features/habits/load-habits';
 import { createEmailAddress } from './support/api-client';
 import { createSignedInPhone } from './support/test-phone';
 import { startTestServer } from './support/test-server';
@@ -39,9 +39,11 @@ describe('two offline phones that check a habit of count 3', () => {
 
   async function syncAndCount({ habit }, phones) {
     for (const phone of [...phones, ...phones]) await phone.sync();
-    return Promise.all(
-      phones.map(async ({ store }) => loadHabitCount(store, await store.find('habit', habit.id))),
+    const range = { from: '2026-05-15', to: '2026-05-16' };
+    const progressLists = await Promise.all(
+      phones.map(({ store }) => loadHabitProgress(store, { ids: [habit.id] }, range)),
     );
+    return progressLists.flat().map(({ count }) => count);
   }
 
   test.each([

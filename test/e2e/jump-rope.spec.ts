@@ -84,9 +84,10 @@ test('an unsaved count survives a restart, and is offered until it is saved', as
   await phone.tap('Start');
   await expect(phone.findText('You can keep the count so far')).toBeVisible();
 
+  const jumps = Number(await phone.findByRole('textbox', 'Jumps').inputValue());
+
   await phone.page.reload();
-  // The restart can interrupt the write of the last jumps.
-  const jumps = parseInt(await phone.findText('jumps are not saved yet').innerText());
+  await expect(phone.findText(`${jumps} jumps are not saved yet`)).toBeVisible();
   await phone.tap('Review');
 
   await expectSavedEntry(phone, account, { mode: 'free', jumps });

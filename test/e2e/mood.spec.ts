@@ -76,3 +76,12 @@ test('an entry is found by its memo and edited', async ({ openHome, account }) =
   await phone.tap('Save mood');
   await expect(phone.findByRole('button', /Sun outside/)).toContainText('Intensity 5');
 });
+
+test('a restored draft can be discarded', async ({ openHome }) => {
+  const phone = await openHome();
+  await pickTags(phone, ['Calm']);
+  await phone.tap('Close');
+  await phone.tap('Record now: Mood');
+  await phone.tap('Discard');
+  await expect(phone.findByRole('checkbox', 'Calm')).not.toBeChecked();
+});

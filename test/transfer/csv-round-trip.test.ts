@@ -8,7 +8,10 @@ import fc from 'fast-check';
 import { v7 } from 'uuid';
 import { expect, test } from 'vitest';
 import { exportCsv } from '../../apps/mobile/src/features/transfer/export/export-csv';
+import { loadExportedRanges } from '../../apps/mobile/src/features/transfer/export/exported-rows';
+import { buildMeal } from '../support/diet-entities';
 import { buildProfile } from '../support/entities';
+import { buildHabit } from '../support/habit-entities';
 import { importFile } from '../support/import-file';
 import { createTestPhone } from '../support/test-phone';
 
@@ -52,16 +55,20 @@ const FIELDS = {
     slot: fc.constantFrom(...MEAL_SLOTS),
     eatenAt: timestamp,
     satiety: optional(fc.integer({ min: 1, max: 5 })),
-    items: listOf({
-      name: text,
-      grams: optional(number(1, 900)),
-      nutrients: fc.record({ kcal: number(0, 900), fatG: optional(number(0, 100)) }),
-      serving: optional(fc.record({ name: text, grams: number(1, 500) })),
-    }),
+    items: listOf(
+      {
+        name: text,
+        grams: optional(number(1, 900)),
+        nutrients: fc.record({ kcal: number(0, 900), fatG: optional(number(0, 100)) }),
+        serving: optional(fc.record({ name: text, grams: number(1, 500) })),
+      },
+      1,
+    ),
   },
   exerciseEntry: {
     date: day,
     startTime: optional(fc.constant('07:05')),
+    utcOffset: optional(fc.constantFrom('+05:45', '-08:00')),
     defId: id,
     name: text,
     group: fc.constant('strength'),
@@ -162,6 +169,29 @@ test('an export holds only the chosen days', async () => {
     await exportBytes(phone, 'emotionEntry', { from: '2024-04-01', to: '2024-04-01' }),
   );
   expect(csv.match(/March|April/g)).toEqual(['April']);
+});
+
+async function listExportedRanges(records) {
+  const { store } = await createPhoneWith(records);
+  return (await loadExportedRanges(store, { profileId: PROFILE.id })).filter(({ range }) => range);
+}
+
+test('each file is offered with its first and last day', async () => {
+  const emotionEntry = [buildMood('March'), buildMood('April', '2024-04-01T08:00:00Z')];
+  expect(await listExportedRanges({ emotionEntry })).toEqual([
+    { kind: 'emotionEntry', range: { from: '2024-03-14', to: '2024-04-01' } },
+  ]);
+});
+
+const HABIT = buildHabit(PROFILE.id, { id: v7() });
+const CHECK = createHabitCheck(HABIT, '2024-03-14');
+
+test.each([
+  ['an emptied meal', { meal: [buildMeal({ items: [] })] }],
+  ['an undone check', { habit: [HABIT], habitCheck: [{ ...CHECK, done: false }] }],
+  ['a check whose habit another phone deleted', { habitCheck: [CHECK] }],
+])('%s is not exported', async (_description, records) => {
+  expect(await listExportedRanges(records)).toEqual([]);
 });
 
 test('importing a file for another profile copies its records', async () => {

@@ -1,6 +1,6 @@
 export * from './api/errors';
 export * from './hooks/use-command';
-export * from './hooks/use-drafts';
+export * from './hooks/use-draft';
 export * from './hooks/use-preference';
 export * from './hooks/use-services';
 export * from './hooks/use-settings';

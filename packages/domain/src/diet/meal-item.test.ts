@@ -6,6 +6,7 @@ import {
   buildMeal,
   buildQuickItem,
 } from '../../../../test/support/diet-entities';
+import { FOOD_UNITS } from '../units';
 
 test('150 g of a food with 250 kcal and 30 g carbs per 100 g is 375 kcal and 45 g', () => {
   expect(sumItems([buildItem(buildFood(), 150)])).toEqual({ kcal: 375, carbsG: 45 });
@@ -58,6 +59,14 @@ test.each([
 ])(
   'a step of $direction from $amount.grams g gives $expectedGrams g',
   ({ amount, direction, expectedGrams }) => {
-    expect(stepAmount(amount, direction).grams).toBe(expectedGrams);
+    expect(stepAmount(amount, direction, FOOD_UNITS.g).grams).toBe(expectedGrams);
   },
 );
+
+test.each([
+  [1, 4],
+  [-1, 3],
+])('in ounces, a step of %i from 3.5 oz gives %i oz', (direction, expectedOz) => {
+  const { grams } = stepAmount({ grams: 100 }, direction, FOOD_UNITS.oz);
+  expect(grams / FOOD_UNITS.oz.factor).toBeCloseTo(expectedOz);
+});

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, wallTimeSchema, type Day } from '../time';
+import { daySchema, utcOffsetSchema, wallTimeSchema, type Day } from '../time';
 import { createNumberSchema, createTextSchema, idSchema, weightKgSchema } from '../validation';
 import { customExerciseSchema, exerciseDefSchema, type ExerciseDef } from './exercise-def';
 
@@ -30,6 +30,8 @@ export const exerciseEntrySchema = z.object({
   profileId: idSchema,
   date: daySchema,
   startTime: wallTimeSchema.optional(),
+  /** Of `startTime`. Without it the time is taken to be in the phone's current zone. */
+  utcOffset: utcOffsetSchema.optional(),
   defId: exerciseDefSchema.shape.id,
   // Copies, so that editing or deleting the exercise never rewrites history.
   ...customExerciseSchema.shape,

@@ -1,4 +1,6 @@
+import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import { mapValues } from 'es-toolkit/object';
 import { BODY_PARTS, type BodyPart } from './exercise-def';
 import { hasDoneSteps, listDoneSets, type ExerciseEntry } from './exercise-entry';
 
@@ -47,4 +49,10 @@ export function sumByBodyPart(
       (entry) => getActiveSec(entry) / new Set(entry.bodyParts).size,
     ),
   }));
+}
+
+/** A day on which nothing was done is left out. */
+export function sumActiveSecByDay(entries: ExerciseEntry[]): Record<string, number> {
+  const entriesByDay = groupBy(entries.filter(hasDoneSteps), ({ day }): string => day);
+  return mapValues(entriesByDay, (dayEntries) => sumBy(dayEntries, getActiveSec));
 }

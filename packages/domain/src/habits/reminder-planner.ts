@@ -62,8 +62,8 @@ function allocateRequests(
   getCost: (group: ReminderGroup) => number,
 ): Allocation {
   const allocation: Allocation = { accepted: [], rejected: [], spareCount: capacity };
-  for (const group of sortBy(groups, [getCost, 'time'])) {
-    const cost = getCost(group);
+  const costs = groups.map((group) => ({ group, cost: getCost(group), time: group.time }));
+  for (const { group, cost } of sortBy(costs, ['cost', 'time'])) {
     if (cost <= allocation.spareCount) {
       allocation.accepted.push(group);
       allocation.spareCount -= cost;

@@ -1,4 +1,4 @@
-import { groupBy, orderBy } from 'es-toolkit/array';
+import { countBy, groupBy, orderBy } from 'es-toolkit/array';
 import { mean } from 'es-toolkit/math';
 import type { Day } from '../time';
 import type { EmotionEntry } from './emotion-entry';
@@ -45,10 +45,14 @@ export function computeDailyMoods(entries: ScoredEntry[]): DailyMood[] {
 
 /** Most frequent first. Tags with equal counts keep the order of their first use. */
 export function countTags(entries: ScoredEntry[]): TagCount[] {
-  const counts = new Map<EmotionTag, number>();
-  for (const tag of entries.flatMap(({ tags }) => tags))
-    counts.set(tag, (counts.get(tag) ?? 0) + 1);
-  const tagCounts = Array.from(counts, ([tag, count]) => ({ tag, count }));
+  const counts = countBy(
+    entries.flatMap(({ tags }) => tags),
+    (tag) => tag,
+  );
+  const tagCounts = Object.entries(counts).map(([tag, count]) => ({
+    tag: tag as EmotionTag,
+    count,
+  }));
   return orderBy(tagCounts, ['count'], ['desc']);
 }
 

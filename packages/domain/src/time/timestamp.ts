@@ -11,6 +11,10 @@ export const timestampSchema = z.iso.datetime({ offset: true }).brand<'Timestamp
  */
 export type Timestamp = z.infer<typeof timestampSchema>;
 
+export const utcOffsetSchema = z
+  .string()
+  .regex(/^[+-](0\d|1[0-4]):[0-5]\d$/, 'Expected +HH:MM or -HH:MM');
+
 /** Uses the device's UTC offset at `epochMs`. */
 export function createTimestamp(epochMs: number): Timestamp {
   return formatRFC3339(epochMs, { fractionDigits: 3 }) as Timestamp;
@@ -40,7 +44,8 @@ export function getWallTime(timestamp: Timestamp): string {
   return timestamp.slice(11, 16);
 }
 
-function getUtcOffset(timestamp: Timestamp): string {
+/** `+HH:MM` or `-HH:MM`. */
+export function getUtcOffset(timestamp: Timestamp): string {
   return timestamp.endsWith('Z') ? '+00:00' : timestamp.slice(-6);
 }
 

@@ -1,4 +1,5 @@
 import { BEST_SET_STATEMENTS } from './best-set-table';
+import { DRAFT_CLEANUP_TRIGGER } from './draft-trigger';
 
 /** `user_version` counts the applied entries. A released entry is never edited. */
 export const MIGRATIONS: string[][] = [
@@ -29,5 +30,6 @@ export const MIGRATIONS: string[][] = [
     'create table health_exports (record_id text primary key, fingerprint text)',
     'create table preferences (key text primary key, value text not null)',
     ...BEST_SET_STATEMENTS,
+    DRAFT_CLEANUP_TRIGGER,
   ],
 ];

@@ -1,53 +1,28 @@
-import type { EntityKind } from '@bht/domain/entities';
-import { omit, pick } from 'es-toolkit/object';
+import { DRAFT_KEY_PREFIX } from '../database/draft-trigger';
 import type { Services } from '../services';
-import { definePreference, type Preference } from './preferences';
+import type { Preference } from './preferences';
 import type { StoreWriter } from './writer';
 
-/** Unsaved input that outlasts the app, by the id of the record that it was entered for. */
-export interface Drafts<Draft> extends Preference<Record<string, Draft>> {
-  ownerKinds: EntityKind[];
+/** Unsaved input that outlasts a killed app. It stays on this phone. Null if there is none. */
+export type Draft<Value> = Preference<Value | null>;
+
+/** The draft is deleted together with the record `ownerId`: the edited one, or a new one's profile. */
+export function defineDraft<Value>(ownerId: string, name: string): Draft<Value> {
+  return { key: `${DRAFT_KEY_PREFIX}${ownerId}/${name}`, defaultValue: null };
 }
 
-export function defineDrafts<Draft>(name: string, ownerKinds: EntityKind[]): Drafts<Draft> {
-  return { ...definePreference(name, {}), ownerKinds };
+export async function deleteDraft(writer: StoreWriter, { key }: Draft<unknown>): Promise<void> {
+  await writer.db.deleteFrom('preferences').where('key', '=', key).execute();
+  writer.markChanged(key);
 }
 
-export async function deleteDraft<Draft>(
-  writer: StoreWriter,
-  drafts: Drafts<Draft>,
-  ownerId: string,
-): Promise<void> {
-  await writer.setPreference(drafts, omit(await writer.getPreference(drafts), [ownerId]));
-}
-
-/** A null `draft` deletes the stored one. */
-export function saveDraft<Draft>(
+/** A null `value` deletes the draft. */
+export function saveDraft<Value>(
   { store }: Services,
-  drafts: Drafts<Draft>,
-  ownerId: string,
-  draft: Draft | null,
+  draft: Draft<Value>,
+  value: Value | null,
 ): Promise<void> {
-  return store.write(async (writer) => {
-    if (draft === null) return deleteDraft(writer, drafts, ownerId);
-    const draftsById = await writer.getPreference(drafts);
-    await writer.setPreference(drafts, { ...draftsById, [ownerId]: draft });
-  });
-}
-
-/** Deletes each draft whose owner no longer exists. */
-export function deleteOrphanedDrafts<Draft>(
-  { store }: Services,
-  drafts: Drafts<Draft>,
-): Promise<void> {
-  return store.write(async (writer) => {
-    const draftsById = await writer.getPreference(drafts);
-    const ids = Object.keys(draftsById);
-    if (ids.length === 0) return;
-    const ownerIds: string[] = [];
-    for (const kind of drafts.ownerKinds)
-      ownerIds.push(...(await writer.list(kind, { ids })).map(({ id }) => id));
-    if (ownerIds.length < ids.length)
-      await writer.setPreference(drafts, pick(draftsById, ownerIds));
-  });
+  return store.write((writer) =>
+    value === null ? deleteDraft(writer, draft) : writer.setPreference(draft, value),
+  );
 }

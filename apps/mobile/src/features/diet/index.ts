@@ -11,6 +11,7 @@ import { AddFoodScreen } from './picker/add-food-screen';
 import { dietTimelineSource } from './timeline-source';
 import { DIET_TREND_METRICS } from './trend-metrics';
 
+export { formatCarbs } from './format-diet';
 export { loadDailyTotals } from './meals/daily-totals';
 
 declare module '../../navigation' {

@@ -1,26 +1,26 @@
-import { countSteps } from '@bht/domain/exercise';
-import { DAYS_PER_WEEK, getTrailingRange, listDays } from '@bht/domain/time';
+import { countSteps, sumActiveSecByDay, type ExerciseEntry } from '@bht/domain/exercise';
+import { DAYS_PER_WEEK, getTrailingRange, listDays, type Day } from '@bht/domain/time';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNavigator } from '../../navigation';
 import { EmptyKindCard, joinCaption, KindCard, Row, Stat, Text, useTheme } from '../../ui';
 import type { HomeCardProps } from '../feature';
-import { useActiveSecByDay, useDayEntries } from './entries/queries';
+import { useWeekEntries } from './entries/queries';
 import { formatEnergy, splitActiveTime } from './format-exercise';
 import { t } from './strings';
 
 const BAR_HEIGHT = { min: 3, max: 22 };
 
-function MiniWeekBars({ profile, day }: HomeCardProps): ReactNode {
+function MiniWeekBars({ entries, day }: { entries: ExerciseEntry[]; day: Day }): ReactNode {
   const { colors } = useTheme();
   const range = getTrailingRange(day, DAYS_PER_WEEK);
-  const activeSecByDay = useActiveSecByDay(profile.id, range);
-  const maxSec = Math.max(1, ...activeSecByDay.values());
+  const activeSecByDay = sumActiveSecByDay(entries);
+  const maxSec = Math.max(1, ...Object.values(activeSecByDay));
   return (
     <Row gap={4} align="flex-end" style={{ marginTop: 'auto', height: BAR_HEIGHT.max + 6 }}>
       {listDays(range).map((barDay) => {
-        const activeSec = activeSecByDay.get(barDay) ?? 0;
+        const activeSec = activeSecByDay[barDay] ?? 0;
         const activeColor = barDay === day ? colors.strong : colors.glow;
         return (
           <View
@@ -40,7 +40,8 @@ function MiniWeekBars({ profile, day }: HomeCardProps): ReactNode {
 
 export function ExerciseCard({ profile, day }: HomeCardProps): ReactNode {
   const { open } = useNavigator();
-  const entries = useDayEntries({ profileId: profile.id, day });
+  const weekEntries = useWeekEntries({ profileId: profile.id, day });
+  const entries = weekEntries.filter((entry) => entry.day === day);
   const card = {
     title: t('title'),
     icon: Dumbbell,
@@ -60,7 +61,7 @@ export function ExerciseCard({ profile, day }: HomeCardProps): ReactNode {
           steps.doneCount < steps.totalCount && t('stepProgress', steps),
         )}
       </Text>
-      <MiniWeekBars profile={profile} day={day} />
+      <MiniWeekBars entries={weekEntries} day={day} />
     </KindCard>
   );
 }

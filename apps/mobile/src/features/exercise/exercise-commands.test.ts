@@ -13,6 +13,7 @@ import { refreshBodyWeights } from './entries/body-weight';
 import { loadDailyExercise } from './entries/daily-totals';
 import { editEntry, logEntry } from './entries/entry-commands';
 import { loadBestSet, loadHistory } from './entries/history';
+import { getStartTimestamp } from './entries/start-time';
 import { finishWorkout, markAllDone, markStep } from './entries/workout-commands';
 import { changeRestDuration, REST_END_MS } from './rest/rest-commands';
 import { saveRoutine, startRoutine } from './routines/commands';
@@ -37,10 +38,18 @@ const seedWeight = (weightKg, date, ownerId = profileId) =>
     buildBodyRecord(ownerId, { weightKg, measuredAt: `${date}T07:00:00Z` }),
   );
 
-async function logRun() {
+async function logRun(startedAt = `${day}T09:00:00Z`) {
   const run = { def: getCatalogExercise('running'), sets: [], durationSec: 1800 };
-  return findEntry(await logEntry(phone, { ...run, profileId, startedAt: `${day}T09:00:00Z` }));
+  return findEntry((await logEntry(phone, { ...run, profileId, startedAt })).id);
 }
+
+test.each(['-05:00', '+09:00'])(
+  'an entry logged at UTC%s keeps its instant in any zone',
+  async (offset) => {
+    const startedAt = `${day}T18:00:00.000${offset}`;
+    expect(getStartTimestamp(await logRun(startedAt))).toBe(startedAt);
+  },
+);
 
 describe('body weight', () => {
   beforeEach(async () => {
@@ -178,6 +187,14 @@ describe('a workout under way', () => {
     await changeRestDuration(phone, 90);
     await tickSecondSet();
     expect(await phone.store.getPreference(REST_END_MS)).toBe(NOW_MS + 90_000);
+  });
+
+  test('a tick after midnight still starts a rest', async () => {
+    const nowMs = new Date('2026-05-03T00:05:00').getTime();
+    phone = { ...phone, clock: { now: () => nowMs } };
+    await changeRestDuration(phone, 90);
+    await tickSecondSet();
+    expect(await phone.store.getPreference(REST_END_MS)).toBe(nowMs + 90_000);
   });
 
   test('the SQL totals equal the totals of the decoded entries', async () => {

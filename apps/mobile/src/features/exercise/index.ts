@@ -8,7 +8,6 @@ import { EditEntryScreen, LogExerciseScreen } from './editor/entry-screens';
 import { ExerciseCard } from './exercise-card';
 import { AddExerciseScreen } from './picker/add-exercise-screen';
 import { ProgressScreen } from './progress/progress-screen';
-import { DraftCleaner } from './rope/draft-cleaner';
 import { JumpRopeScreen } from './rope/jump-rope-screen';
 import { UnsavedCountNotice } from './rope/unsaved-count-notice';
 import { RoutineScreen } from './routines/routine-screen';
@@ -16,6 +15,7 @@ import { exerciseTimelineSource } from './timeline-source';
 import { KCAL_METRIC, MINUTES_METRIC } from './trend-metrics';
 
 export { loadDailyExercise } from './entries/daily-totals';
+export { formatEnergy, splitActiveTime } from './format-exercise';
 
 declare module '../../navigation' {
   interface Routes {
@@ -51,5 +51,4 @@ export const exerciseFeature: Feature = {
   timelineSources: [exerciseTimelineSource],
   trendMetrics: [MINUTES_METRIC, KCAL_METRIC],
   settingsRows: [{ id: 'exerciseCredits', section: 'help', Component: CreditsRow }],
-  Background: DraftCleaner,
 };

@@ -1,40 +1,32 @@
-import type { EntityFields, EntityInput } from '@bht/domain/entities';
 import type { Habit, HabitCheck } from '@bht/domain/habits';
-import type { Services } from '../../data';
+import type { Services, StoreWriter } from '../../data';
+import { writeRecordEdit, type RecordChange, type RecordEdit } from '../../data/store/record-edits';
 
 interface HabitSnapshot {
   habits: Habit[];
   checks: HabitCheck[];
 }
 
-/** Returns the new id. */
-export function createHabit(
-  { store }: Services,
-  fields: Omit<EntityFields<'habit'>, 'paused'>,
-): Promise<string> {
-  return store.write((writer) => writer.create('habit', { ...fields, paused: false }));
+export function saveHabit({ store }: Services, edit: RecordEdit<'habit'>): Promise<RecordChange> {
+  return store.write((writer) => writeRecordEdit(writer, 'habit', edit));
 }
 
-export function updateHabit(
+export function setHabitPaused(
   { store }: Services,
-  { habitId, patch }: { habitId: string; patch: Partial<EntityInput<'habit'>> },
+  { habitId, paused }: { habitId: string; paused: boolean },
 ): Promise<void> {
-  return store.write((writer) => writer.update('habit', habitId, patch));
+  return store.write((writer) => writer.update('habit', habitId, { paused }));
 }
 
-/** Moves the habit together with its checks. */
-export function moveHabit(
-  { store }: Services,
-  { habitId, profileId }: { habitId: string; profileId: string },
-): Promise<void> {
-  return store.write(async (writer) => {
-    const checks = await writer.list('habitCheck', { lookupKey: habitId });
-    await writer.update('habit', habitId, { profileId });
+/** Gives the checks of habits that were just moved their new owner. */
+export async function moveHabitChecks(writer: StoreWriter, habitIds: string[]): Promise<void> {
+  for (const { id, profileId } of await writer.list('habit', { ids: habitIds })) {
+    const checks = await writer.list('habitCheck', { lookupKey: id });
     await writer.upsert(
       'habitCheck',
       checks.map((check) => ({ ...check, profileId })),
     );
-  });
+  }
 }
 
 /** Deletes the habit together with its checks. Returns the argument for `restoreHabit`. */

@@ -1,7 +1,7 @@
 import { HABIT_FORMED_COUNT } from '@bht/domain/habits';
 import type { ReactNode } from 'react';
 import { ProgressBar, Stat } from '../../ui';
-import type { HabitProgress } from './queries';
+import type { HabitProgress } from './load-habits';
 import { t } from './strings';
 
 /** The text after a count: "of 66", or "· formed" from 66 on. */

@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { useNavigator } from '../../navigation';
 import { HEIGHT, Icon, ListCard, ListRow, Row, Text, ToneContext, Touchable } from '../../ui';
 import type { HomeCardProps } from '../feature';
+import { buildChecklist } from './checks/checklist';
 import { HabitRow } from './checks/habit-row';
 import { formatCountSuffix } from './count-progress';
-import { filterChecklist, useHabitProgress } from './queries';
+import { useHabitProgress } from './queries';
 import { t } from './strings';
 
 export function HabitsCard({ profile, day }: HomeCardProps): ReactNode {
@@ -27,9 +28,7 @@ export function HabitsCard({ profile, day }: HomeCardProps): ReactNode {
     );
   }
 
-  const checklist = filterChecklist(progressList, day);
-  const dueCount = checklist.length;
-  const doneCount = checklist.filter(({ doneDays }) => doneDays.includes(day)).length;
+  const { items, dueCount, doneCount } = buildChecklist(progressList, day);
   return (
     <ToneContext value="habit">
       <ListCard role="group" aria-label={t('title')}>
@@ -45,7 +44,7 @@ export function HabitsCard({ profile, day }: HomeCardProps): ReactNode {
             <Icon icon={ChevronRight} size={16} color="muted" />
           </Row>
         </Touchable>
-        {checklist.map((progress) => (
+        {items.map((progress) => (
           <HabitRow
             key={progress.habit.id}
             progress={progress}

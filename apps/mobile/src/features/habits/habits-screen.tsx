@@ -1,8 +1,8 @@
-import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../navigation';
-import { EmptyState, IconButton, Screen, TabHeader } from '../../ui';
+import { IconButton, Screen, TabHeader } from '../../ui';
+import { PetEmptyState } from '../diary';
 import { ProfilePill, useSelection } from '../profiles';
 import { HabitList } from './list/habit-list';
 import { t } from './strings';
@@ -27,11 +27,7 @@ export function HabitsScreen(): ReactNode {
   );
   return (
     <Screen tone="habit" header={<TabHeader title={t('title')} actions={actions} />}>
-      {isPet ? (
-        <EmptyState icon={PawPrint} title={t('petTitle')} message={t('petMessage')} />
-      ) : (
-        <HabitList />
-      )}
+      {isPet ? <PetEmptyState /> : <HabitList />}
     </Screen>
   );
 }

@@ -2,9 +2,10 @@ import { describe, expect, test, vi } from 'vitest';
 import { buildProfile } from '../../../../../test/support/entities';
 import { buildHabit } from '../../../../../test/support/habit-entities';
 import { createTestPhone } from '../../../../../test/support/test-phone';
+import { moveRecords } from '../records/commands';
 import { checkHabits, undoChecks } from './checks/commands';
-import { deleteHabit, moveHabit, restoreHabit } from './commands';
-import { loadHabitCount, loadHabitsDone } from './load-habits';
+import { deleteHabit, moveHabitChecks, restoreHabit } from './commands';
+import { loadHabitProgress, loadHabitsDone } from './load-habits';
 import { saveReminderSettings } from './reminders/reminder-settings';
 import { HAS_SCHEDULING_FAILED, scheduleReminders } from './reminders/schedule-reminders';
 
@@ -30,7 +31,9 @@ async function createHabitPhone(overrides) {
     },
     checkHabit: (day) => checkHabits(phone, { habitIds: [habitId], day }),
     undoCheck: () => undoChecks(phone, { habitIds: [habitId], day: TODAY, checkedOn: TODAY }),
-    loadCount: async () => loadHabitCount(phone.store, await phone.store.find('habit', habitId)),
+    loadCount: async () =>
+      (await loadHabitProgress(phone.store, { ids: [habitId] }, { from: TODAY, to: TODAY }))[0]
+        .count,
   };
 }
 
@@ -101,7 +104,12 @@ describe('checks', () => {
     const samId = await phone.store.write((writer) =>
       writer.create('profile', buildProfile({ name: 'Sam' })),
     );
-    await moveHabit(phone, { habitId: phone.habitId, profileId: samId });
+    await moveRecords(phone, {
+      kind: 'habit',
+      recordIds: [phone.habitId],
+      profileId: samId,
+      onMoved: moveHabitChecks,
+    });
     await phone.store.write((writer) => writer.delete('profile', [phone.profileId]));
     expect(await loadHabitsDone(phone.store, samId, { from: TODAY, to: TODAY })).toMatchObject([
       { day: TODAY, habits: [{ id: phone.habitId }] },

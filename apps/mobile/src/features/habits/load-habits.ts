@@ -1,16 +1,23 @@
 import { computeHabitCount, type Habit } from '@bht/domain/habits';
+import { decodeEntity, type RecordData } from '@bht/domain/sync';
 import type { Day, DayRange } from '@bht/domain/time';
-import { groupBy } from 'es-toolkit/array';
-import { sql, type NotNull } from 'kysely';
-import type { StoreReader } from '../../data';
+import { groupBy, sortBy } from 'es-toolkit/array';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import type { RecordFilter, StoreReader } from '../../data';
+import type { Tables } from '../../data/database/schema';
 
 // Must match the predicate of the partial index `records_done`.
-const IS_DONE = sql<boolean>`data ->> '$.done'`;
+const DONE_CHECKS = sql`records as checks
+  where checks.kind = 'habitCheck' and checks.lookup_key = records.id and checks.data ->> '$.done'`;
 
-export interface DoneCheck {
-  id: string;
-  habitId: string;
-  day: Day;
+export interface HabitDays {
+  habit: Habit;
+  /** Within the queried range, in ascending order. */
+  doneDays: Day[];
+}
+
+export interface HabitProgress extends HabitDays {
+  count: number;
 }
 
 export interface HabitsDone {
@@ -18,34 +25,55 @@ export interface HabitsDone {
   habits: Habit[];
 }
 
-/** In ascending order of day. */
-export function loadDoneChecks(
-  store: StoreReader,
-  habitIds: string[],
-  range: DayRange,
-): Promise<DoneCheck[]> {
-  return store.db
-    .selectFrom('records')
-    .where('kind', '=', 'habitCheck')
-    .where('lookup_key', 'in', habitIds)
-    .where('day', '>=', range.from)
-    .where('day', '<=', range.to)
-    .where(IS_DONE)
-    .select(['id', 'lookup_key as habitId', 'day'])
-    .$narrowType<{ habitId: NotNull; day: NotNull }>()
-    .orderBy('day')
-    .execute();
+interface HabitRow {
+  id: string;
+  data: string;
+  doneDays: string;
 }
 
-export async function loadHabitCount(store: StoreReader, habit: Habit): Promise<number> {
-  const { checkCount } = await store.db
-    .selectFrom('records')
-    .where('kind', '=', 'habitCheck')
-    .where('lookup_key', '=', habit.id)
-    .where(IS_DONE)
-    .select(({ fn }) => fn.countAll<number>().as('checkCount'))
-    .executeTakeFirstOrThrow();
-  return computeHabitCount(habit, checkCount);
+function selectHabitRows(
+  store: StoreReader,
+  filter: RecordFilter,
+  { from, to }: DayRange,
+): SelectQueryBuilder<Tables, 'records', HabitRow> {
+  const doneDays = sql<string>`(select json_group_array(checks.day order by checks.day)
+    from ${DONE_CHECKS} and checks.day between ${from} and ${to})`;
+  return store
+    .selectRows('habit', filter)
+    .select(['id', 'data', doneDays.as('doneDays')])
+    .$narrowType<{ data: NotNull }>()
+    .orderBy('id');
+}
+
+function parseHabitRow({ id, data, doneDays }: HabitRow): HabitDays {
+  return {
+    habit: decodeEntity('habit', id, JSON.parse(data) as RecordData),
+    doneDays: JSON.parse(doneDays) as Day[],
+  };
+}
+
+/** The habits that match `filter`, in order of creation. */
+export async function loadHabitDays(
+  store: StoreReader,
+  filter: RecordFilter,
+  range: DayRange,
+): Promise<HabitDays[]> {
+  return (await selectHabitRows(store, filter, range).execute()).map(parseHabitRow);
+}
+
+/** `loadHabitDays` with each habit's count, in the same statement. */
+export async function loadHabitProgress(
+  store: StoreReader,
+  filter: RecordFilter,
+  range: DayRange,
+): Promise<HabitProgress[]> {
+  const rows = await selectHabitRows(store, filter, range)
+    .select(sql<number>`(select count(*) from ${DONE_CHECKS})`.as('checkCount'))
+    .execute();
+  return rows.map((row) => {
+    const { habit, doneDays } = parseHabitRow(row);
+    return { habit, doneDays, count: computeHabitCount(habit, row.checkCount) };
+  });
 }
 
 /** In ascending order. A day on which no habit was done is left out. */
@@ -54,14 +82,10 @@ export async function loadHabitsDone(
   profileId: string,
   range: DayRange,
 ): Promise<HabitsDone[]> {
-  const habits = await store.list('habit', { profileId });
-  const checks = await loadDoneChecks(
-    store,
-    habits.map(({ id }) => id),
-    range,
+  const checks = (await loadHabitDays(store, { profileId }, range)).flatMap(({ habit, doneDays }) =>
+    doneDays.map((day) => ({ day, habit })),
   );
-  return Object.entries(groupBy(checks, ({ day }): string => day)).map(([day, dayChecks]) => ({
-    day: day as Day,
-    habits: habits.filter(({ id }) => dayChecks.some(({ habitId }) => habitId === id)),
-  }));
+  return Object.entries(groupBy(sortBy(checks, ['day']), ({ day }): string => day)).map(
+    ([day, dayChecks]) => ({ day: day as Day, habits: dayChecks.map(({ habit }) => habit) }),
+  );
 }

@@ -1,9 +1,7 @@
 import type { Day } from '@bht/domain/time';
 import type { NoParams } from '../../navigation';
 import type { Feature } from '../feature';
-import { DraftCleaner } from './entry/draft-cleaner';
-import { EditMoodScreen } from './entry/edit-mood-screen';
-import { NewMoodScreen } from './entry/new-mood-screen';
+import { EditMoodScreen, NewMoodScreen } from './entry/mood-screens';
 import { MoodCard } from './mood-card';
 import { MoodScreen } from './mood-screen';
 import { moodTimelineSource } from './timeline-source';
@@ -26,5 +24,4 @@ export const moodFeature: Feature = {
   homeCards: [{ id: 'mood', section: 'grid', appliesToPets: false, Component: MoodCard }],
   timelineSources: [moodTimelineSource],
   trendMetrics: [MOOD_SCORE_METRIC],
-  Background: DraftCleaner,
 };

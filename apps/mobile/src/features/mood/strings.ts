@@ -2,9 +2,7 @@ import { createTranslator } from '../../ui/translator';
 
 export const t = createTranslator({
   title: 'Mood',
-  prompt: 'How does today feel? Pick a face or two.',
-  petTitle: 'Mood is for people',
-  petMessage: 'Switch to a person to see or add their moods.',
+  prompt: 'How did the day feel? Pick a face or two.',
   addMood: 'Add mood',
 
   question: 'How do you feel?',
@@ -26,10 +24,7 @@ export const t = createTranslator({
   when: 'When',
   save: 'Save mood',
   saved: 'Mood saved',
-  draftRestored: 'Your unsaved draft is back.',
-  discardDraft: 'Discard',
 
-  view: 'View',
   'view.graph': 'Graph',
   'view.calendar': 'Calendar',
   'view.memos': 'Memos',

@@ -1,6 +1,7 @@
 import type { Profile } from '@bht/domain/profiles';
 import { useCommand } from '../../data';
 import { showToast } from '../../ui';
+import type { TimelineSource } from '../feature';
 import { moveRecords, type RecordSelection } from './commands';
 import { t } from './strings';
 import { useTimelineSource } from './timeline-sources';
@@ -11,6 +12,8 @@ export interface RecordActionTarget extends RecordSelection {
   profileId: string;
   /** Names the records in the menu and the toast, such as "Lunch". */
   title: string;
+  /** For a kind without a timeline source, which would provide it. */
+  onMoved?: TimelineSource['onMoved'];
   /** Called after a move or a delete. */
   onDone?: () => void;
 }
@@ -26,8 +29,10 @@ export function useRecordActions({
   profileId,
   title,
   onDone,
+  ...target
 }: RecordActionTarget): RecordActions {
-  const onMoved = useTimelineSource(kind)?.onMoved;
+  const source = useTimelineSource(kind);
+  const onMoved = target.onMoved ?? source?.onMoved;
   const deleteWithUndo = useDeleteWithUndo(onDone);
   const undoMove = useCommand(moveRecords);
   const move = useCommand(

@@ -11,6 +11,7 @@ export const t = createTranslator({
   recordCount_one: '{{count}} record',
   recordCount_other: '{{count, number}} records',
   noRecords: 'No records',
+  waitForEnd: 'Your records are being updated. You can go on in a moment.',
   cancel: 'Cancel',
 
   share: 'Share',
@@ -32,8 +33,6 @@ export const t = createTranslator({
   hip: 'hip {{length}}',
   mealCount_one: '{{count}} meal',
   mealCount_other: '{{count}} meals',
-  carbs: '{{grams}} g carbs',
-  minutes: 'min',
   done: 'done',
   andMore: '{{names}} and {{count}} more',
 
@@ -145,10 +144,3 @@ export const t = createTranslator({
   undoing: 'Undoing the import…',
   importUndone: 'Import undone',
 });
-
-/** Joins the first `maxCount` of `names`, and counts the rest. */
-export function listNames(names: string[], maxCount: number): string {
-  const shown = names.slice(0, maxCount).join(', ');
-  const count = names.length - maxCount;
-  return count > 0 ? t('andMore', { names: shown, count }) : shown;
-}

@@ -8,18 +8,12 @@ import { t } from '../strings';
 import { CalendarSheet } from './calendar-sheet';
 
 interface ViewBarProps<View> extends Omit<ChoiceProps<View>, 'label'> {
-  day: Day;
-  today: Day;
-  onSelectDay: (day: Day) => void;
+  /** Adds a calendar button. */
+  dayPicker?: { value: Day; today: Day; onSelect: (day: Day) => void };
 }
 
-/** Switches between the views of a log, with a calendar button beside it. */
-export function ViewBar<View>({
-  day,
-  today,
-  onSelectDay,
-  ...views
-}: ViewBarProps<View>): ReactNode {
+/** Switches between the views of a screen. */
+export function ViewBar<View>({ dayPicker, ...views }: ViewBarProps<View>): ReactNode {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   return (
     <>
@@ -27,15 +21,16 @@ export function ViewBar<View>({
         <Column grow>
           <Segmented {...views} label={t('view')} />
         </Column>
-        <IconButton icon={Calendar} label={t('pickDay')} onPress={() => setIsCalendarOpen(true)} />
+        {dayPicker && (
+          <IconButton
+            icon={Calendar}
+            label={t('pickDay')}
+            onPress={() => setIsCalendarOpen(true)}
+          />
+        )}
       </Row>
-      {isCalendarOpen && (
-        <CalendarSheet
-          value={day}
-          today={today}
-          onSelect={onSelectDay}
-          onClose={() => setIsCalendarOpen(false)}
-        />
+      {dayPicker && isCalendarOpen && (
+        <CalendarSheet {...dayPicker} onClose={() => setIsCalendarOpen(false)} />
       )}
     </>
   );

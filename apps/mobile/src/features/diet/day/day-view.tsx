@@ -1,20 +1,19 @@
 import { canHaveDietTarget, MEAL_SLOTS } from '@bht/domain/diet';
-import type { Profile } from '@bht/domain/profiles';
-import type { Day } from '@bht/domain/time';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui';
-import { useDayMeals, usePreviousDayItems, useRecentMeals } from '../meals/queries';
+import type { HomeCardProps } from '../../feature';
+import { useDayMeals, usePreviousDayMeals, useRecentMeals } from '../meals/queries';
 import { t } from '../strings';
 import { useTargetKcal } from '../target/queries';
 import { TargetSheet } from '../target/target-sheet';
 import { DaySummary } from './day-summary';
 import { SlotCard } from './slot-card';
 
-export function DayView({ profile, day }: { profile: Profile; day: Day }): ReactNode {
+export function DayView({ profile, day }: HomeCardProps): ReactNode {
   const meals = useDayMeals(profile.id, day);
   const recentMeals = useRecentMeals(profile.id, day);
-  const previousDayItems = usePreviousDayItems(profile.id, day);
+  const previousDayMeals = usePreviousDayMeals(profile.id, day);
   const targetKcal = useTargetKcal(profile, day);
   const [isEditingTarget, setIsEditingTarget] = useState(false);
 
@@ -29,7 +28,9 @@ export function DayView({ profile, day }: { profile: Profile; day: Day }): React
           slot={slot}
           meals={meals.filter((meal) => meal.slot === slot)}
           recentMeals={recentMeals}
-          previousDayItems={previousDayItems[slot] ?? []}
+          previousDayItems={previousDayMeals.flatMap((meal) =>
+            meal.slot === slot ? meal.items : [],
+          )}
         />
       ))}
       {canHaveDietTarget(profile, day) && (

@@ -3,7 +3,8 @@ import type { Day } from '@bht/domain/time';
 import { useState, type ReactNode } from 'react';
 import { useCommand, useServices } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import { Sheet } from '../../../ui';
+import { Sheet, Text } from '../../../ui';
+import { useDaySubtitle } from '../../diary';
 import { PhotoField } from '../../photos';
 import { logPhoto } from '../meals/log-commands';
 import { useRecentMeals } from '../meals/queries';
@@ -37,18 +38,17 @@ function PhotoMealForm({ profileId, day, onClose }: PhotoMealSheetProps): ReactN
     <>
       <SlotField value={slot} onChange={setSlot} />
       <PhotoField label={t('photo')} value={[]} onChange={savePhoto} />
+      <Text variant="caption" color="muted">
+        {t('addPhotoMealHint')}
+      </Text>
     </>
   );
 }
 
 export function PhotoMealSheet(props: PhotoMealSheetProps): ReactNode {
+  const subtitle = useDaySubtitle(props.profileId, props.day);
   return (
-    <Sheet
-      title={t('addPhotoMeal')}
-      subtitle={t('addPhotoMealHint')}
-      tone="diet"
-      onClose={props.onClose}
-    >
+    <Sheet title={t('addPhotoMeal')} subtitle={subtitle} tone="diet" onClose={props.onClose}>
       <PhotoMealForm {...props} />
     </Sheet>
   );

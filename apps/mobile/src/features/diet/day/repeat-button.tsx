@@ -2,7 +2,7 @@ import { sumItems, type MealItem } from '@bht/domain/diet';
 import Repeat from 'lucide-react-native/icons/repeat-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, RADIUS, Text, Touchable, useTheme } from '../../../ui';
+import { Column, Icon, RADIUS, Text, Touchable, useHasLargeText, useTheme } from '../../../ui';
 import { formatItemNames, formatKcal } from '../format-diet';
 
 interface RepeatButtonProps {
@@ -13,9 +13,15 @@ interface RepeatButtonProps {
 
 export function RepeatButton({ label, items, onPress }: RepeatButtonProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const kcal = (
+    <Text variant="label" color="strong">
+      {formatKcal(sumItems(items).kcal)}
+    </Text>
+  );
   return (
     <Touchable style={[styles.button, { backgroundColor: colors.tint }]} onPress={onPress}>
-      <Icon icon={Repeat} color="strong" />
+      {!hasLargeText && <Icon icon={Repeat} color="strong" />}
       <Column grow>
         <Text variant="label" color="strong">
           {label}
@@ -23,10 +29,9 @@ export function RepeatButton({ label, items, onPress }: RepeatButtonProps): Reac
         <Text variant="caption" color="strong" numberOfLines={1}>
           {formatItemNames(items)}
         </Text>
+        {hasLargeText && kcal}
       </Column>
-      <Text variant="label" color="strong">
-        {formatKcal(sumItems(items).kcal)}
-      </Text>
+      {!hasLargeText && kcal}
     </Touchable>
   );
 }

@@ -1,24 +1,28 @@
 import { getBarcodeFoodId, type Food, type FoodFacts } from '@bht/domain/diet';
 import type { Services } from '../../../data';
+import { writeRecordEdit, type RecordEdit } from '../../../data/store/record-edits';
 import { LocalFoodLookup } from '../lookup/local-food-lookup';
 
-interface FoodDraft {
-  /** Set when editing. */
-  id?: string;
-  facts: FoodFacts;
-  source: Food['source'];
-}
-
-export function saveFood({ store, generateId }: Services, draft: FoodDraft): Promise<Food> {
-  const { facts, source } = draft;
-  const id = draft.id ?? (facts.barcode ? getBarcodeFoodId(facts.barcode) : generateId());
+/** A product with a barcode has a derived id, so saving it on two phones gives one food. */
+export function createFood(
+  { store, generateId }: Services,
+  { facts, source }: { facts: FoodFacts; source: Food['source'] },
+): Promise<Food> {
+  const id = facts.barcode ? getBarcodeFoodId(facts.barcode) : generateId();
   return store.write(async (writer) => {
     const stored = await writer.find('food', id);
     // A search by name can find a product that is already saved, perhaps with corrections.
-    if (stored && source === 'openFoodFacts' && draft.id === undefined) return stored;
+    if (stored && source === 'openFoodFacts') return stored;
     const food = { ...facts, id, source, favorite: stored?.favorite ?? false };
     await writer.upsert('food', [food]);
     return food;
+  });
+}
+
+export function editFood({ store }: Services, edit: RecordEdit<'food'>): Promise<Food> {
+  return store.write(async (writer) => {
+    await writeRecordEdit(writer, 'food', edit);
+    return (await writer.find('food', edit.original.id)) ?? edit.original;
   });
 }
 

@@ -12,9 +12,9 @@ import { useForm } from 'react-hook-form';
 import { useCommand } from '../../../data';
 import type { OnlineProduct } from '../../../ports/food-lookup';
 import { Button, Notice, Sheet, TextField, useFormField, useSheetDiscardGuard } from '../../../ui';
-import { useDeleteWithUndo } from '../../records';
+import { DeleteButton } from '../../diary';
 import { t } from '../strings';
-import { saveFood } from './commands';
+import { createFood, editFood } from './commands';
 import { NutrientFields } from './nutrient-fields';
 import { OnlineLookup } from './online-lookup';
 
@@ -43,22 +43,18 @@ export function FoodFormSheet({
   });
   const name = useFormField(control, 'name', t('nameError', FOOD_NAME_LENGTH));
   const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
-  const save = useCommand(saveFood, { onSuccess: onSaved });
-  const deleteFood = useDeleteWithUndo(() => editedFood && onDeleted(editedFood.id));
-
-  const submitForm = (): void =>
-    void handleSubmit((facts) =>
-      save.run({
-        id: editedFood?.id,
-        facts: { ...facts, barcode },
-        source: editedFood?.source ?? 'manual',
-      }),
-    )();
+  const create = useCommand(createFood, { onSuccess: onSaved });
+  const edit = useCommand(editFood, { onSuccess: onSaved });
+  const submitForm = handleSubmit((facts) =>
+    editedFood
+      ? edit.run({ original: editedFood, edited: facts })
+      : create.run({ facts: { ...facts, barcode }, source: 'manual' }),
+  );
 
   function acceptProduct(product: OnlineProduct): void {
     const facts = manualFoodSchema.safeParse(toManualFoodEntry(product)).data;
     if (facts) {
-      save.run({ facts: { ...facts, barcode: product.barcode }, source: 'openFoodFacts' });
+      create.run({ facts: { ...facts, barcode: product.barcode }, source: 'openFoodFacts' });
     } else {
       setIncompleteProduct(product);
       reset(applyFoodFacts(getValues(), product), { keepDefaultValues: true });
@@ -74,16 +70,14 @@ export function FoodFormSheet({
       footer={
         <>
           {editedFood && (
-            <Button
-              variant="tint"
-              tone="danger"
-              label={t('delete')}
-              onPress={() =>
-                deleteFood({ kind: 'food', recordIds: [editedFood.id], title: editedFood.name })
-              }
+            <DeleteButton
+              kind="food"
+              recordId={editedFood.id}
+              title={editedFood.name}
+              onDeleted={() => onDeleted(editedFood.id)}
             />
           )}
-          <Button grow label={t('saveFood')} onPress={submitForm} />
+          <Button grow label={t('saveFood')} onPress={() => void submitForm()} />
         </>
       }
     >

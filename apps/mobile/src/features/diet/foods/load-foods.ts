@@ -22,11 +22,17 @@ export function listFoodIds(items: MealItem[]): string[] {
   return items.flatMap(({ foodId }) => foodId ?? []);
 }
 
-/** Gives items that are about to be logged again the current name and nutrients of their foods. */
-export async function refreshItems(store: StoreReader, items: MealItem[]): Promise<MealItem[]> {
-  const foods = await store.list('food', { ids: listFoodIds(items) });
-  return items.map((item) => {
+/** Gives `meals` that are about to be logged again the current name and nutrients of their foods. */
+export async function refreshMealFoods<Listed extends { items: MealItem[] }>(
+  store: StoreReader,
+  meals: Listed[],
+): Promise<Listed[]> {
+  const foods = await store.list('food', { ids: listFoodIds(meals.flatMap(({ items }) => items)) });
+
+  function refreshItem(item: MealItem): MealItem {
     const food = foods.find(({ id }) => id === item.foodId);
     return food && item.grams !== undefined ? { ...item, ...copyFoodFields(food) } : item;
-  });
+  }
+
+  return meals.map((meal) => ({ ...meal, items: meal.items.map(refreshItem) }));
 }

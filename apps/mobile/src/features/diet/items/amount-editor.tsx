@@ -68,14 +68,14 @@ export function AmountEditor({
             icon={Minus}
             size={36}
             label={t('smallerAmount')}
-            onPress={() => onChange(stepAmount({ ...amount, serving }, -1))}
+            onPress={() => onChange(stepAmount({ ...amount, serving }, -1, unit))}
           />
           <Column grow>{countField ?? weightField}</Column>
           <IconButton
             icon={Plus}
             size={36}
             label={t('largerAmount')}
-            onPress={() => onChange(stepAmount({ ...amount, serving }, 1))}
+            onPress={() => onChange(stepAmount({ ...amount, serving }, 1, unit))}
           />
         </Row>
         {countField && <Column style={styles.weight}>{weightField}</Column>}

@@ -1,4 +1,5 @@
 import { getItemTotals, listServings, type MealItem } from '@bht/domain/diet';
+import { pickChangedValues } from '@bht/domain/edits';
 import { useState, type ReactNode } from 'react';
 import { joinCaption, ListCard, ListRow } from '../../../ui';
 import { useItemFoods } from '../foods/queries';
@@ -10,7 +11,7 @@ import { useFoodUnit } from './use-food-unit';
 
 interface ItemListProps {
   items: MealItem[];
-  onChange: (item: MealItem) => void;
+  onChange: (itemId: string, patch: Partial<MealItem>) => void;
   onRemove: (item: MealItem) => void;
 }
 
@@ -47,7 +48,7 @@ export function ItemList({ items, onChange, onRemove }: ItemListProps): ReactNod
         <ItemSheet
           item={editedItem}
           servings={editedFood ? listServings(editedFood) : []}
-          onSave={onChange}
+          onSave={(item) => onChange(item.id, pickChangedValues(editedItem, item))}
           onRemove={onRemove}
           onClose={() => setEditedItem(undefined)}
         />

@@ -6,10 +6,10 @@ import type { Services, StoreWriter } from '../../../data';
 export type MealPatch = Partial<Pick<Meal, 'slot' | 'eatenAt' | 'items' | 'photoPath' | 'satiety'>>;
 
 /** Null if the meal no longer exists. */
-export type MealEditResult = { previous: Meal; isDeleted: boolean } | null;
+export type MealEditResult = { previous: Meal; isEmpty: boolean } | null;
 
-/** Deletes the meal if the patch leaves it with neither items nor a photo. */
-export async function writeMealPatch(
+/** An emptied meal is hidden and not deleted: a delete would outrank food that another phone adds. */
+async function writeMealPatch(
   writer: StoreWriter,
   mealId: string,
   getPatch: (meal: Meal) => MealPatch,
@@ -17,9 +17,8 @@ export async function writeMealPatch(
   const previous = await writer.find('meal', mealId);
   if (!previous) return null;
   const patch = getPatch(previous);
-  const isDeleted = !hasMealContent({ ...previous, ...patch });
-  await (isDeleted ? writer.delete('meal', [mealId]) : writer.update('meal', mealId, patch));
-  return { previous, isDeleted };
+  await writer.update('meal', mealId, patch);
+  return { previous, isEmpty: !hasMealContent({ ...previous, ...patch }) };
 }
 
 export function updateMeal(
@@ -29,25 +28,20 @@ export function updateMeal(
   return store.write((writer) => writeMealPatch(writer, mealId, () => patch));
 }
 
-interface ItemEdit {
-  mealId: string;
-  item: MealItem;
-}
-
 export function updateItem(
   { store }: Services,
-  { mealId, item }: ItemEdit,
+  { mealId, itemId, patch }: { mealId: string; itemId: string; patch: Partial<MealItem> },
 ): Promise<MealEditResult> {
   return store.write((writer) =>
     writeMealPatch(writer, mealId, ({ items }) => ({
-      items: items.map((stored) => (stored.id === item.id ? item : stored)),
+      items: items.map((item) => (item.id === itemId ? { ...item, ...patch } : item)),
     })),
   );
 }
 
 export function removeItem(
   { store }: Services,
-  { mealId, item }: ItemEdit,
+  { mealId, item }: { mealId: string; item: MealItem },
 ): Promise<MealEditResult> {
   return store.write((writer) =>
     writeMealPatch(writer, mealId, ({ items }) => ({

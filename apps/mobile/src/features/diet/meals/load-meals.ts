@@ -5,7 +5,7 @@ import type { RecordQuery, StoreReader } from '../../../data';
 // About a month of meals.
 const RECENT_MEAL_COUNT = 120;
 
-/** Leaves out a meal that edits on two phones emptied between them. */
+/** Leaves out a meal whose foods and photo have all been removed. */
 export async function loadMeals(store: StoreReader, query: RecordQuery): Promise<Meal[]> {
   return (await store.list('meal', query)).filter(hasMealContent);
 }

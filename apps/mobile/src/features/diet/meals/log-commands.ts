@@ -1,8 +1,16 @@
-import { findMealAt, scaleItem, type Meal, type MealItem, type MealTime } from '@bht/domain/diet';
+import {
+  findMealAt,
+  hasMealContent,
+  MAX_MEAL_ITEM_COUNT,
+  scaleItem,
+  type Meal,
+  type MealItem,
+  type MealTime,
+} from '@bht/domain/diet';
 import { getDay } from '@bht/domain/time';
 import { partition } from 'es-toolkit/array';
 import type { Services, Store, StoreWriter } from '../../../data';
-import { writeMealPatch } from './edit-commands';
+import { loadMeals } from './load-meals';
 
 export interface Portion {
   profileId: string;
@@ -29,7 +37,7 @@ async function findExistingMeal(
   time: MealTime,
 ): Promise<Meal | undefined> {
   const day = getDay(time.eatenAt);
-  return findMealAt(await writer.list('meal', { profileId, from: day, to: day }), time);
+  return findMealAt(await loadMeals(writer, { profileId, from: day, to: day }), time);
 }
 
 async function addPortion(
@@ -41,11 +49,12 @@ async function addPortion(
   const items = entry.items.map((item) => scaleItem(item, factor));
   const itemIds = items.map(({ id }) => id);
   const meal = await findExistingMeal(writer, profileId, entry.time);
-  if (!meal) {
+  const [replacedItems, keptItems] = partition(meal?.items ?? [], ({ id }) => itemIds.includes(id));
+  if (!meal || keptItems.length + items.length > MAX_MEAL_ITEM_COUNT) {
     const mealId = await writer.create('meal', { profileId, slot, eatenAt, items });
     return { mealId, itemIds, replacedItems: [] };
   }
-  const [replacedItems, keptItems] = partition(meal.items, ({ id }) => itemIds.includes(id));
+
   await writer.update('meal', meal.id, { items: [...keptItems, ...items] });
   return { mealId: meal.id, itemIds, replacedItems };
 }
@@ -75,9 +84,11 @@ export function shareMeal(
 export function undoAdditions({ store }: Services, additions: Addition[]): Promise<void> {
   return store.write(async (writer) => {
     for (const { mealId, itemIds, replacedItems } of additions) {
-      await writeMealPatch(writer, mealId, ({ items }) => ({
-        items: [...items.filter(({ id }) => !itemIds.includes(id)), ...replacedItems],
-      }));
+      const meal = await writer.find('meal', mealId);
+      if (!meal) continue;
+      const items = [...meal.items.filter(({ id }) => !itemIds.includes(id)), ...replacedItems];
+      if (hasMealContent({ ...meal, items })) await writer.update('meal', mealId, { items });
+      else await writer.delete('meal', [mealId]);
     }
   });
 }

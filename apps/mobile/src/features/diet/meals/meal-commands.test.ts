@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { sumItems } from '@bht/domain/diet';
+import { MAX_MEAL_ITEM_COUNT, sumItems } from '@bht/domain/diet';
 import { beforeEach, expect, test } from 'vitest';
 import { buildFood, buildItem, buildQuickItem } from '../../../../../../test/support/diet-entities';
 import { createTestPhone } from '../../../../../../test/support/test-phone';
-import { saveFood } from '../foods/commands';
-import { refreshItems } from '../foods/load-foods';
+import { createFood, editFood } from '../foods/commands';
+import { refreshMealFoods } from '../foods/load-foods';
 import { loadDailyTotals } from './daily-totals';
 import { removeItem, restoreMealContent, updateItem, updateMeal } from './edit-commands';
+import { loadMeals } from './load-meals';
 import { logItems, logPhoto, shareMeal, undoAdditions } from './log-commands';
 
 const [MAYA_ID, SAM_ID] = [randomUUID(), randomUUID()];
@@ -26,7 +27,7 @@ const logGrams = (amounts, time) =>
     amounts.map((grams) => buildItem(FOOD, grams)),
     time,
   );
-const listMeals = (profileId = MAYA_ID) => phone.store.list('meal', { profileId });
+const listMeals = (profileId = MAYA_ID) => loadMeals(phone.store, { profileId });
 const listGrams = async (profileId) =>
   (await listMeals(profileId)).map(({ items }) => items.map(({ grams }) => grams));
 
@@ -43,11 +44,11 @@ test('a slot holds several timed meals', async () => {
 });
 
 test('editing a food changes new meals and not logged ones', async () => {
-  const food = await saveFood(phone, { facts: FOOD, source: 'manual' });
+  const food = await createFood(phone, { facts: FOOD, source: 'manual' });
   await logForMaya([buildItem(food, 150)]);
-  await saveFood(phone, { id: food.id, facts: { ...FOOD, kcalPer100g: 300 }, source: 'manual' });
-  const [{ items }] = await listMeals();
-  await logForMaya(await refreshItems(phone.store, items), {
+  await editFood(phone, { original: food, edited: { kcalPer100g: 300 } });
+  const [{ items }] = await refreshMealFoods(phone.store, await listMeals());
+  await logForMaya(items, {
     ...LUNCH,
     eatenAt: '2026-05-03T12:30:00Z',
   });
@@ -60,7 +61,7 @@ test('editing a food changes new meals and not logged ones', async () => {
 test('adding three foods, editing one and removing all leaves an empty day', async () => {
   await logGrams([100, 33.3, 70]);
   const [{ id: mealId, items }] = await listMeals();
-  await updateItem(phone, { mealId, item: { ...items[1], grams: 80 } });
+  await updateItem(phone, { mealId, itemId: items[1].id, patch: { grams: 80 } });
   for (const item of items) await removeItem(phone, { mealId, item });
   expect(await listMeals()).toEqual([]);
   expect(await loadDailyTotals(phone.store, MAYA_ID, MAY)).toEqual([]);
@@ -119,4 +120,17 @@ test('sharing a meal again replaces the portion', async () => {
   for (const factor of [0.5, 1.5])
     await shareMeal(phone, { meal, portions: [{ profileId: SAM_ID, factor }] });
   expect(await listGrams(SAM_ID)).toEqual([[300]]);
+});
+
+test('food that does not fit in a full meal starts another', async () => {
+  await logGrams(Array(MAX_MEAL_ITEM_COUNT).fill(10));
+  await logGrams([50]);
+  expect((await listGrams())[1]).toEqual([50]);
+});
+
+test('food logged after a meal was emptied does not inherit its rating', async () => {
+  const [{ mealId }] = await logGrams([100]);
+  await updateMeal(phone, { mealId, patch: { satiety: 5, items: [] } });
+  await logGrams([50]);
+  expect((await listMeals()).map(({ satiety }) => satiety)).toEqual([undefined]);
 });

@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import { Card, ListCard, ListRow } from '../../../ui';
+import { useOtherPeople } from '../../diary';
 import { Photo, PhotoField } from '../../photos';
 import { ItemList } from '../items/item-list';
 import { MacroRow } from '../items/macro-row';
@@ -12,7 +13,7 @@ import { KcalStat } from '../kcal-stat';
 import { t } from '../strings';
 import { MealTimeSheet } from './meal-time-sheet';
 import { SatietyCard } from './satiety';
-import { ShareSheet, useOtherPeople } from './share-sheet';
+import { ShareSheet } from './share-sheet';
 import { useMealActions } from './use-meal-actions';
 
 export function MealDetails({ meal }: { meal: Meal }): ReactNode {

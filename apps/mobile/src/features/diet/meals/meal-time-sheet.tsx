@@ -1,8 +1,9 @@
 import type { MealSlot, MealTime } from '@bht/domain/diet';
+import { pickChangedValues } from '@bht/domain/edits';
 import type { Timestamp } from '@bht/domain/time';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../data';
-import { Button, Sheet, TimestampField } from '../../../ui';
+import { Button, Sheet, TimestampField, useSheetDiscardGuard } from '../../../ui';
 import { t } from '../strings';
 import { SlotField } from './slot-field';
 
@@ -10,7 +11,8 @@ interface MealTimeSheetProps {
   value: MealTime;
   /** If set, the time follows the slot until the user edits it. */
   suggestTime?: (slot: MealSlot) => Timestamp;
-  onChange: (value: MealTime) => void;
+  /** Receives only what the user changed. */
+  onChange: (patch: Partial<MealTime>) => void;
   /** Also called after `onChange`. */
   onClose: () => void;
 }
@@ -22,9 +24,16 @@ export function MealTimeSheet({
   onClose,
 }: MealTimeSheetProps): ReactNode {
   const { clock } = useServices();
+  const [original] = useState(value);
   const [{ slot, eatenAt: defaultTime }, setDefaults] = useState(value);
   // Undefined until the user edits the time, and null while it is invalid.
   const [editedTime, setEditedTime] = useState<Timestamp | null>();
+
+  const patch = pickChangedValues(original, { slot, eatenAt: editedTime ?? defaultTime });
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(
+    Object.keys(patch).length > 0,
+    onClose,
+  );
 
   function changeSlot(nextSlot: MealSlot): void {
     const suggestedTime = editedTime === undefined ? suggestTime?.(nextSlot) : undefined;
@@ -32,7 +41,7 @@ export function MealTimeSheet({
   }
 
   function submitTime(): void {
-    onChange({ slot, eatenAt: editedTime ?? defaultTime });
+    onChange(patch);
     onClose();
   }
 
@@ -40,7 +49,7 @@ export function MealTimeSheet({
     <Sheet
       title={t('mealAndTime')}
       tone="diet"
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button grow label={t('done')} disabled={editedTime === null} onPress={submitTime} />}
     >
       <SlotField value={slot} onChange={changeSlot} />
@@ -51,6 +60,7 @@ export function MealTimeSheet({
         clock={clock}
         onChange={setEditedTime}
       />
+      {discardPrompt}
     </Sheet>
   );
 }

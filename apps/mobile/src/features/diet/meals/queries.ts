@@ -1,7 +1,7 @@
-import type { Meal, MealItem, MealSlot } from '@bht/domain/diet';
+import type { Meal } from '@bht/domain/diet';
 import { addDays, type Day } from '@bht/domain/time';
 import { useStoreQuery, type RecordQuery } from '../../../data';
-import { refreshItems } from '../foods/load-foods';
+import { refreshMealFoods } from '../foods/load-foods';
 import { getRecentMealsQuery, loadMeals } from './load-meals';
 
 export function useMeals(query: RecordQuery): Meal[] {
@@ -20,24 +20,16 @@ export function useRecentMeals(profileId: string, day: Day): Meal[] {
   return useMeals(getRecentMealsQuery(profileId, day));
 }
 
-/** What was eaten in each slot on the day before `day`, with each food's current nutrients. */
-export function usePreviousDayItems(
-  profileId: string,
-  day: Day,
-): Partial<Record<MealSlot, MealItem[]>> {
+/** The meals of the day before `day`, with each food's current nutrients. */
+export function usePreviousDayMeals(profileId: string, day: Day): Meal[] {
   const previousDay = addDays(day, -1);
   return useStoreQuery({
-    key: ['previousDayItems', profileId, day],
+    key: ['previousDayMeals', profileId, day],
     topics: ['meal', 'food'],
-    async load(store) {
-      const itemsBySlot: Partial<Record<MealSlot, MealItem[]>> = {};
-      for (const meal of await store.list('meal', {
-        profileId,
-        from: previousDay,
-        to: previousDay,
-      }))
-        (itemsBySlot[meal.slot] ??= []).push(...(await refreshItems(store, meal.items)));
-      return itemsBySlot;
-    },
+    load: async (store) =>
+      refreshMealFoods(
+        store,
+        await loadMeals(store, { profileId, from: previousDay, to: previousDay }),
+      ),
   });
 }

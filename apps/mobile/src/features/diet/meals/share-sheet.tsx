@@ -1,8 +1,8 @@
 import { sumItems, type MealItem } from '@bht/domain/diet';
 import type { Profile } from '@bht/domain/profiles';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Segmented, Sheet } from '../../../ui';
-import { ProfileRow, useActiveProfiles } from '../../profiles';
+import { Button, Card, Segmented, Sheet, useSheetDiscardGuard } from '../../../ui';
+import { ProfileRow } from '../../profiles';
 import { formatKcal } from '../format-diet';
 import { t } from '../strings';
 import type { Portion } from './log-commands';
@@ -14,11 +14,6 @@ const PORTION_OPTIONS = [
   { value: 1, label: '1' },
   { value: 1.5, label: '1½' },
 ];
-
-/** The people with whom `profileId` can share a meal. */
-export function useOtherPeople(profileId: string): Profile[] {
-  return useActiveProfiles().filter(({ id, type }) => id !== profileId && type !== 'pet');
-}
 
 interface ShareSheetProps {
   people: Profile[];
@@ -34,13 +29,14 @@ export function ShareSheet({ people, items, onShare, onClose }: ShareSheetProps)
   const portions = Object.entries(factorsById)
     .map(([profileId, factor]) => ({ profileId, factor }))
     .filter(({ factor }) => factor > 0);
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(portions.length > 0, onClose);
 
   return (
     <Sheet
       title={t('alsoFor')}
       subtitle={t('alsoForHint')}
       tone="diet"
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <Button
           grow
@@ -72,6 +68,7 @@ export function ShareSheet({ people, items, onShare, onClose }: ShareSheetProps)
           </Card>
         );
       })}
+      {discardPrompt}
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ import { shareMeal, undoAdditions, type Portion } from './log-commands';
 
 interface MealActions {
   updateMeal: (patch: MealPatch) => void;
-  updateItem: (item: MealItem) => void;
+  updateItem: (itemId: string, patch: Partial<MealItem>) => void;
   removeItem: (item: MealItem) => void;
   removePhoto: () => void;
   shareMeal: (portions: Portion[]) => void;
@@ -31,7 +31,7 @@ export function useMealActions(meal: Meal): MealActions {
   function confirmRemoval(result: MealEditResult, name: string): void {
     if (!result) return;
     showToast(t('removed', { name }), { onUndo: () => restore.run(result.previous) });
-    if (result.isDeleted) goBack();
+    if (result.isEmpty) goBack();
   }
 
   const mealUpdate = useCommand(updateMeal, { allowsConcurrentRuns: true });
@@ -51,7 +51,7 @@ export function useMealActions(meal: Meal): MealActions {
 
   return {
     updateMeal: (patch) => mealUpdate.run({ mealId, patch }),
-    updateItem: (item) => itemUpdate.run({ mealId, item }),
+    updateItem: (itemId, patch) => itemUpdate.run({ mealId, itemId, patch }),
     removeItem: (item) => itemRemoval.run({ mealId, item }),
     removePhoto: () => photoRemoval.run({ mealId, patch: { photoPath: undefined } }),
     shareMeal: (portions) => share.run({ meal, portions }),

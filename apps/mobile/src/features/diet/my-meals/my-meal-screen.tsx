@@ -5,27 +5,22 @@ import {
   sumItems,
   type MealItem,
 } from '@bht/domain/diet';
-import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useCommand, useServices } from '../../../data';
+import { useServices } from '../../../data';
 import type { Routes } from '../../../navigation';
 import {
   Button,
   Column,
   ErrorText,
-  IconButton,
   Screen,
   ScreenHeader,
-  showToast,
   Text,
   TextField,
-  useDiscardGuard,
   useFormField,
 } from '../../../ui';
-import { useDeleteWithUndo } from '../../records';
+import { DeleteButton, useDraftForm, useSaveWithUndo } from '../../diary';
+import { useSelection } from '../../profiles';
 import { formatCarbs } from '../format-diet';
 import { ItemList } from '../items/item-list';
 import { KcalStat } from '../kcal-stat';
@@ -39,25 +34,26 @@ const formSchema = myMealSchema.extend({ items: myMealSchema.shape.items.min(1) 
 export function MyMealScreen({ myMealId, initialItems = [] }: Routes['MyMeal']): ReactNode {
   const stored = useMyMeals().find(({ id }) => id === myMealId);
   const { generateId } = useServices();
-  const [original] = useState(() => stored ?? { id: generateId(), name: '', items: initialItems });
+  const { profile } = useSelection();
   const [isPicking, setIsPicking] = useState(false);
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { name: original.name, items: original.items },
+  const { form, original, draftNotice, discardPrompt, closeScreen } = useDraftForm({
+    ownerId: myMealId ?? profile.id,
+    name: 'myMeal',
+    getOriginal: () => stored ?? { id: generateId(), name: '', items: initialItems },
+    toFormValues: ({ name, items }) => ({ name, items }),
+    schema: formSchema,
+    hasOtherInput: isPicking,
   });
+  const { control } = form;
   const name = useFormField(control, 'name', t('nameError', MY_MEAL_NAME_LENGTH));
-  const items = useFormField(control, 'items', t('myMealItemsError', { max: MAX_MEAL_ITEM_COUNT }));
+  const items = useFormField(control, 'items', t('itemCountError', { max: MAX_MEAL_ITEM_COUNT }));
   const totals = sumItems(items.value);
 
-  const { discardPrompt, closeScreen } = useDiscardGuard(formState.isDirty || isPicking);
-  const deleteMyMeal = useDeleteWithUndo(closeScreen);
-  const save = useCommand(saveMyMeal, {
-    onSuccess(_result, { edited }) {
-      showToast(t('myMealSaved', { name: edited.name }));
-      closeScreen();
-    },
+  const save = useSaveWithUndo(saveMyMeal, {
+    message: t('myMealSaved', { name: name.value.trim() }),
+    onSaved: closeScreen,
   });
-  const submitForm = (): void => void handleSubmit((edited) => save.run({ original, edited }))();
+  const submitForm = form.handleSubmit((edited) => save.run({ original, edited }));
 
   function addItems(pickedItems: MealItem[]): void {
     items.onChange([...items.value, ...pickedItems]);
@@ -83,12 +79,11 @@ export function MyMealScreen({ myMealId, initialItems = [] }: Routes['MyMeal']):
           subtitle={t('myMeals')}
           actions={
             stored && (
-              <IconButton
-                icon={Trash}
-                label={t('delete')}
-                onPress={() =>
-                  deleteMyMeal({ kind: 'myMeal', recordIds: [stored.id], title: stored.name })
-                }
+              <DeleteButton
+                kind="myMeal"
+                recordId={stored.id}
+                title={stored.name}
+                onDeleted={closeScreen}
               />
             )
           }
@@ -102,15 +97,18 @@ export function MyMealScreen({ myMealId, initialItems = [] }: Routes['MyMeal']):
               {formatCarbs(totals)}
             </Text>
           </Column>
-          <Button label={t('saveMyMeal')} onPress={submitForm} />
+          <Button label={t('saveMyMeal')} onPress={() => void submitForm()} />
         </>
       }
     >
+      {draftNotice}
       <TextField {...name} label={t('name')} />
       <ItemList
         items={items.value}
-        onChange={(edited) =>
-          items.onChange(items.value.map((item) => (item.id === edited.id ? edited : item)))
+        onChange={(itemId, patch) =>
+          items.onChange(
+            items.value.map((item) => (item.id === itemId ? { ...item, ...patch } : item)),
+          )
         }
         onRemove={(removed) => items.onChange(items.value.filter(({ id }) => id !== removed.id))}
       />

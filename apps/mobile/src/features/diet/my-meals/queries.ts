@@ -1,7 +1,7 @@
 import type { MyMeal } from '@bht/domain/diet';
 import { sortBy } from 'es-toolkit/array';
 import { useStoreQuery } from '../../../data';
-import { refreshItems } from '../foods/load-foods';
+import { refreshMealFoods } from '../foods/load-foods';
 
 /** By name, with each food's current nutrients. */
 export function useMyMeals(): MyMeal[] {
@@ -10,12 +10,7 @@ export function useMyMeals(): MyMeal[] {
     topics: ['myMeal', 'food'],
     async load(store) {
       const myMeals = sortBy(await store.list('myMeal'), [({ name }) => name.toLowerCase()]);
-      return Promise.all(
-        myMeals.map(async (myMeal) => ({
-          ...myMeal,
-          items: await refreshItems(store, myMeal.items),
-        })),
-      );
+      return refreshMealFoods(store, myMeals);
     },
   });
 }

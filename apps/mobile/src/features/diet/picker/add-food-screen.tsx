@@ -3,25 +3,25 @@ import type { Timestamp } from '@bht/domain/time';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
 import { startTransition, useState, type ReactNode } from 'react';
-import { useEntity, useServices, useToday } from '../../../data';
+import { useDraft, useEntity, useServices, useToday } from '../../../data';
+import { defineDraft } from '../../../data/store/drafts';
 import type { Routes } from '../../../navigation';
-import {
-  formatTimestamp,
-  IconButton,
-  joinCaption,
-  Screen,
-  ScreenHeader,
-  useDiscardGuard,
-} from '../../../ui';
+import { formatTimestamp, IconButton, joinCaption, Screen, ScreenHeader } from '../../../ui';
+import { useDraftGuard, useOtherPeople } from '../../diary';
 import type { Portion } from '../meals/log-commands';
 import { MealTimeSheet } from '../meals/meal-time-sheet';
 import { useRecentMeals } from '../meals/queries';
-import { ShareSheet, useOtherPeople } from '../meals/share-sheet';
+import { ShareSheet } from '../meals/share-sheet';
 import { useLogItems } from '../meals/use-log-items';
 import { t } from '../strings';
 import { FoodPicker } from './food-picker';
 import { PickerFooter } from './picker-footer';
-import { useFoodSelection } from './use-food-selection';
+import { useFoodSelection, type FoodPicks } from './use-food-selection';
+
+interface PickerDraft {
+  time: MealTime;
+  picks: FoodPicks;
+}
 
 export function AddFoodScreen({
   profileId,
@@ -36,15 +36,25 @@ export function AddFoodScreen({
   const recentMeals = useRecentMeals(profileId, day);
   const suggestTime = (slot: MealSlot): Timestamp =>
     suggestMealTime(recentMeals, { day, slot, nowMs: clock.now() }).eatenAt;
-  const [time, setTime] = useState((): MealTime => {
+  const [pristineTime] = useState((): MealTime => {
     const slot = initial.slot ?? getCurrentSlot(clock.now());
     return { slot, eatenAt: initial.eatenAt ?? suggestTime(slot) };
   });
+  const draft = useDraft(defineDraft<PickerDraft>(profileId, 'meal'));
+  const [time, setTime] = useState(draft.restored?.time ?? pristineTime);
+  // A transition keeps the lists on screen while those of the new slot load.
+  const changeTime = (value: MealTime): void => startTransition(() => setTime(value));
   const [sheet, setSheet] = useState<'time' | 'share'>();
   const closeSheet = (): void => setSheet(undefined);
 
-  const selection = useFoodSelection();
-  const { discardPrompt, closeScreen } = useDiscardGuard(selection.items.length > 0);
+  const selection = useFoodSelection(draft.restored?.picks);
+  const { draftNotice, discardPrompt, closeScreen } = useDraftGuard(draft, {
+    unsavedInput: selection.items.length > 0 ? { time, picks: selection.picks } : null,
+    resetInput() {
+      selection.clearPicks();
+      changeTime(pristineTime);
+    },
+  });
   const log = useLogItems(closeScreen);
   const logSelection = (otherPortions: Portion[] = []): void =>
     log.run({
@@ -85,6 +95,7 @@ export function AddFoodScreen({
         </PickerFooter>
       }
     >
+      {draftNotice}
       <FoodPicker
         profileId={profileId}
         slot={time.slot}
@@ -95,7 +106,7 @@ export function AddFoodScreen({
         <MealTimeSheet
           value={time}
           suggestTime={suggestTime}
-          onChange={(value) => startTransition(() => setTime(value))}
+          onChange={(patch) => changeTime({ ...time, ...patch })}
           onClose={closeSheet}
         />
       )}

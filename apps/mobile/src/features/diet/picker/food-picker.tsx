@@ -47,7 +47,7 @@ export function FoodPicker({
   const search = useDeferredValue(latestSearch);
 
   function pickAndReveal(food: Food): void {
-    const amount = selection.pickedById[food.id]?.amount ?? foods.getUsualAmount(food);
+    const amount = selection.picks.foodsById[food.id]?.amount ?? foods.getUsualAmount(food);
     selection.pickFood({ food, amount, isPinned: true });
     setFormSubject(undefined);
     setSearchText('');

@@ -22,7 +22,7 @@ export const FoodRow = memo(function FoodRow({
 }): ReactNode {
   const { foods, selection, unit } = usePicker();
   const { shouldStackCards: isNarrow } = useWindowLayout();
-  const picked = selection.pickedById[food.id];
+  const picked = selection.picks.foodsById[food.id];
   const candidate = { food, isPinned, amount: picked?.amount ?? foods.getUsualAmount(food) };
   const item = toMealItem(candidate);
   const kcal = isValidItem(item) ? getItemTotals(item).kcal : undefined;

@@ -12,7 +12,7 @@ import { usePicker } from './picker-context';
 
 export function MyMealList(): ReactNode {
   const { open } = useNavigator();
-  const { myMeals, pickedMyMealIds, toggleMyMeal } = usePicker().selection;
+  const { myMeals, picks, toggleMyMeal } = usePicker().selection;
   const createButton = (
     <Button variant="tint" icon={Plus} label={t('newMyMeal')} onPress={() => open('MyMeal')} />
   );
@@ -43,7 +43,7 @@ export function MyMealList(): ReactNode {
                 />
                 <PickButton
                   name={name}
-                  isPicked={pickedMyMealIds.includes(id)}
+                  isPicked={picks.myMealIds.includes(id)}
                   onPress={() => toggleMyMeal(id)}
                 />
               </Row>

@@ -1,4 +1,4 @@
-import { isValidItem, sumItems, type MealItem } from '@bht/domain/diet';
+import { isValidItem, MAX_MEAL_ITEM_COUNT, sumItems, type MealItem } from '@bht/domain/diet';
 import type { ReactNode } from 'react';
 import { Button, Column, joinCaption, Text, useWindowLayout } from '../../../ui';
 import { formatCarbs } from '../format-diet';
@@ -16,6 +16,7 @@ interface PickerFooterProps {
 
 function describeItems(items: MealItem[]): string {
   if (items.length === 0) return t('nothingPicked');
+  if (items.length > MAX_MEAL_ITEM_COUNT) return t('itemCountError', { max: MAX_MEAL_ITEM_COUNT });
   const invalidItem = items.find((item) => !isValidItem(item));
   if (invalidItem) return t('checkAmount', { name: invalidItem.name });
   return joinCaption(t('foodCount', { count: items.length }), formatCarbs(sumItems(items)));

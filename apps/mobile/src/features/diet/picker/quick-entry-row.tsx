@@ -3,7 +3,15 @@ import { KCAL_UNIT } from '@bht/domain/units';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { Button, Column, describeRange, ErrorText, NumberField, Row } from '../../../ui';
+import {
+  Button,
+  Column,
+  describeRange,
+  ErrorText,
+  NumberField,
+  Row,
+  useHasLargeText,
+} from '../../../ui';
 import { MACRO_UNIT } from '../format-diet';
 import { t } from '../strings';
 import { usePicker } from './picker-context';
@@ -13,10 +21,12 @@ export function QuickEntryRow(): ReactNode {
   const { selection, openFoodForm } = usePicker();
   const { quickItem, setQuickNutrients } = selection;
   const invalidFields = quickItem ? listInvalidFields(quickItem) : [];
+  const hasLargeText = useHasLargeText();
+
   return (
     <Column gap={4}>
-      <Row gap={8}>
-        <Column grow>
+      <Row wrap={hasLargeText} gap={8}>
+        <Column style={hasLargeText ? { width: '100%' } : { flex: 1 }}>
           <NumberField
             bare
             icon={Zap}
@@ -32,7 +42,7 @@ export function QuickEntryRow(): ReactNode {
           />
         </Column>
         {quickItem ? (
-          <Column style={{ width: '38%' }}>
+          <Column style={{ width: hasLargeText ? '100%' : '38%' }}>
             <NumberField
               bare
               label={t('quickCarbs')}

@@ -1,6 +1,7 @@
 import {
   copyFoodFields,
   isValidItem,
+  MAX_MEAL_ITEM_COUNT,
   type Amount,
   type Food,
   type MealItem,
@@ -20,15 +21,22 @@ export interface PickedFood {
   isPinned: boolean;
 }
 
+export interface FoodPicks {
+  foodsById: Record<string, PickedFood>;
+  myMealIds: string[];
+  quickNutrients?: Nutrients;
+}
+
+const NO_PICKS: FoodPicks = { foodsById: {}, myMealIds: [] };
+
 /** What the user has picked and not yet saved. */
 export interface FoodSelection {
-  pickedById: Partial<Record<string, PickedFood>>;
+  picks: FoodPicks;
   /** In the order of picking. */
   pickedFoods: PickedFood[];
   /** The food whose amount is open for editing. */
   expandedFoodId: string | undefined;
   myMeals: MyMeal[];
-  pickedMyMealIds: string[];
   quickItem: MealItem | undefined;
   /** Everything picked. The ids are provisional, and are replaced on saving. */
   items: MealItem[];
@@ -38,46 +46,46 @@ export interface FoodSelection {
   unpickFood: (foodId: string) => void;
   toggleMyMeal: (myMealId: string) => void;
   setQuickNutrients: (nutrients: Nutrients | undefined) => void;
+  clearPicks: () => void;
 }
 
 export function toMealItem({ food, amount }: PickedFood): MealItem {
   return { id: food.id, ...copyFoodFields(food), ...amount };
 }
 
-export function useFoodSelection(): FoodSelection {
+export function useFoodSelection(initialPicks = NO_PICKS): FoodSelection {
   const myMeals = useMyMeals();
-  const [pickedById, setPickedById] = useState<Record<string, PickedFood>>({});
+  const [picks, setPicks] = useState(initialPicks);
   const [expandedFoodId, setExpandedFoodId] = useState<string>();
-  const [pickedMyMealIds, setPickedMyMealIds] = useState<string[]>([]);
-  const [quickNutrients, setQuickNutrients] = useState<Nutrients>();
 
-  const pickedFoods = Object.values(pickedById);
+  const { foodsById, myMealIds, quickNutrients } = picks;
+  const pickedFoods = Object.values(foodsById);
   const quickItem = quickNutrients && {
     id: 'quick',
     name: t('quickKcal'),
     nutrients: quickNutrients,
   };
   const items = [
-    ...myMeals.flatMap((myMeal) => (pickedMyMealIds.includes(myMeal.id) ? myMeal.items : [])),
+    ...myMeals.flatMap((myMeal) => (myMealIds.includes(myMeal.id) ? myMeal.items : [])),
     ...pickedFoods.map(toMealItem),
     ...(quickItem ? [quickItem] : []),
   ];
 
   return {
-    pickedById,
+    picks,
     pickedFoods,
     expandedFoodId,
     myMeals,
-    pickedMyMealIds,
     quickItem,
     items,
-    canSubmit: items.length > 0 && items.every(isValidItem),
+    canSubmit: items.length > 0 && items.length <= MAX_MEAL_ITEM_COUNT && items.every(isValidItem),
     pickFood(picked) {
-      setPickedById((current) => ({ ...current, [picked.food.id]: picked }));
+      setPicks({ ...picks, foodsById: { ...foodsById, [picked.food.id]: picked } });
       setExpandedFoodId(picked.food.id);
     },
-    unpickFood: (foodId) => setPickedById((current) => omit(current, [foodId])),
-    toggleMyMeal: (myMealId) => setPickedMyMealIds((current) => xor(current, [myMealId])),
-    setQuickNutrients,
+    unpickFood: (foodId) => setPicks({ ...picks, foodsById: omit(foodsById, [foodId]) }),
+    toggleMyMeal: (myMealId) => setPicks({ ...picks, myMealIds: xor(myMealIds, [myMealId]) }),
+    setQuickNutrients: (nutrients) => setPicks({ ...picks, quickNutrients: nutrients }),
+    clearPicks: () => setPicks(NO_PICKS),
   };
 }

@@ -26,15 +26,14 @@ export function TargetSheet({ profile, targetKcal, onClose }: TargetSheetProps):
   const dailyKcal = useFormField(control, 'dailyKcal');
   const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const save = useCommand(saveTarget, { onSuccess: onClose });
-  const submitForm = (): void =>
-    void handleSubmit((values) => save.run({ ...values, profileId: profile.id }))();
+  const submitForm = handleSubmit((values) => save.run({ ...values, profileId: profile.id }));
   return (
     <Sheet
       tone="diet"
       title={t('setTarget')}
       subtitle={profile.name}
       onClose={requestClose}
-      footer={<Button grow label={t('save')} onPress={submitForm} />}
+      footer={<Button grow label={t('save')} onPress={() => void submitForm()} />}
     >
       <NumberField
         {...dailyKcal}
@@ -44,7 +43,7 @@ export function TargetSheet({ profile, targetKcal, onClose }: TargetSheetProps):
         hint={t('targetHint')}
         unit={KCAL_UNIT}
         range={DAILY_TARGET_RANGE_KCAL}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={() => void submitForm()}
       />
       {discardPrompt}
     </Sheet>

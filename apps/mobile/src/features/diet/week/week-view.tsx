@@ -1,5 +1,5 @@
 import { averageNutrients } from '@bht/domain/diet';
-import { DAYS_PER_WEEK, getTrailingRange, type Day } from '@bht/domain/time';
+import { DAYS_PER_WEEK, getTrailingRange } from '@bht/domain/time';
 import { KCAL_UNIT } from '@bht/domain/units';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Wheat from 'lucide-react-native/icons/wheat';
@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useStoreQuery } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { joinCaption, ListCard, ListRow, Text, WeekCard } from '../../../ui';
+import type { DiaryViewProps } from '../../diary';
 import { useSelection } from '../../profiles';
 import { formatKcal } from '../format-diet';
 import { MacroRow } from '../items/macro-row';
@@ -18,9 +19,9 @@ import { CARBS_METRIC, KCAL_METRIC } from '../trend-metrics';
 import { FillingMeals } from './filling-meals';
 
 /** The seven days that end on the selected day. */
-export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNode {
+export function WeekView({ profile, day, showDay }: DiaryViewProps): ReactNode {
   const { open } = useNavigator();
-  const { profile, day, today, selectDay } = useSelection();
+  const { today, selectDay } = useSelection();
   const range = getTrailingRange(day, DAYS_PER_WEEK);
   const targetKcal = useTargetKcal(profile, day);
   const dailyTotals = useStoreQuery({
@@ -38,11 +39,6 @@ export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNod
     countedTotals.length < dailyTotals.length && t('withoutToday'),
   );
 
-  function openDay(pickedDay: Day): void {
-    selectDay(pickedDay);
-    onDayOpened();
-  }
-
   return (
     <>
       <WeekCard
@@ -55,7 +51,7 @@ export function WeekView({ onDayOpened }: { onDayOpened: () => void }): ReactNod
         caption={
           targetKcal === undefined ? undefined : t('targetLine', { target: formatKcal(targetKcal) })
         }
-        onSelect={openDay}
+        onSelect={showDay}
         onChangeWeek={selectDay}
       >
         <Text variant="caption" color="muted">

@@ -1,69 +1,37 @@
-import type { Day } from '@bht/domain/time';
-import PawPrint from 'lucide-react-native/icons/paw-print';
-import Plus from 'lucide-react-native/icons/plus';
-import { startTransition, useState, type ReactNode } from 'react';
-import { useNavigator } from '../../../navigation';
-import { Button, EmptyState, Screen, ViewBar } from '../../../ui';
-import { SelectionHeader, useSelection } from '../../profiles';
-import { RoutineList } from '../routines/routine-list';
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui';
+import { DiaryScreen, type DiaryViewProps } from '../../diary';
+import { NewRoutineButton, RoutineList } from '../routines/routine-list';
 import { t } from '../strings';
 import { WeekView } from '../week/week-view';
 import { DayFooter } from './day-footer';
 import { DayView } from './day-view';
+import { UnfinishedWorkoutNotice } from './unfinished-workout-notice';
 
-const VIEWS = ['day', 'week', 'routines'] as const;
-const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: t(value) }));
-
-export function ExerciseScreen(): ReactNode {
-  const { open } = useNavigator();
-  const { profile, day, today, selectDay } = useSelection();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('day');
-  const selectView = (nextView: typeof view): void => startTransition(() => setView(nextView));
-
-  function showDay(shownDay: Day): void {
-    selectDay(shownDay);
-    selectView('day');
-  }
-
-  const header = <SelectionHeader title={t('title')} />;
-  if (profile.type === 'pet') {
-    return (
-      <Screen tone="exercise" header={header}>
-        <EmptyState icon={PawPrint} title={t('petTitle')} message={t('petMessage')} />
-      </Screen>
-    );
-  }
-
-  const profileId = profile.id;
-  const footer =
-    view === 'routines' ? (
-      <Button
-        grow
-        icon={Plus}
-        label={t('newRoutine')}
-        onPress={() => open('Routine', { profileId })}
-      />
-    ) : (
-      <DayFooter profileId={profileId} day={day} />
-    );
+function SelectedDayView({ profile, day, showView }: DiaryViewProps<'routines'>): ReactNode {
   const routinesButton = (
-    <Button variant="tint" label={t('startRoutine')} onPress={() => selectView('routines')} />
+    <Button variant="tint" label={t('startRoutine')} onPress={() => showView('routines')} />
   );
   return (
-    <Screen tone="exercise" header={header} footer={footer}>
-      <ViewBar
-        options={VIEW_OPTIONS}
-        value={view}
-        onChange={selectView}
-        day={day}
-        today={today}
-        onSelectDay={view === 'week' ? selectDay : showDay}
-      />
-      {view === 'day' && <DayView profile={profile} day={day} emptyAction={routinesButton} />}
-      {view === 'week' && <WeekView onOpenDay={showDay} />}
-      {view === 'routines' && (
-        <RoutineList profileId={profileId} day={today} onStarted={() => showDay(today)} />
-      )}
-    </Screen>
+    <>
+      <UnfinishedWorkoutNotice profile={profile} day={day} />
+      <DayView profile={profile} day={day} emptyAction={routinesButton} />
+    </>
   );
+}
+
+const VIEWS = [
+  { name: 'day', label: t('day'), Content: SelectedDayView, Footer: DayFooter },
+  { name: 'week', label: t('week'), Content: WeekView, Footer: DayFooter },
+  {
+    name: 'routines',
+    label: t('routines'),
+    Content: RoutineList,
+    Footer: NewRoutineButton,
+    ignoresDay: true,
+  },
+] as const;
+
+export function ExerciseScreen(): ReactNode {
+  return <DiaryScreen title={t('title')} tone="exercise" views={VIEWS} />;
 }

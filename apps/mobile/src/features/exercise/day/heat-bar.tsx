@@ -56,13 +56,7 @@ export function HeatBar({ entries }: { entries: ExerciseEntry[] }): ReactNode {
                 {formatMinutes(activeSec)}
               </Text>
             </View>
-            <Text
-              adjustsFontSizeToFit
-              variant="micro"
-              color="muted"
-              align="center"
-              numberOfLines={1}
-            >
+            <Text variant="micro" color="muted" align="center" numberOfLines={1}>
               {label}
             </Text>
           </Column>

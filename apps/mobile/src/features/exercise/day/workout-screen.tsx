@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useEntity } from '../../../data';
 import { DeletedScreen, Screen, ScreenHeader } from '../../../ui';
+import { useDaySubtitle } from '../../diary';
 import { useDayEntries, type ProfileDay } from '../entries/queries';
 import { t } from '../strings';
 import { DayFooter } from './day-footer';
 import { DayView } from './day-view';
-import { useDaySubtitle } from './use-day-subtitle';
 
 /** One person's day, whichever person and day Home has selected. */
 export function WorkoutScreen({ profileId, day }: ProfileDay): ReactNode {
@@ -18,7 +18,7 @@ export function WorkoutScreen({ profileId, day }: ProfileDay): ReactNode {
     <Screen
       tone="exercise"
       header={<ScreenHeader title={title} subtitle={subtitle} />}
-      footer={<DayFooter profileId={profileId} day={day} />}
+      footer={<DayFooter profile={profile} day={day} />}
     >
       <DayView profile={profile} day={day} />
     </Screen>

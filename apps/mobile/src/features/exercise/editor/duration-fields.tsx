@@ -1,8 +1,8 @@
 import { JUMP_ROPE_ID, JUMPS_RANGE } from '@bht/domain/exercise';
 import type { ReactNode } from 'react';
-import { useFormField } from '../../../ui';
+import { CountField, useFormField } from '../../../ui';
 import { ChipScroller } from '../fields/chip-scroller';
-import { CountField, DurationField } from '../fields/number-fields';
+import { DurationField } from '../fields/number-fields';
 import { formatDuration } from '../format-exercise';
 import { t } from '../strings';
 import type { EntryControl } from './entry-form';

@@ -2,18 +2,19 @@ import { hasDoneSteps, type ExerciseEntry } from '@bht/domain/exercise';
 import type { Profile } from '@bht/domain/profiles';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Flame from 'lucide-react-native/icons/flame';
-import { useState, type ReactNode } from 'react';
-import { useCommand } from '../../../data';
+import { type ReactNode } from 'react';
+import { useServices } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import { Button, ListCard, ListRow, Screen, ScreenHeader, useDiscardGuard } from '../../../ui';
+import { Button, ListCard, ListRow, Screen, ScreenHeader } from '../../../ui';
+import { useDaySubtitle, useDraftForm, useSaveWithUndo } from '../../diary';
 import { useUnits } from '../../profiles';
 import { RecordMenuButton } from '../../records';
-import { useDaySubtitle } from '../day/use-day-subtitle';
 import { editEntry } from '../entries/entry-commands';
 import { getStartTimestamp } from '../entries/start-time';
 import { formatEnergyBasis, formatTotals } from '../format-exercise';
 import { t } from '../strings';
-import { EntryFields, useEntryForm } from './entry-fields';
+import { EntryFields } from './entry-fields';
+import { createEntryFormSchema, toFormValues } from './entry-form';
 
 export function EditEntry({
   entry,
@@ -23,16 +24,28 @@ export function EditEntry({
   profile: Profile;
 }): ReactNode {
   const { profileId, defId, name, tracking } = entry;
+  const { generateId } = useServices();
   const { open } = useNavigator();
   const units = useUnits(profile);
   const subtitle = useDaySubtitle(profileId, entry.day);
-  const [original] = useState(entry);
-  const initialStart = getStartTimestamp(original);
-  const form = useEntryForm({ ...original, startedAt: initialStart }, tracking);
-  const { discardPrompt, closeScreen } = useDiscardGuard(form.formState.isDirty);
-  const save = useCommand(editEntry, { onSuccess: closeScreen });
+  const { form, original, initialValues, draftNotice, discardPrompt, closeScreen } = useDraftForm({
+    ownerId: entry.id,
+    name: 'exercise',
+    getOriginal: () => entry,
+    toFormValues: () =>
+      toFormValues({ ...entry, startedAt: getStartTimestamp(entry) }, tracking, generateId),
+    schema: createEntryFormSchema(tracking),
+  });
+  const save = useSaveWithUndo(editEntry, {
+    message: t('savedNamed', { name }),
+    onSaved: closeScreen,
+  });
   const submitForm = form.handleSubmit(({ startedAt, ...work }) =>
-    save.run({ original, work, startedAt: startedAt === initialStart ? undefined : startedAt }),
+    save.run({
+      original,
+      work,
+      startedAt: startedAt === getStartTimestamp(original) ? undefined : startedAt,
+    }),
   );
 
   const menuButton = (
@@ -50,13 +63,14 @@ export function EditEntry({
       header={<ScreenHeader title={name} subtitle={subtitle} actions={menuButton} />}
       footer={<Button grow label={t('save')} onPress={() => void submitForm()} />}
     >
+      {draftNotice}
       <EntryFields
         isNew={false}
         form={form}
         defId={defId}
         tracking={tracking}
         unit={units.mass}
-        initialStart={initialStart}
+        initialValues={initialValues}
       />
       <ListCard>
         {hasDoneSteps(entry) && (

@@ -12,7 +12,7 @@ import {
 import { timestampSchema, type Timestamp } from '@bht/domain/time';
 import { requireValue } from '@bht/domain/validation';
 import { range } from 'es-toolkit/math';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { EntryWork } from '../entries/entry-commands';
 import { allowBlank, hiddenFieldSchema, typedDurationSchema } from '../fields/form-schemas';
@@ -33,7 +33,8 @@ export interface EntryFormValues {
 }
 
 export type EntryFormOutput = EntryWork & { startedAt: Timestamp };
-export type EntryControl = Control<EntryFormValues, unknown, EntryFormOutput>;
+export type EntryForm = UseFormReturn<EntryFormValues, unknown, EntryFormOutput>;
+export type EntryControl = EntryForm['control'];
 
 export function createEntryFormSchema(
   tracking: ExerciseDef['tracking'],

@@ -2,28 +2,19 @@ import type { ExerciseDef } from '@bht/domain/exercise';
 import type { Profile } from '@bht/domain/profiles';
 import { createTimestampOnDay, getDay, type Day } from '@bht/domain/time';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
-import { useState, type ReactNode } from 'react';
-import { useServices, useToday } from '../../../data';
+import { type ReactNode } from 'react';
+import { useCommand, useServices, useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
-import {
-  Button,
-  formatShortDay,
-  ListCard,
-  ListRow,
-  Screen,
-  ScreenHeader,
-  useDiscardGuard,
-} from '../../../ui';
+import { Button, formatShortDay, ListCard, ListRow, Screen, ScreenHeader } from '../../../ui';
+import { useDaySubtitle, useDraftForm, useSaveWithUndo } from '../../diary';
 import { useUnits } from '../../profiles';
-import { useDaySubtitle } from '../day/use-day-subtitle';
 import { useShowWorkout } from '../day/use-show-workout';
 import { logEntry } from '../entries/entry-commands';
 import { useHistory } from '../entries/queries';
-import { useLogEntry } from '../entries/use-log-entry';
 import { formatTotals, formatWork } from '../format-exercise';
 import { t } from '../strings';
-import { EntryFields, useEntryForm } from './entry-fields';
-import { repeatWork } from './entry-form';
+import { EntryFields } from './entry-fields';
+import { createEntryFormSchema, repeatWork, toFormValues } from './entry-form';
 
 interface NewEntryProps {
   profile: Profile;
@@ -38,25 +29,37 @@ export function NewEntry({ profile, day, def, durationSec }: NewEntryProps): Rea
   const { open } = useNavigator();
   const today = useToday();
   const unit = useUnits(profile).mass;
-  const subtitle = useDaySubtitle(profileId, day);
+
   const [last] = useHistory({ profileId, defId: def.id, to: day }, 1);
-  const [initial] = useState(() => ({
-    ...(durationSec ? { sets: [], durationSec } : repeatWork(last, generateId)),
-    startedAt: createTimestampOnDay(day, clock.now()),
-  }));
-  const form = useEntryForm(initial, def.tracking);
-  const { discardPrompt, closeScreen } = useDiscardGuard(form.formState.isDirty);
-  const showWorkout = useShowWorkout();
-  const log = useLogEntry(logEntry, ({ planned, startedAt }) => {
-    closeScreen();
-    if (!planned) return;
-    const plannedDay = getDay(startedAt);
-    // A workout beneath this screen shows `day`, and so not an entry whose date was changed.
-    if (plannedDay === day) showWorkout({ profileId, day });
-    else open('Workout', { profileId, day: plannedDay });
+  const { form, original, initialValues, draftNotice, discardPrompt, closeScreen } = useDraftForm({
+    ownerId: profileId,
+    name: `exercise/${def.id}`,
+    getOriginal: () => ({
+      ...(durationSec ? { sets: [], durationSec } : repeatWork(last, generateId)),
+      startedAt: createTimestampOnDay(day, clock.now()),
+    }),
+    toFormValues: (work) => toFormValues(work, def.tracking, generateId),
+    schema: createEntryFormSchema(def.tracking),
   });
-  const submitForm = (status: { planned?: true }): void =>
-    void form.handleSubmit((values) => log.run({ ...values, ...status, profileId, def }))();
+  const subtitle = useDaySubtitle(profileId, getDay(original.startedAt));
+  const showWorkout = useShowWorkout();
+  const log = useSaveWithUndo(logEntry, {
+    message: t('savedNamed', { name: def.name }),
+    onSaved: closeScreen,
+  });
+  const plan = useCommand(logEntry, {
+    onSuccess(_change, { startedAt }) {
+      closeScreen();
+      const plannedDay = getDay(startedAt);
+      // A workout beneath this screen shows `day`, and so not an entry whose date was changed.
+      if (plannedDay === day) showWorkout({ profileId, day });
+      else open('Workout', { profileId, day: plannedDay });
+    },
+  });
+  const submitAsDone = form.handleSubmit((values) => log.run({ ...values, profileId, def }));
+  const submitAsPlanned = form.handleSubmit((values) =>
+    plan.run({ ...values, profileId, def, planned: true }),
+  );
 
   return (
     <Screen
@@ -64,11 +67,12 @@ export function NewEntry({ profile, day, def, durationSec }: NewEntryProps): Rea
       header={<ScreenHeader dismiss="close" title={def.name} subtitle={subtitle} />}
       footer={
         <>
-          <Button variant="tint" label={t('plan')} onPress={() => submitForm({ planned: true })} />
-          <Button grow label={t('logDone')} onPress={() => submitForm({})} />
+          <Button variant="tint" label={t('plan')} onPress={() => void submitAsPlanned()} />
+          <Button grow label={t('logDone')} onPress={() => void submitAsDone()} />
         </>
       }
     >
+      {draftNotice}
       {last && (
         <ListCard>
           <ListRow
@@ -85,7 +89,7 @@ export function NewEntry({ profile, day, def, durationSec }: NewEntryProps): Rea
         defId={def.id}
         tracking={def.tracking}
         unit={unit}
-        initialStart={initial.startedAt}
+        initialValues={initialValues}
       />
       {discardPrompt}
     </Screen>

@@ -2,8 +2,19 @@ import { LOAD_RANGE_KG, REPS_RANGE } from '@bht/domain/exercise';
 import type { DisplayUnit } from '@bht/domain/units';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Column, describeRange, ErrorText, IconButton, Row, Text, useFormField } from '../../../ui';
-import { CountField, LoadField } from '../fields/number-fields';
+import {
+  Column,
+  CountField,
+  describeCountRange,
+  describeRange,
+  ErrorText,
+  IconButton,
+  Row,
+  Text,
+  useFormField,
+  useHasLargeText,
+} from '../../../ui';
+import { LoadField } from '../fields/number-fields';
 import { t } from '../strings';
 import type { EntryControl } from './entry-form';
 
@@ -33,9 +44,23 @@ export function SetRow({
 }: SetRowProps): ReactNode {
   const reps = useFormField(control, `sets.${index}.reps`);
   const load = useFormField(control, `sets.${index}.weightKg`);
+  const hasLargeText = useHasLargeText();
   const number = index + 1;
-  const repsError = { label: t('reps'), message: t('wholeNumberError', REPS_RANGE) };
+  const repsError = { label: t('reps'), message: describeCountRange(REPS_RANGE) };
   const loadError = { label: t('load'), message: describeRange(LOAD_RANGE_KG, unit) };
+  const loadField = (
+    <LoadField
+      {...load}
+      bare
+      label={t('setLoad', { number })}
+      unit={unit}
+      onChange={(value) => {
+        onEdit('weightKg', value);
+        load.onChange(value);
+      }}
+    />
+  );
+
   return (
     <Column gap={4}>
       <Row gap={6} style={{ marginRight: -8 }}>
@@ -54,18 +79,7 @@ export function SetRow({
             }}
           />
         </Column>
-        <Column style={SET_COLUMNS.load}>
-          <LoadField
-            {...load}
-            bare
-            label={t('setLoad', { number })}
-            unit={unit}
-            onChange={(value) => {
-              onEdit('weightKg', value);
-              load.onChange(value);
-            }}
-          />
-        </Column>
+        {!hasLargeText && <Column style={SET_COLUMNS.load}>{loadField}</Column>}
         <IconButton
           icon={X}
           label={t('removeSet', { number })}
@@ -73,6 +87,7 @@ export function SetRow({
           onPress={onRemove}
         />
       </Row>
+      {hasLargeText && loadField}
       {reps.invalid && <ErrorText message={t('fieldError', repsError)} />}
       {load.invalid && <ErrorText message={t('fieldError', loadError)} />}
     </Column>

@@ -2,17 +2,17 @@ import { estimateSetsSec, SET_COUNT_RANGE, type ExerciseDef } from '@bht/domain/
 import type { DisplayUnit } from '@bht/domain/units';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
-import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useServices } from '../../../data';
-import { Button, Card, Row, Text, useFormField } from '../../../ui';
+import { Button, Card, Row, Text, useFormField, useHasLargeText } from '../../../ui';
 import { DurationField } from '../fields/number-fields';
 import { formatDuration } from '../format-exercise';
 import { t } from '../strings';
-import type { EntryFormOutput, EntryFormValues } from './entry-form';
+import type { EntryForm } from './entry-form';
 import { SET_COLUMNS, SetRow } from './set-row';
 
 interface SetsFieldsProps {
-  form: UseFormReturn<EntryFormValues, unknown, EntryFormOutput>;
+  form: EntryForm;
   tracking: ExerciseDef['tracking'];
   unit: DisplayUnit;
   isNew: boolean;
@@ -24,6 +24,7 @@ export function SetsFields({ form, tracking, unit, isNew }: SetsFieldsProps): Re
   const { fields, append, remove } = useFieldArray({ control, name: 'sets' });
   const sets = useWatch({ control, name: 'sets' });
   const duration = useFormField(control, 'durationSec');
+  const hasLargeText = useHasLargeText();
   const typedFieldsRef = useRef(new Set<string>());
   const estimatedSec = estimateSetsSec(sets.map(({ reps }) => ({ reps: Math.max(0, reps || 0) })));
 
@@ -52,9 +53,11 @@ export function SetsFields({ form, tracking, unit, isNew }: SetsFieldsProps): Re
           <Text variant="smallLabel" color="muted" style={SET_COLUMNS.reps}>
             {t('reps')}
           </Text>
-          <Text variant="smallLabel" color="muted" style={SET_COLUMNS.load}>
-            {t(tracking === 'weight' ? 'load' : 'addedLoad')}
-          </Text>
+          {!hasLargeText && (
+            <Text variant="smallLabel" color="muted" style={SET_COLUMNS.load}>
+              {t(tracking === 'weight' ? 'load' : 'addedLoad')}
+            </Text>
+          )}
         </Row>
         {fields.map(({ id }, index) => (
           <SetRow

@@ -8,6 +8,7 @@ import {
 } from '@bht/domain/exercise';
 import { getDay, type Timestamp } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../../data';
+import type { RecordChange } from '../../../data/store/record-edits';
 import { findBodyWeightKg, refreshBodyWeights } from './body-weight';
 import { toStartFields } from './start-time';
 
@@ -27,22 +28,23 @@ interface EntryEdit {
   startedAt?: Timestamp;
 }
 
-/** `planned` applies to each set, or to the entry if it has none. Returns the new id. */
+/** `planned` applies to each set, or to the entry if it has none.  */
 export async function insertEntry(
   writer: StoreWriter,
   { def, startedAt, planned, ...fields }: NewEntry,
-): Promise<string> {
+): Promise<RecordChange> {
   const entry = { ...fields, ...copyExerciseFields(def), ...toStartFields(startedAt) };
-  return writer.create('exerciseEntry', {
+  const id = await writer.create('exerciseEntry', {
     ...entry,
     sets: entry.sets.map((set) => ({ ...set, planned })),
     planned: entry.sets.length === 0 ? planned : undefined,
     met: resolveMet(entry),
     bodyWeightKg: await findBodyWeightKg(writer, entry),
   });
+  return { kind: 'exerciseEntry', id, previous: null };
 }
 
-export function logEntry({ store }: Services, entry: NewEntry): Promise<string> {
+export function logEntry({ store }: Services, entry: NewEntry): Promise<RecordChange> {
   return store.write((writer) => insertEntry(writer, entry));
 }
 
@@ -50,10 +52,10 @@ export function logEntry({ store }: Services, entry: NewEntry): Promise<string> 
 export function editEntry(
   { store }: Services,
   { original, work, startedAt }: EntryEdit,
-): Promise<void> {
+): Promise<RecordChange> {
   return store.write(async (writer) => {
     const stored = await writer.find('exerciseEntry', original.id);
-    if (!stored) return;
+    if (!stored) throw new Error('The edited exerciseEntry does not exist');
     const { durationSec, jumps } = mergeFields(original, work, stored);
     const sets = mergeItems(original.sets, work.sets, stored.sets);
     // A change between sets and a duration keeps the entry planned or done.
@@ -70,5 +72,6 @@ export function editEntry(
     const hasNewDay = startedAt !== undefined && getDay(startedAt) !== stored.date;
     if (hasNewDay || stored.bodyWeightKg === undefined)
       await refreshBodyWeights(writer, [stored.id]);
+    return { kind: 'exerciseEntry', id: stored.id, previous: stored };
   });
 }

@@ -1,8 +1,7 @@
 import type { ExerciseEntry } from '@bht/domain/exercise';
-import type { Day, DayRange } from '@bht/domain/time';
+import { DAYS_PER_WEEK, getTrailingRange, type Day } from '@bht/domain/time';
 import { sortBy } from 'es-toolkit/array';
 import { useEntities, useStoreQuery } from '../../../data';
-import { loadDailyExercise } from './daily-totals';
 import { loadBestSet, loadHistory, type BestSet, type HistoryQuery } from './history';
 
 export interface ProfileDay {
@@ -10,19 +9,15 @@ export interface ProfileDay {
   day: Day;
 }
 
-/** By start time, then creation. */
-export function useDayEntries({ profileId, day }: ProfileDay): ExerciseEntry[] {
-  const entries = useEntities('exerciseEntry', { profileId, from: day, to: day });
-  return sortBy(entries, [({ startTime = '' }) => startTime]);
+/** The seven days that end on `day`. The Home card and every view share this one query. */
+export function useWeekEntries({ profileId, day }: ProfileDay): ExerciseEntry[] {
+  return useEntities('exerciseEntry', { profileId, ...getTrailingRange(day, DAYS_PER_WEEK) });
 }
 
-export function useActiveSecByDay(profileId: string, range: DayRange): Map<Day, number> {
-  const days = useStoreQuery({
-    key: ['exerciseTotals', profileId, range],
-    topics: ['exerciseEntry'],
-    load: (store) => loadDailyExercise(store, profileId, range),
-  });
-  return new Map(days.map(({ day, activeSec }) => [day, activeSec]));
+/** By start time, then creation. */
+export function useDayEntries(owner: ProfileDay): ExerciseEntry[] {
+  const entries = useWeekEntries(owner).filter(({ day }) => day === owner.day);
+  return sortBy(entries, [({ startTime = '' }) => startTime]);
 }
 
 export function useHistory(query: HistoryQuery, limit: number): ExerciseEntry[] {

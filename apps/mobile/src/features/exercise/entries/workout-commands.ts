@@ -5,7 +5,6 @@ import {
   SET_COUNT_RANGE,
   type ExerciseEntry,
 } from '@bht/domain/exercise';
-import { getLocalDay } from '@bht/domain/time';
 import type { Services, StoreReader } from '../../../data';
 import { REST_END_MS, startRest } from '../rest/rest-commands';
 import type { ProfileDay } from './queries';
@@ -30,9 +29,8 @@ export function markStep(
     const sets = entry.sets.map((set) => (set.id === setId ? { ...set, planned } : set));
     await writer.update('exerciseEntry', entryId, setId ? { sets } : { planned });
 
-    const isToday = entry.day === getLocalDay(clock.now());
     const hasMoreToDo = (await listUnfinishedEntries(writer, entry)).length > 0;
-    if (isDone && isToday && hasMoreToDo) await startRest(writer, clock.now());
+    if (isDone && hasMoreToDo) await startRest(writer, clock.now());
     else await writer.setPreference(REST_END_MS, null);
   });
 }

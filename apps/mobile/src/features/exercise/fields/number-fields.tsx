@@ -7,16 +7,10 @@ import { t } from '../strings';
 
 type NumberFieldProps = ComponentProps<typeof NumberField>;
 
-const COUNT_UNIT: DisplayUnit = { symbol: '', decimals: 0 };
 const DURATION_UNIT: DisplayUnit = {
   ...SECONDS_UNIT,
   major: { symbol: MINUTES_UNIT.symbol, size: SEC_PER_MINUTE },
 };
-
-export function CountField(props: Omit<NumberFieldProps, 'unit'>): ReactNode {
-  const error = props.invalid ? t('wholeNumberError', { ...props.range }) : undefined;
-  return <NumberField {...props} unit={COUNT_UNIT} error={error} />;
-}
 
 export function DurationField(props: Omit<NumberFieldProps, 'unit' | 'range'>): ReactNode {
   const error = props.invalid ? t('durationError') : undefined;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useCommand, useEntities, useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { Button, Row, Screen, ScreenHeader } from '../../../ui';
-import { useDaySubtitle } from '../day/use-day-subtitle';
+import { useDaySubtitle } from '../../diary';
 import { useShowWorkout } from '../day/use-show-workout';
 import type { ProfileDay } from '../entries/queries';
 import { EdgeScroller } from '../fields/chip-scroller';

@@ -1,6 +1,13 @@
-import type { CustomExercise } from '@bht/domain/exercise';
 import type { Services } from '../../../data';
+import {
+  writeRecordEdit,
+  type RecordChange,
+  type RecordEdit,
+} from '../../../data/store/record-edits';
 
-export function saveCustomExercise({ store }: Services, exercise: CustomExercise): Promise<void> {
-  return store.write((writer) => writer.upsert('customExercise', [exercise]));
+export function saveCustomExercise(
+  { store }: Services,
+  edit: RecordEdit<'customExercise'>,
+): Promise<RecordChange> {
+  return store.write((writer) => writeRecordEdit(writer, 'customExercise', edit));
 }

@@ -27,7 +27,7 @@ import {
   useFormField,
   useSheetDiscardGuard,
 } from '../../../ui';
-import { useDeleteWithUndo } from '../../records';
+import { DeleteButton } from '../../diary';
 import { t } from '../strings';
 import { saveCustomExercise } from './commands';
 
@@ -64,13 +64,13 @@ export function CustomExerciseSheet({
   const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
 
   const save = useCommand(saveCustomExercise, {
-    onSuccess(_result, saved) {
+    onSuccess(_change, { edited }) {
       onClose();
-      if (isNew) onCreated(saved);
+      if (isNew) onCreated({ ...exercise, ...edited });
     },
   });
-  const deleteExercise = useDeleteWithUndo(onClose);
-  const submitForm = handleSubmit((values) => save.run({ ...values, id: exercise.id }));
+
+  const submitForm = handleSubmit((edited) => save.run({ original: exercise, edited }));
 
   function changeGroup(nextGroup: ExerciseGroup): void {
     if (met.value === DEFAULT_METS[group.value]) met.onChange(DEFAULT_METS[nextGroup]);
@@ -83,7 +83,19 @@ export function CustomExerciseSheet({
       tone="exercise"
       title={t(isNew ? 'createExercise' : 'editExercise')}
       onClose={requestClose}
-      footer={<Button grow label={t('save')} onPress={() => void submitForm()} />}
+      footer={
+        <>
+          {!isNew && (
+            <DeleteButton
+              kind="customExercise"
+              recordId={exercise.id}
+              title={exercise.name}
+              onDeleted={onClose}
+            />
+          )}
+          <Button grow label={t('save')} onPress={() => void submitForm()} />
+        </>
+      }
     >
       <TextField {...name} label={t('name')} />
       <Field label={t('group')}>
@@ -112,20 +124,6 @@ export function CustomExerciseSheet({
         unit={MET_UNIT}
         range={MET_RANGE}
       />
-      {!isNew && (
-        <Button
-          variant="plain"
-          tone="danger"
-          label={t('deleteExercise')}
-          onPress={() =>
-            deleteExercise({
-              kind: 'customExercise',
-              recordIds: [exercise.id],
-              title: exercise.name,
-            })
-          }
-        />
-      )}
       {discardPrompt}
     </Sheet>
   );

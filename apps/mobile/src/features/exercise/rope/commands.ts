@@ -1,12 +1,13 @@
 import type { Services } from '../../../data';
 import { deleteDraft } from '../../../data/store/drafts';
+import type { RecordChange } from '../../../data/store/record-edits';
 import { insertEntry, type NewEntry } from '../entries/entry-commands';
-import { ROPE_DRAFTS } from './drafts';
+import { getRopeDraft } from './drafts';
 
-/** Returns the new id. One transaction, so that a saved count is never offered again. */
-export function logRopeEntry({ store }: Services, entry: NewEntry): Promise<string> {
+/**  One transaction, so that a saved count is never offered again. */
+export function logRopeEntry({ store }: Services, entry: NewEntry): Promise<RecordChange> {
   return store.write(async (writer) => {
-    await deleteDraft(writer, ROPE_DRAFTS, entry.profileId);
+    await deleteDraft(writer, getRopeDraft(entry.profileId));
     return insertEntry(writer, entry);
   });
 }

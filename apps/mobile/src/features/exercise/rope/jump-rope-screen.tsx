@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useDraft, useServices, useToday } from '../../../data';
 import type { Routes } from '../../../navigation';
 import { ScreenHeader } from '../../../ui';
-import { useDaySubtitle } from '../day/use-day-subtitle';
+import { useDaySubtitle } from '../../diary';
 import { t } from '../strings';
-import { ROPE_DRAFTS } from './drafts';
+import { getRopeDraft } from './drafts';
 import { LiveRope } from './live-rope';
 import { RopeResultForm } from './rope-result-form';
 import { RopeSetup } from './rope-setup';
@@ -21,10 +21,10 @@ type RopeStep =
 export function JumpRopeScreen({ profileId }: Routes['JumpRope']): ReactNode {
   const { clock } = useServices();
   const today = useToday();
-  const [draft, setDraft] = useDraft(ROPE_DRAFTS, profileId);
+  const { restored, discard } = useDraft(getRopeDraft(profileId));
   const [step, setStep] = useState<RopeStep>(
-    draft
-      ? { ...draft, name: 'result', result: { ...draft.count, ending: 'interrupted' } }
+    restored
+      ? { ...restored, name: 'result', result: { ...restored.count, ending: 'interrupted' } }
       : { name: 'setup' },
   );
   const subtitle = useDaySubtitle(
@@ -49,7 +49,8 @@ export function JumpRopeScreen({ profileId }: Routes['JumpRope']): ReactNode {
         <LiveRope
           header={header}
           goal={step.goal}
-          onCount={(count) => setDraft({ startedAt: step.startedAt, mode: step.goal.mode, count })}
+          profileId={profileId}
+          startedAt={step.startedAt}
           onEnd={(result) =>
             setStep({ name: 'result', startedAt: step.startedAt, mode: step.goal.mode, result })
           }
@@ -64,9 +65,9 @@ export function JumpRopeScreen({ profileId }: Routes['JumpRope']): ReactNode {
           startedAt={step.startedAt}
           mode={step.mode}
           result={step.result}
-          onDiscard={() => setDraft(null)}
+          onDiscard={discard}
           onRestart={() => {
-            setDraft(null);
+            discard();
             setStep({ name: 'setup' });
           }}
         />

@@ -9,13 +9,12 @@ import { DeviceFailureState } from '../../devices';
 import { formatClock } from '../format-exercise';
 import { t } from '../strings';
 import { RopeDial } from './rope-dial';
-import { useRopeWorkout, type RopeListeners } from './use-rope-workout';
+import { useRopeWorkout, type RopeWorkoutOptions } from './use-rope-workout';
 
 const JUMPS_PER_FREE_LAP = 100;
 
-interface LiveRopeProps extends RopeListeners {
+interface LiveRopeProps extends RopeWorkoutOptions {
   header: ReactNode;
-  goal: RopeGoal;
   onEnterByHand: () => void;
 }
 
@@ -41,16 +40,10 @@ function LiveFigure({ label, value }: { label: string; value: string | number })
   );
 }
 
-export function LiveRope({
-  header,
-  goal,
-  onCount,
-  onEnd,
-  onEnterByHand,
-}: LiveRopeProps): ReactNode {
+export function LiveRope({ header, onEnterByHand, ...options }: LiveRopeProps): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { count, isConnected, failure, retry } = useRopeWorkout(goal, { onCount, onEnd });
-  const finishWorkout = (): void => onEnd({ ...count, ending: 'finished' });
+  const { goal } = options;
+  const { count, isConnected, failure, retry, finishWorkout } = useRopeWorkout(options);
   // Leaving mid-workout shows the result instead of losing it.
   usePreventRemove(count.jumps > 0, finishWorkout);
 

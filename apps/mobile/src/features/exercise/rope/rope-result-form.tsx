@@ -13,10 +13,10 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, Notice, Screen, useDiscardGuard, useFormField } from '../../../ui';
-import { useLogEntry } from '../entries/use-log-entry';
+import { Button, CountField, Notice, Screen, useDiscardGuard, useFormField } from '../../../ui';
+import { useSaveWithUndo } from '../../diary';
 import { typedDurationSchema } from '../fields/form-schemas';
-import { CountField, DurationField } from '../fields/number-fields';
+import { DurationField } from '../fields/number-fields';
 import { t } from '../strings';
 import { logRopeEntry } from './commands';
 import type { RopeResult } from './use-rope-workout';
@@ -55,7 +55,10 @@ export function RopeResultForm({
     formState.isDirty || Boolean(result?.jumps),
     onDiscard,
   );
-  const log = useLogEntry(logRopeEntry, closeScreen);
+  const log = useSaveWithUndo(logRopeEntry, {
+    message: t('savedNamed', { name: t('jumpRope') }),
+    onSaved: closeScreen,
+  });
   const submitForm = handleSubmit((count) =>
     log.run({ ...entryFields, ...count, def: getCatalogExercise(JUMP_ROPE_ID), sets: [] }),
   );

@@ -6,9 +6,9 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, EmptyState, Screen, Segmented, useFormField } from '../../../ui';
+import { Button, CountField, EmptyState, Screen, Segmented, useFormField } from '../../../ui';
 import { hiddenFieldSchema, typedDurationSchema } from '../fields/form-schemas';
-import { CountField, DurationField } from '../fields/number-fields';
+import { DurationField } from '../fields/number-fields';
 import { t } from '../strings';
 import { JumpRopeIcon } from './jump-rope-icon';
 

@@ -4,12 +4,12 @@ import { ListPaneContext, useNavigator } from '../../../navigation';
 import { Button, Notice } from '../../../ui';
 import type { HomeCardProps } from '../../feature';
 import { t } from '../strings';
-import { ROPE_DRAFTS } from './drafts';
+import { getRopeDraft } from './drafts';
 import { JumpRopeIcon } from './jump-rope-icon';
 
 export function UnsavedCountNotice({ profile }: HomeCardProps): ReactNode {
   const { open } = useNavigator();
-  const draft = usePreference(ROPE_DRAFTS)[profile.id];
+  const draft = usePreference(getRopeDraft(profile.id));
   // A tablet shows Home beside the workout in progress.
   const isRopeOpen = use(ListPaneContext)?.detailRoute?.name === 'JumpRope';
   if (!draft || isRopeOpen) return null;

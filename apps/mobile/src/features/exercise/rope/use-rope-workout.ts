@@ -1,9 +1,12 @@
 import type { RopeGoal } from '@bht/domain/devices';
 import { getRopeProgress, type RopeCount } from '@bht/domain/exercise';
-import { useEffect, useEffectEvent } from 'react';
-import { useServices } from '../../../data';
+import type { Timestamp } from '@bht/domain/time';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useCommand, useServices, type Services } from '../../../data';
+import { saveDraft } from '../../../data/store/drafts';
 import { useRope } from '../../devices';
 import { useNowMs } from '../use-now';
+import { getRopeDraft } from './drafts';
 
 export interface RopeResult extends RopeCount {
   ending: 'finished' | 'targetReached' | 'dropped' | 'interrupted';
@@ -13,17 +16,25 @@ interface RopeWorkout extends Pick<
   ReturnType<typeof useRope>,
   'isConnected' | 'failure' | 'retry'
 > {
+  /** Holds only jumps that are stored, so a killed app never loses one that it has shown. */
   count: RopeCount;
+  finishWorkout: () => void;
 }
 
-export interface RopeListeners {
-  /** Called after each jump that the rope reports. */
-  onCount: (count: RopeCount) => void;
-  /** Called at the target, or when the link drops after the first jump. */
+export interface RopeWorkoutOptions {
+  profileId: string;
+  startedAt: Timestamp;
+  goal: RopeGoal;
+  /** Called on finishing, at the target, or when the link drops after the first jump. */
   onEnd: (result: RopeResult) => void;
 }
 
-export function useRopeWorkout(goal: RopeGoal, { onCount, onEnd }: RopeListeners): RopeWorkout {
+export function useRopeWorkout({
+  profileId,
+  startedAt,
+  goal,
+  onEnd,
+}: RopeWorkoutOptions): RopeWorkout {
   const { haptics } = useServices();
   const { jumps, durationSec, firstJumpMs, isConnected, failure, retry } = useRope(goal);
   const nowMs = useNowMs();
@@ -34,18 +45,42 @@ export function useRopeWorkout(goal: RopeGoal, { onCount, onEnd }: RopeListeners
   const isTargetReached = getRopeProgress(goal, count) >= 1;
   const hasEnded = isTargetReached || (failure !== undefined && jumps > 0);
 
-  const reportCount = useEffectEvent(() => onCount(count));
+  const [storedJumps, setStoredJumps] = useState(0);
+
+  async function storeCount(services: Services, latest: RopeCount): Promise<void> {
+    if (latest.jumps === 0) return;
+    await saveDraft(services, getRopeDraft(profileId), {
+      startedAt,
+      mode: goal.mode,
+      count: latest,
+    });
+    setStoredJumps(latest.jumps);
+  }
+
+  const store = useCommand(storeCount, { allowsConcurrentRuns: true });
+  // The result is shown even if it could not be stored, because it can still be saved.
+  const end = useCommand((services, { ending, ...finalCount }: RopeResult) =>
+    storeCount(services, finalCount).finally(() => onEnd({ ...finalCount, ending })),
+  );
+
+  const handleJump = useEffectEvent(() => store.run(count));
   useEffect(() => {
-    if (jumps > 0) reportCount();
+    if (jumps > 0) handleJump();
   }, [jumps]);
 
   const handleEnd = useEffectEvent(() => {
     if (isTargetReached) haptics.playSuccess();
-    onEnd({ ...count, ending: isTargetReached ? 'targetReached' : 'dropped' });
+    end.run({ ...count, ending: isTargetReached ? 'targetReached' : 'dropped' });
   });
   useEffect(() => {
     if (hasEnded) handleEnd();
   }, [hasEnded]);
 
-  return { count, isConnected, failure, retry };
+  return {
+    count: { ...count, jumps: storedJumps },
+    isConnected,
+    failure,
+    retry,
+    finishWorkout: () => end.run({ ...count, ending: 'finished' }),
+  };
 }

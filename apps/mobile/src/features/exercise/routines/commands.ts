@@ -1,4 +1,3 @@
-import { mergeFields, mergeItems } from '@bht/domain/edits';
 import {
   findCatalogExercise,
   hasPlannedSteps,
@@ -12,19 +11,19 @@ import {
 import { createTimestampOnDay, type Day } from '@bht/domain/time';
 import { range } from 'es-toolkit/math';
 import type { Services, StoreReader } from '../../../data';
+import {
+  writeRecordEdit,
+  type RecordChange,
+  type RecordEdit,
+} from '../../../data/store/record-edits';
 import { insertEntry } from '../entries/entry-commands';
 import { loadHistory } from '../entries/history';
 
-/** Writes only what differs from `original`, so that what synced while the form was open is kept. */
 export function saveRoutine(
   { store }: Services,
-  { original, edited }: { original: Routine; edited: Routine },
-): Promise<void> {
-  return store.write(async (writer) => {
-    const stored = (await writer.find('routine', original.id)) ?? original;
-    const items = mergeItems(original.items, edited.items, stored.items);
-    await writer.upsert('routine', [{ ...mergeFields(original, edited, stored), items }]);
-  });
+  edit: RecordEdit<'routine'>,
+): Promise<RecordChange> {
+  return store.write((writer) => writeRecordEdit(writer, 'routine', edit));
 }
 
 async function findExerciseDef(

@@ -1,20 +1,8 @@
 import { ROUTINE_GOAL_LENGTH, ROUTINE_NAME_LENGTH, type Routine } from '@bht/domain/exercise';
 import type { Profile } from '@bht/domain/profiles';
-import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useCommand } from '../../../data';
-import {
-  Button,
-  IconButton,
-  Screen,
-  ScreenHeader,
-  TextField,
-  useDiscardGuard,
-  useFormField,
-} from '../../../ui';
-import { useRecordActions } from '../../records';
+import { type ReactNode } from 'react';
+import { Button, Screen, ScreenHeader, TextField, useFormField } from '../../../ui';
+import { DeleteButton, useDraftForm, useSaveWithUndo } from '../../diary';
 import { t } from '../strings';
 import { saveRoutine } from './commands';
 import { PurposeField } from './purpose-field';
@@ -22,31 +10,27 @@ import { routineFormSchema, toItemFormValues } from './routine-form';
 import { RoutineItems } from './routine-items';
 
 interface RoutineEditorProps {
-  routine: Routine;
+  /** Undefined for a new routine. */
+  routineId?: string;
   profile: Profile;
-  isNew?: boolean;
+  getOriginal: () => Routine;
 }
 
-export function RoutineEditor({ routine, profile, isNew }: RoutineEditorProps): ReactNode {
-  const [original] = useState(routine);
-  const form = useForm({
-    resolver: zodResolver(routineFormSchema),
-    defaultValues: { ...routine, items: routine.items.map(toItemFormValues) },
+export function RoutineEditor({ routineId, profile, getOriginal }: RoutineEditorProps): ReactNode {
+  const { form, original, draftNotice, discardPrompt, closeScreen } = useDraftForm({
+    ownerId: routineId ?? profile.id,
+    name: 'routine',
+    getOriginal,
+    toFormValues: (routine) => ({ ...routine, items: routine.items.map(toItemFormValues) }),
+    schema: routineFormSchema,
   });
   const name = useFormField(form.control, 'name', t('nameError', ROUTINE_NAME_LENGTH));
   const goal = useFormField(form.control, 'goal', t('goalError', ROUTINE_GOAL_LENGTH));
-  const { discardPrompt, closeScreen } = useDiscardGuard(form.formState.isDirty);
-  const save = useCommand(saveRoutine, { onSuccess: closeScreen });
-  const { deleteWithUndo } = useRecordActions({
-    kind: 'routine',
-    recordIds: [routine.id],
-    profileId: profile.id,
-    title: routine.name,
-    onDone: closeScreen,
+  const save = useSaveWithUndo(saveRoutine, {
+    message: t('savedNamed', { name: name.value.trim() }),
+    onSaved: closeScreen,
   });
-  const submitForm = form.handleSubmit((values) =>
-    save.run({ original, edited: { ...values, id: routine.id } }),
-  );
+  const submitForm = form.handleSubmit((edited) => save.run({ original, edited }));
 
   return (
     <Screen
@@ -54,17 +38,23 @@ export function RoutineEditor({ routine, profile, isNew }: RoutineEditorProps): 
       header={
         <ScreenHeader
           dismiss="close"
-          title={t(isNew ? 'newRoutine' : 'editRoutine')}
+          title={t(routineId ? 'editRoutine' : 'newRoutine')}
           subtitle={profile.name}
           actions={
-            !isNew && (
-              <IconButton icon={Trash} label={t('deleteRoutine')} onPress={deleteWithUndo} />
+            routineId !== undefined && (
+              <DeleteButton
+                kind="routine"
+                recordId={routineId}
+                title={original.name}
+                onDeleted={closeScreen}
+              />
             )
           }
         />
       }
       footer={<Button grow label={t('saveRoutine')} onPress={() => void submitForm()} />}
     >
+      {draftNotice}
       <TextField {...name} label={t('name')} />
       <TextField {...goal} label={t('goal')} placeholder={t('goalPlaceholder')} />
       <PurposeField form={form} />

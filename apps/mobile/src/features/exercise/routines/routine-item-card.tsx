@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import {
   Card,
   Column,
+  CountField,
   IconButton,
   Row,
   Segmented,
@@ -15,7 +16,7 @@ import {
   useHasLargeText,
 } from '../../../ui';
 import { LAYOUT_OPTIONS } from '../fields/layout-options';
-import { CountField, DurationField, LoadField } from '../fields/number-fields';
+import { DurationField, LoadField } from '../fields/number-fields';
 import { t } from '../strings';
 import type { RoutineForm } from './routine-form';
 

@@ -3,8 +3,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useCommand, useEntities } from '../../../data';
+import { useCommand, useEntities, useToday } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import {
   Button,
@@ -19,7 +20,8 @@ import {
   SectionHeading,
   Text,
 } from '../../../ui';
-import type { ProfileDay } from '../entries/queries';
+import type { DiaryViewProps } from '../../diary';
+import type { HomeCardProps } from '../../feature';
 import { useExerciseDefs } from '../picker/queries';
 import { t } from '../strings';
 import { startRoutine } from './commands';
@@ -64,14 +66,23 @@ function RoutineCard({ routine, onStart }: { routine: Routine; onStart: () => vo
   );
 }
 
-export function RoutineList({
-  profileId,
-  day,
-  onStarted,
-}: ProfileDay & { onStarted: () => void }): ReactNode {
+export function NewRoutineButton({ profile }: HomeCardProps): ReactNode {
   const { open } = useNavigator();
+  return (
+    <Button
+      grow
+      icon={Plus}
+      label={t('newRoutine')}
+      onPress={() => open('Routine', { profileId: profile.id })}
+    />
+  );
+}
+
+export function RoutineList({ profile: { id: profileId }, showDay }: DiaryViewProps): ReactNode {
+  const { open } = useNavigator();
+  const today = useToday();
   const routines = useEntities('routine', { profileId });
-  const start = useCommand(startRoutine, { onSuccess: onStarted });
+  const start = useCommand(startRoutine, { onSuccess: () => showDay(today) });
   return (
     <>
       {routines.length === 0 && (
@@ -85,7 +96,7 @@ export function RoutineList({
         <RoutineCard
           key={routine.id}
           routine={routine}
-          onStart={() => start.run({ routine, day })}
+          onStart={() => start.run({ routine, day: today })}
         />
       ))}
       <SectionHeading title={t('starterRoutines')} />

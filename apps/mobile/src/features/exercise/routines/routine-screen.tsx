@@ -1,5 +1,5 @@
 import { listStarterItems, STARTER_ROUTINES, type Routine } from '@bht/domain/exercise';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useEntity, useServices } from '../../../data';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
@@ -10,7 +10,9 @@ import { RoutineEditor } from './routine-editor';
 function NewRoutine({ profileId, starterId }: Routes['Routine']): ReactNode {
   const { generateId } = useServices();
   const profile = useEntity('profile', profileId);
-  const [routine] = useState((): Routine => {
+  if (!profile) return <DeletedScreen title={t('routine')} />;
+
+  function createRoutine(): Routine {
     const starter = STARTER_ROUTINES.find(({ id }) => id === starterId);
     return {
       id: generateId(),
@@ -20,15 +22,17 @@ function NewRoutine({ profileId, starterId }: Routes['Routine']): ReactNode {
       goal: '',
       items: starter ? listStarterItems(starter, generateId) : [],
     };
-  });
-  if (!profile) return <DeletedScreen title={t('routine')} />;
-  return <RoutineEditor isNew routine={routine} profile={profile} />;
+  }
+
+  return <RoutineEditor profile={profile} getOriginal={createRoutine} />;
 }
 
 function SavedRoutine({ routineId }: { routineId: string }): ReactNode {
   const owned = useOwnedRecord('routine', routineId);
   if (!owned) return <DeletedScreen title={t('routine')} />;
-  return <RoutineEditor routine={owned.record} profile={owned.profile} />;
+  return (
+    <RoutineEditor routineId={routineId} profile={owned.profile} getOriginal={() => owned.record} />
+  );
 }
 
 export function RoutineScreen({ routineId, ...params }: Routes['Routine']): ReactNode {

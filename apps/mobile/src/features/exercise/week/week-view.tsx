@@ -1,28 +1,28 @@
-import { hasDoneSteps, sumByBodyPart } from '@bht/domain/exercise';
-import { DAYS_PER_WEEK, getTrailingRange, type Day } from '@bht/domain/time';
+import { hasDoneSteps, sumActiveSecByDay, sumByBodyPart } from '@bht/domain/exercise';
+import { DAYS_PER_WEEK, getTrailingRange } from '@bht/domain/time';
 import { uniqBy } from 'es-toolkit/array';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
-import { useEntities } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import { Card, ListCard, ListRow, SectionHeading, Text, WeekCard } from '../../../ui';
+import type { DiaryViewProps } from '../../diary';
 import { useSelection } from '../../profiles';
 import { HeatBar } from '../day/heat-bar';
 import { TotalsRow } from '../day/totals-row';
-import { useActiveSecByDay } from '../entries/queries';
+import { useWeekEntries } from '../entries/queries';
 import { formatBodyParts, formatTotals, MINUTES_UNIT } from '../format-exercise';
 import { GROUP_ICONS } from '../group-icons';
 import { t } from '../strings';
 import { MINUTES_METRIC } from '../trend-metrics';
 
 /** The seven days that end on the selected day. */
-export function WeekView({ onOpenDay }: { onOpenDay: (day: Day) => void }): ReactNode {
+export function WeekView({ profile, day, showDay }: DiaryViewProps): ReactNode {
   const { open } = useNavigator();
-  const { profile, day, today, selectDay } = useSelection();
+  const { today, selectDay } = useSelection();
   const profileId = profile.id;
   const range = getTrailingRange(day, DAYS_PER_WEEK);
-  const entries = useEntities('exerciseEntry', { profileId, ...range }).filter(hasDoneSteps);
-  const activeSecByDay = useActiveSecByDay(profileId, range);
+  const entries = useWeekEntries({ profileId, day }).filter(hasDoneSteps);
+  const activeSecByDay = sumActiveSecByDay(entries);
   const missedParts = sumByBodyPart(entries)
     .filter(({ activeSec }) => activeSec === 0)
     .map(({ bodyPart }) => bodyPart);
@@ -32,14 +32,14 @@ export function WeekView({ onOpenDay }: { onOpenDay: (day: Day) => void }): Reac
       <WeekCard
         range={range}
         today={today}
-        getValue={(barDay) => activeSecByDay.get(barDay)}
+        getValue={(barDay) => activeSecByDay[barDay]}
         unit={MINUTES_UNIT}
         emptyLabel={t('noExercise')}
-        onSelect={onOpenDay}
+        onSelect={showDay}
         onChangeWeek={selectDay}
       >
         <Text variant="caption" color="muted">
-          {t('activeDays', { count: activeSecByDay.size })}
+          {t('activeDays', { count: Object.keys(activeSecByDay).length })}
         </Text>
         <TotalsRow entries={entries} />
       </WeekCard>

@@ -7,7 +7,7 @@ import {
 } from '@bht/domain/habits';
 import { getLocalDay, type Day } from '@bht/domain/time';
 import type { Services } from '../../../data';
-import { loadDoneChecks, loadHabitCount } from '../load-habits';
+import { loadHabitProgress } from '../load-habits';
 
 export interface CheckRequest {
   habitIds: string[];
@@ -33,13 +33,11 @@ export function checkHabits(
   const today = getLocalDay(clock.now());
   const { habitIds, day = today } = request;
   return store.write(async (writer): Promise<CheckResult> => {
-    const requestedHabits = await writer.list('habit', { ids: habitIds });
-    if (requestedHabits.length === 0) return { status: 'deleted', day, today };
+    const progressList = await loadHabitProgress(writer, { ids: habitIds }, { from: day, to: day });
+    if (progressList.length === 0) return { status: 'deleted', day, today };
 
-    const doneChecks = await loadDoneChecks(writer, habitIds, { from: day, to: day });
-    const habits = requestedHabits.filter(
-      ({ id }) => !doneChecks.some(({ habitId }) => habitId === id),
-    );
+    const unchecked = progressList.filter(({ doneDays }) => doneDays.length === 0);
+    const habits = unchecked.map(({ habit }) => habit);
     if (habits.length === 0) return { status: 'alreadyDone', day, today };
     if (!isCheckableDay(day, today)) return { status: 'outOfRange', day, today };
 
@@ -47,8 +45,9 @@ export function checkHabits(
       'habitCheck',
       habits.map((habit) => createHabitCheck(habit, day)),
     );
-    const counts = await Promise.all(habits.map((habit) => loadHabitCount(writer, habit)));
-    const newlyFormedHabits = habits.filter((_, index) => counts[index] === HABIT_FORMED_COUNT);
+    const newlyFormedHabits = unchecked
+      .filter(({ count }) => count + 1 === HABIT_FORMED_COUNT)
+      .map(({ habit }) => habit);
     return { status: 'checked', day, today, habits, newlyFormedHabits };
   });
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import { ListRow } from '../../../ui';
 import { getHabitGlyph } from '../habit-glyphs';
-import type { HabitProgress } from '../queries';
+import type { HabitProgress } from '../load-habits';
 import { CheckButton } from './check-button';
 
 interface HabitRowProps {

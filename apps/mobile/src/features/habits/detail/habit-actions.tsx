@@ -1,13 +1,14 @@
 import type { Habit } from '@bht/domain/habits';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Pause from 'lucide-react-native/icons/pause';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCommand } from '../../../data';
 import { ListCard, ListRow, showToast, SwitchRow } from '../../../ui';
-import { useActiveProfiles } from '../../profiles';
-import { deleteHabit, restoreHabit, updateHabit } from '../commands';
+import { useOtherPeople } from '../../diary';
+import { MoveSheet } from '../../records';
+import { deleteHabit, moveHabitChecks, restoreHabit, setHabitPaused } from '../commands';
 import { t } from '../strings';
-import { MoveRow } from './move-row';
 
 export function HabitActions({
   habit,
@@ -16,10 +17,9 @@ export function HabitActions({
   habit: Habit;
   onDeleted?: () => void;
 }): ReactNode {
-  const destinations = useActiveProfiles().filter(
-    ({ id, type }) => id !== habit.profileId && type !== 'pet',
-  );
-  const update = useCommand(updateHabit, { allowsConcurrentRuns: true });
+  const canMove = useOtherPeople(habit.profileId).length > 0;
+  const [isMoving, setIsMoving] = useState(false);
+  const pause = useCommand(setHabitPaused, { allowsConcurrentRuns: true });
   const restore = useCommand(restoreHabit);
   const remove = useCommand(deleteHabit, {
     onSuccess(snapshot) {
@@ -28,22 +28,36 @@ export function HabitActions({
     },
   });
   return (
-    <ListCard>
-      <SwitchRow
-        icon={Pause}
-        title={t('pause')}
-        caption={t('pauseCaption')}
-        value={habit.paused}
-        onChange={(paused) => update.run({ habitId: habit.id, patch: { paused } })}
-      />
-      {destinations.length > 0 && <MoveRow habit={habit} destinations={destinations} />}
-      <ListRow
-        icon={Trash}
-        tone="danger"
-        title={t('deleteHabit')}
-        value={false}
-        onPress={() => remove.run(habit.id)}
-      />
-    </ListCard>
+    <>
+      <ListCard>
+        <SwitchRow
+          icon={Pause}
+          title={t('pause')}
+          caption={t('pauseCaption')}
+          value={habit.paused}
+          onChange={(paused) => pause.run({ habitId: habit.id, paused })}
+        />
+        {canMove && (
+          <ListRow icon={ArrowRightLeft} title={t('move')} onPress={() => setIsMoving(true)} />
+        )}
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title={t('deleteHabit')}
+          value={false}
+          onPress={() => remove.run(habit.id)}
+        />
+      </ListCard>
+      {isMoving && (
+        <MoveSheet
+          kind="habit"
+          recordIds={[habit.id]}
+          profileId={habit.profileId}
+          title={habit.title}
+          onMoved={moveHabitChecks}
+          onClose={() => setIsMoving(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { HABIT_FORMED_COUNT, type Habit } from '@bht/domain/habits';
-import type { Day } from '@bht/domain/time';
+import { getMonthIndex, getMonthRange, type Day } from '@bht/domain/time';
 import type { ReactNode } from 'react';
 import { Card, IconBadge, Row, Text, useHasLargeText } from '../../../ui';
 import { CheckButton } from '../checks/check-button';
@@ -10,7 +10,8 @@ import { useScheduleCaption } from '../reminders/queries';
 import { t } from '../strings';
 
 export function ProgressCard({ habit, today }: { habit: Habit; today: Day }): ReactNode {
-  const [progress] = useHabitProgress({ ids: [habit.id] }, { from: today, to: today });
+  // The month's range, so that this card and the calendar below it share one query.
+  const [progress] = useHabitProgress({ ids: [habit.id] }, getMonthRange(getMonthIndex(today)));
   const scheduleCaption = useScheduleCaption(habit);
   const hasLargeText = useHasLargeText();
   if (!progress) return null;

@@ -1,79 +1,83 @@
-import { HABIT_TITLE_LENGTH, INITIAL_COUNT_RANGE } from '@bht/domain/habits';
+import { HABIT_TITLE_LENGTH, INITIAL_COUNT_RANGE, type Habit } from '@bht/domain/habits';
+import type { Profile } from '@bht/domain/profiles';
 import { parseWallTime } from '@bht/domain/time';
-import { zodResolver } from '@hookform/resolvers/zod';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useCommand, type Services } from '../../../data';
 import {
   Button,
+  CountField,
   formatWallTime,
   ListCard,
-  NumberField,
   Screen,
   ScreenHeader,
   SwitchRow,
   TextField,
-  useDiscardGuard,
   useFormField,
 } from '../../../ui';
+import { useDraftForm, useSaveWithUndo } from '../../diary';
+import { saveHabit } from '../commands';
 import { PermissionNotice } from '../reminders/reminder-notices';
 import { useNotificationPermission } from '../reminders/use-notification-permission';
 import { t } from '../strings';
-import { habitFormSchema, toFormInput, type HabitValues } from './habit-form-schema';
+import { habitFormSchema, toFormValues } from './habit-form-schema';
 import { IconPicker } from './icon-picker';
 import { WeekdayPicker } from './weekday-picker';
 
-const COUNT_UNIT = { symbol: '', decimals: 0 };
-
 interface HabitEditorProps {
-  heading: string;
-  profileName: string;
-  initialValues: HabitValues;
-  saveValues: (services: Services, values: HabitValues) => Promise<unknown>;
+  /** Undefined for a new habit. */
+  habitId?: string;
+  profile: Profile;
+  getOriginal: () => Habit;
   /** Called after the editor has closed. */
-  onSaved?: (values: HabitValues) => void;
+  onSaved?: () => void;
 }
 
 export function HabitEditor({
-  heading,
-  profileName,
-  initialValues,
-  saveValues,
+  habitId,
+  profile,
+  getOriginal,
   onSaved,
 }: HabitEditorProps): ReactNode {
   const { permission, requestPermission } = useNotificationPermission();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(habitFormSchema),
-    defaultValues: toFormInput(initialValues),
+  const { form, original, draftNotice, discardPrompt, closeScreen } = useDraftForm({
+    ownerId: habitId ?? profile.id,
+    name: 'habit',
+    getOriginal,
+    toFormValues,
+    schema: habitFormSchema,
   });
+  const { control } = form;
   const title = useFormField(control, 'title', t('nameError', HABIT_TITLE_LENGTH));
   const icon = useFormField(control, 'icon');
   const days = useFormField(control, 'reminderDays', t('daysError'));
   const hasReminder = useFormField(control, 'hasReminder');
   const timeText = useFormField(control, 'timeText', t('timeError'));
-  const initialCount = useFormField(
-    control,
-    'initialCount',
-    t('initialCountError', INITIAL_COUNT_RANGE),
-  );
+  const initialCount = useFormField(control, 'initialCount');
   const reminderTime = parseWallTime(timeText.value);
 
-  const { discardPrompt, closeScreen } = useDiscardGuard(formState.isDirty);
-  const save = useCommand(saveValues, {
-    onSuccess(_result, values) {
-      if (values.reminderTime && permission === 'undetermined') requestPermission();
+  const save = useSaveWithUndo(saveHabit, {
+    message: t(habitId ? 'habitSaved' : 'habitAdded', { title: title.value.trim() }),
+    onSaved() {
+      if (hasReminder.value && permission === 'undetermined') requestPermission();
       closeScreen();
-      onSaved?.(values);
+      onSaved?.();
     },
   });
+  const submitForm = form.handleSubmit((edited) => save.run({ original, edited }));
 
   return (
     <Screen
       tone="habit"
-      header={<ScreenHeader dismiss="close" title={heading} subtitle={profileName} />}
-      footer={<Button grow label={t('saveHabit')} onPress={() => void handleSubmit(save.run)()} />}
+      header={
+        <ScreenHeader
+          dismiss="close"
+          title={t(habitId ? 'editHabit' : 'newHabit')}
+          subtitle={profile.name}
+        />
+      }
+      footer={<Button grow label={t('saveHabit')} onPress={() => void submitForm()} />}
     >
+      {draftNotice}
       <TextField {...title} label={t('name')} />
       <WeekdayPicker value={days.value} error={days.error} onChange={days.onChange} />
       <ListCard>
@@ -97,11 +101,11 @@ export function HabitEditor({
         />
       )}
       <IconPicker value={icon.value} onChange={icon.onChange} />
-      <NumberField
+      <CountField
         {...initialCount}
         label={t('initialCount')}
         hint={t('initialCountHint')}
-        unit={COUNT_UNIT}
+
         range={INITIAL_COUNT_RANGE}
       />
       {discardPrompt}

@@ -5,10 +5,7 @@ import { formatWallTime } from '../../../ui/dates/format-dates';
 
 const DEFAULT_REMINDER_TIME = '09:00';
 
-export type HabitValues = Pick<
-  Habit,
-  'title' | 'icon' | 'reminderDays' | 'reminderTime' | 'initialCount'
->;
+type HabitValues = Pick<Habit, 'title' | 'icon' | 'reminderDays' | 'reminderTime' | 'initialCount'>;
 
 export const habitFormSchema = habitSchema
   .pick({ title: true, icon: true })
@@ -27,7 +24,7 @@ export const habitFormSchema = habitSchema
     initialCount: initialCount ?? undefined,
   }));
 
-export function toFormInput({
+export function toFormValues({
   title,
   icon,
   reminderDays,

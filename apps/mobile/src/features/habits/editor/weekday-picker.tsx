@@ -47,12 +47,7 @@ export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): R
               <View
                 style={[styles.tile, { backgroundColor: isSelected ? colors.strong : colors.card }]}
               >
-                <Text
-                  adjustsFontSizeToFit
-                  numberOfLines={1}
-                  variant="smallLabel"
-                  color={isSelected ? 'on' : 'ink'}
-                >
+                <Text variant="smallLabel" color={isSelected ? 'on' : 'ink'}>
                   {formatWeekday(isoWeekday)}
                 </Text>
               </View>

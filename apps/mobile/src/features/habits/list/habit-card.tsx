@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Card, Column, Row } from '../../../ui';
 import { HabitRow } from '../checks/habit-row';
 import { CountProgress } from '../count-progress';
-import type { HabitProgress } from '../queries';
+import type { HabitProgress } from '../load-habits';
 import { useScheduleCaption } from '../reminders/queries';
 import { t } from '../strings';
 import { WeekDots } from './week-dots';

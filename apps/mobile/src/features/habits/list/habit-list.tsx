@@ -7,8 +7,9 @@ import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import { Button, EmptyState, ListCard, ListRow } from '../../../ui';
 import { useSelection } from '../../profiles';
+import { buildChecklist } from '../checks/checklist';
 import { getHabitGlyph } from '../habit-glyphs';
-import { filterChecklist, useHabitProgress } from '../queries';
+import { useHabitProgress } from '../queries';
 import { ReminderNotices } from '../reminders/reminder-notices';
 import { t } from '../strings';
 import { HabitCard } from './habit-card';
@@ -30,7 +31,7 @@ export function HabitList(): ReactNode {
 
   return (
     <>
-      <TodaySummary checklist={filterChecklist(active, today)} today={today} />
+      <TodaySummary {...buildChecklist(progressList, today)} />
       <ReminderNotices />
       {active.map((progress) => (
         <HabitCard key={progress.habit.id} progress={progress} today={today} />

@@ -5,7 +5,7 @@ import type { Services, StoreReader, Topic } from '../../../data';
 import { definePreference } from '../../../data/store/preferences';
 import type { ReminderRequest } from '../../../ports/reminders';
 import { formatTitles, formatTitlesByPerson } from '../format-habits';
-import { loadDoneChecks } from '../load-habits';
+import { loadHabitDays } from '../load-habits';
 import { t } from '../strings';
 import { isProfileAudible, REMINDER_SETTINGS } from './reminder-settings';
 
@@ -18,16 +18,14 @@ export async function loadReminderPlan(store: StoreReader, nowMs: number): Promi
   const now = createTimestamp(nowMs);
   const today = getDay(now);
   const settings = await store.getPreference(REMINDER_SETTINGS);
-  const habits = await store.list('habit');
-  const habitIds = habits.map(({ id }) => id);
-  const checks = await loadDoneChecks(store, habitIds, { from: today, to: today });
+  const habitDays = await loadHabitDays(store, {}, { from: today, to: today });
   // Read last, so that a sign-out during the earlier reads yields an empty plan.
   const profiles = await store.list('profile');
   return planReminders({
     now,
-    habits,
+    habits: habitDays.map(({ habit }) => habit),
     profiles: profiles.filter(({ id }) => isProfileAudible(settings, id)),
-    doneHabitIds: checks.map(({ habitId }) => habitId),
+    doneHabitIds: habitDays.flatMap(({ habit, doneDays }) => (doneDays.length > 0 ? habit.id : [])),
   });
 }
 

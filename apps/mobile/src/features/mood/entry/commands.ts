@@ -1,24 +1,13 @@
-import type { EntityFields } from '@bht/domain/entities';
 import type { Services } from '../../../data';
-import { deleteDraft } from '../../../data/store/drafts';
-import { MOOD_DRAFTS } from './drafts';
+import {
+  writeRecordEdit,
+  type RecordChange,
+  type RecordEdit,
+} from '../../../data/store/record-edits';
 
-type EntryFields = EntityFields<'emotionEntry'>;
-
-/** Returns the new id. */
-export function createEntry({ store }: Services, fields: EntryFields): Promise<string> {
-  return store.write(async (writer) => {
-    await deleteDraft(writer, MOOD_DRAFTS, fields.profileId);
-    return writer.create('emotionEntry', fields);
-  });
-}
-
-export function updateEntry(
+export function saveMood(
   { store }: Services,
-  { entryId, patch }: { entryId: string; patch: Partial<EntryFields> },
-): Promise<void> {
-  return store.write(async (writer) => {
-    await deleteDraft(writer, MOOD_DRAFTS, entryId);
-    await writer.update('emotionEntry', entryId, patch);
-  });
+  edit: RecordEdit<'emotionEntry'>,
+): Promise<RecordChange> {
+  return store.write((writer) => writeRecordEdit(writer, 'emotionEntry', edit));
 }

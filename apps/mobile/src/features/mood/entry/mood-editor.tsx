@@ -1,6 +1,7 @@
-import { INTENSITIES, MEMO_LENGTH } from '@bht/domain/mood';
+import { emotionEntrySchema, INTENSITIES, MEMO_LENGTH, type EmotionEntry } from '@bht/domain/mood';
+import type { Profile } from '@bht/domain/profiles';
 import { timestampSchema } from '@bht/domain/time';
-import { countCharacters } from '@bht/domain/validation';
+import { countCharacters, requireValue } from '@bht/domain/validation';
 import type { ReactNode } from 'react';
 import { useServices, useToday } from '../../../data';
 import {
@@ -8,46 +9,54 @@ import {
   formatTimestamp,
   joinCaption,
   LevelPicker,
-  Notice,
   Screen,
   ScreenHeader,
   TextField,
   TimestampField,
   useFormField,
 } from '../../../ui';
+import { useDraftForm, useSaveWithUndo } from '../../diary';
+import { RecordMenuButton } from '../../records';
 import { t } from '../strings';
 import { SupportLink } from '../support-link';
+import { saveMood } from './commands';
 import { TagGrid } from './tag-grid';
-import { useMoodForm, type MoodFormValues } from './use-mood-form';
+
+const { shape } = emotionEntrySchema;
+const formSchema = emotionEntrySchema.pick({ tags: true, intensity: true }).extend({
+  at: requireValue(shape.at),
+  memo: shape.memo.unwrap().transform((memo) => memo || undefined),
+});
 
 interface MoodEditorProps {
-  profileName: string;
-  /** The key in `MOOD_DRAFTS`. */
-  draftId: string;
-  initialValues: MoodFormValues;
-  headerActions?: ReactNode;
-  onSubmit: (values: MoodFormValues) => void;
+  /** Undefined for a new entry. */
+  entryId?: string;
+  profile: Profile;
+  getOriginal: () => Omit<EmotionEntry, 'day'>;
 }
 
-export function MoodEditor({
-  profileName,
-  draftId,
-  initialValues,
-  headerActions,
-  onSubmit,
-}: MoodEditorProps): ReactNode {
+export function MoodEditor({ entryId, profile, getOriginal }: MoodEditorProps): ReactNode {
   const { clock } = useServices();
   const today = useToday();
-  const { control, handleSubmit, isDraftRestored, discardDraft } = useMoodForm(
-    draftId,
-    initialValues,
-  );
+  const { form, original, initialValues, draftNotice, closeScreen } = useDraftForm({
+    ownerId: entryId ?? profile.id,
+    name: 'mood',
+    getOriginal,
+    toFormValues: ({ at, tags, intensity, memo = '' }) => ({ at, tags, intensity, memo }),
+    schema: formSchema,
+    keepsDraftOnLeave: true,
+  });
+  const save = useSaveWithUndo(saveMood, { message: t('saved'), onSaved: closeScreen });
+  const submitForm = form.handleSubmit((edited) => save.run({ original, edited }));
+
+  const { control } = form;
   const tags = useFormField(control, 'tags', t('noTagError'));
   const intensity = useFormField(control, 'intensity');
   const memo = useFormField(control, 'memo', t('memoCharacterError'));
   const at = useFormField(control, 'at');
 
-  const time = formatTimestamp(timestampSchema.safeParse(at.value).data ?? initialValues.at, today);
+  const initialAt = timestampSchema.parse(initialValues.at);
+  const time = formatTimestamp(timestampSchema.catch(initialAt).parse(at.value), today);
   const memoSize = { length: countCharacters(memo.value.trim()), max: MEMO_LENGTH.max };
 
   return (
@@ -57,21 +66,23 @@ export function MoodEditor({
         <ScreenHeader
           dismiss="close"
           title={t('title')}
-          subtitle={joinCaption(profileName, time)}
-          actions={headerActions}
-        />
-      }
-      footer={<Button grow label={t('save')} onPress={() => void handleSubmit(onSubmit)()} />}
-    >
-      {isDraftRestored && (
-        <Notice
-          tone="mood"
-          message={t('draftRestored')}
-          action={
-            <Button compact variant="plain" label={t('discardDraft')} onPress={discardDraft} />
+          subtitle={joinCaption(profile.name, time)}
+          actions={
+            entryId !== undefined && (
+              <RecordMenuButton
+                kind="emotionEntry"
+                recordIds={[entryId]}
+                profileId={profile.id}
+                title={t('title')}
+                onDone={closeScreen}
+              />
+            )
           }
         />
-      )}
+      }
+      footer={<Button grow label={t('save')} onPress={() => void submitForm()} />}
+    >
+      {draftNotice}
       <TagGrid value={tags.value} error={tags.error} onChange={tags.onChange} />
       <LevelPicker
         label={t('intensity')}
@@ -91,10 +102,10 @@ export function MoodEditor({
       />
       <TimestampField
         // The field keeps its own text, which must be reset with the form.
-        key={String(isDraftRestored)}
+        key={initialAt}
         label={t('when')}
         clock={clock}
-        initialValue={initialValues.at}
+        initialValue={initialAt}
         onChange={at.onChange}
       />
       <SupportLink />

@@ -47,12 +47,7 @@ function TagTile({ tag, isSelected, onPress }: TagTileProps): ReactNode {
         />
       )}
       <Text variant="title">{EMOTIONS[tag].emoji}</Text>
-      <Text
-        adjustsFontSizeToFit
-        numberOfLines={1}
-        variant="micro"
-        color={isSelected ? 'strong' : 'muted'}
-      >
+      <Text variant="micro" color={isSelected ? 'strong' : 'muted'}>
         {getEmotionLabel(tag)}
       </Text>
       {isSelected && (
@@ -113,7 +108,7 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: 4, columnGap: 8 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: 8 },
   tile: { alignItems: 'center', paddingVertical: 7 },
-  wideTile: { width: '33.33%' },
+  wideTile: { width: '50%' },
   selection: { position: 'absolute', inset: 1, borderWidth: 2, borderRadius: RADIUS.tile },
   checkMark: { position: 'absolute', top: 4, right: 4 },
 });

@@ -1,10 +1,10 @@
 import { getDay } from '@bht/domain/time';
+import { noop } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
 import { useCommand } from '../../../data';
 import {
   Button,
   ErrorText,
-  formatDay,
   joinCaption,
   ListCard,
   ListRow,
@@ -14,6 +14,7 @@ import {
   showToast,
   Text,
 } from '../../../ui';
+import { formatDate } from '../format-transfer';
 import { t } from '../strings';
 import { useProgress } from '../use-progress';
 import { restoreBackup, type RestorePreview } from './restore-backup';
@@ -28,6 +29,7 @@ export function RestoreSheet({
   const { records, photoIds, missingPhotoCount, invalidRecordCount } = backup;
   const { fraction, onProgress } = useProgress();
   const restore = useCommand(restoreBackup, {
+    showsErrorInline: true,
     onSuccess(count) {
       onClose();
       showToast(t('restored', { count }));
@@ -36,8 +38,9 @@ export function RestoreSheet({
   return (
     <Sheet
       title={t('restoreBackup')}
-      subtitle={t('backupDate', { date: formatDay(getDay(backup.createdAt), 'd MMM yyyy') })}
-      onClose={onClose}
+      subtitle={t('backupDate', { date: formatDate(getDay(backup.createdAt)) })}
+      // Every other screen would wait for the restore's transaction.
+      onClose={restore.isPending ? noop : onClose}
     >
       <ListCard>
         <ListRow
@@ -57,7 +60,12 @@ export function RestoreSheet({
       {invalidRecordCount > 0 && (
         <Notice tone="danger" message={t('invalidRecords', { count: invalidRecordCount })} />
       )}
-      {restore.isPending && <ProgressBar fraction={fraction} label={t('restoring')} />}
+      {restore.isPending && (
+        <>
+          <Notice message={t('waitForEnd')} />
+          <ProgressBar fraction={fraction} label={t('restoring')} />
+        </>
+      )}
       <ErrorText message={restore.error ? t('restoreFailed') : undefined} />
       <Button
         label={t('restore')}

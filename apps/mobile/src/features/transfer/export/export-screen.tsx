@@ -5,9 +5,11 @@ import { startTransition, useState, type ReactNode } from 'react';
 import { useCommand, useEntities, useStoreQuery } from '../../../data';
 import { Button, ChoiceRow, ListCard, ListRow, Screen, ScreenHeader, Text } from '../../../ui';
 import { useSelection } from '../../profiles';
+import { formatDayRange } from '../format-transfer';
 import { getKindDisplay } from '../kind-display';
 import { t } from '../strings';
-import { countCsvRecords, exportCsv } from './export-csv';
+import { exportCsv } from './export-csv';
+import { loadExportedRanges } from './exported-rows';
 import { PeriodPicker } from './period-picker';
 
 export function ExportScreen(): ReactNode {
@@ -16,14 +18,15 @@ export function ExportScreen(): ReactNode {
   const [chosenId, setChosenId] = useState<string>();
   const [range, setRange] = useState<DayRange>();
   const profile = profiles.find(({ id }) => id === chosenId) ?? selection.profile;
-  const counts = useStoreQuery({
-    key: ['csvRecordCounts', profile.id, range],
-    topics: CSV_KINDS,
-    load: (store) => countCsvRecords(store, profile.id, range),
+  const filter = { profileId: profile.id, ...range };
+  const files = useStoreQuery({
+    key: ['exportedRanges', filter],
+    topics: [...CSV_KINDS, 'habit'],
+    load: (store) => loadExportedRanges(store, filter),
   });
   const exporting = useCommand(exportCsv);
-  const listedCounts = counts.filter(
-    ({ kind, count }) => profile.type !== 'pet' || count > 0 || kind === 'bodyRecord',
+  const listedFiles = files.filter(
+    (file) => profile.type !== 'pet' || file.range || file.kind === 'bodyRecord',
   );
 
   return (
@@ -39,13 +42,13 @@ export function ExportScreen(): ReactNode {
       </ListCard>
       <PeriodPicker range={range} onChange={(next) => startTransition(() => setRange(next))} />
       <ListCard>
-        {listedCounts.map(({ kind, count }) => (
+        {listedFiles.map(({ kind, range: fileRange }) => (
           <ListRow
             key={kind}
             {...getKindDisplay(kind)}
-            caption={count > 0 ? t('recordCount', { count }) : t('noRecords')}
+            caption={fileRange ? formatDayRange(fileRange) : t('noRecords')}
             action={
-              count > 0 && (
+              fileRange && (
                 <Button
                   compact
                   variant="tint"

@@ -2,7 +2,8 @@ import { getTrailingRange, type Day, type DayRange } from '@bht/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../data';
-import { CalendarSheet, formatDay, ListCard, ListRow, Segmented } from '../../../ui';
+import { CalendarSheet, ListCard, ListRow, Segmented } from '../../../ui';
+import { formatDate } from '../format-transfer';
 import { t } from '../strings';
 
 const DAY_COUNTS = { allTime: undefined, last30Days: 30, lastYear: 365, customPeriod: 30 };
@@ -47,7 +48,7 @@ export function PeriodPicker({ range, onChange }: PeriodPickerProps): ReactNode 
               key={bound}
               icon={CalendarDays}
               title={t(bound)}
-              caption={formatDay(range[bound], 'd MMM yyyy')}
+              caption={formatDate(range[bound])}
               onPress={() => setEditedBound(bound)}
             />
           ))}

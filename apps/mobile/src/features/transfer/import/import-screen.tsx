@@ -19,6 +19,7 @@ import { undoImport } from './commands';
 import { ImportHistory } from './import-history';
 import { SIZE_LIMITS_MB } from './messages';
 import { PreviewScreen } from './preview-screen';
+import { useTransactionGuard } from './use-transaction-guard';
 
 const IMPORTED_KINDS = [
   'bodyRecord',
@@ -34,6 +35,8 @@ export function ImportScreen(): ReactNode {
     allowsConcurrentRuns: true,
     onSuccess: () => showToast(t('importUndone')),
   });
+
+  useTransactionGuard(undo.isPending);
 
   if (file.status === 'tables') {
     return (

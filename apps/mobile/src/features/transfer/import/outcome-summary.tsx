@@ -1,30 +1,16 @@
-import type { DayRange } from '@bht/domain/time';
 import { CSV_KINDS, type ImportSource, type RowNotice } from '@bht/domain/transfer';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
-import {
-  Button,
-  Column,
-  formatDay,
-  joinCaption,
-  ListRow,
-  ListSection,
-  Notice,
-  Text,
-} from '../../../ui';
+import { Button, Column, joinCaption, ListRow, ListSection, Notice, Text } from '../../../ui';
+import { formatDayRange, listNames } from '../format-transfer';
 import { getKindDisplay } from '../kind-display';
-import { listNames, t } from '../strings';
+import { t } from '../strings';
 import { describeNotice, getMessage } from './messages';
 import type { ImportOutcome } from './preview-import';
 
 const INITIAL_NOTICE_COUNT = 3;
 const NOTICES_PER_PAGE = 50;
 const MAX_UNREAD_NAME_COUNT = 12;
-
-function formatRange(range: DayRange): string {
-  const [from, to] = [formatDay(range.from, 'd MMM yyyy'), formatDay(range.to, 'd MMM yyyy')];
-  return from === to ? from : t('dateRange', { from, to });
-}
 
 function NoticeList({
   title,
@@ -89,7 +75,7 @@ export function OutcomeSummary({
   return (
     <>
       {range ? (
-        <ListSection title={formatRange(range)}>
+        <ListSection title={formatDayRange(range)}>
           {CSV_KINDS.filter((kind) => newCounts.has(kind)).map((kind) => (
             <ListRow
               key={kind}

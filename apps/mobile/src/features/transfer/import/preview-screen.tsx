@@ -25,6 +25,7 @@ import { OutcomeSummary } from './outcome-summary';
 import { PersonQuestion } from './person-question';
 import type { ImportChoices, ImportOutcome } from './preview-import';
 import { useImportPreview } from './use-import-preview';
+import { useTransactionGuard } from './use-transaction-guard';
 
 interface PreviewScreenProps {
   fileName: string;
@@ -65,6 +66,7 @@ export function PreviewScreen({
       },
     },
   );
+  useTransactionGuard(commit.isPending);
   const unknownTable = source.tables.find(({ format }) => !format);
 
   function changeChoices(patch: ImportChoices): void {

@@ -1,6 +1,6 @@
 import { mergeGirths, type BodyRecord, type MeasureRecord } from '@bht/domain/body';
-import { sumMeals, type Meal } from '@bht/domain/diet';
-import { hasDoneSteps, SEC_PER_MINUTE, sumEntries, type ExerciseEntry } from '@bht/domain/exercise';
+import { hasMealContent, sumMeals, type Meal } from '@bht/domain/diet';
+import { hasDoneSteps, type ExerciseEntry } from '@bht/domain/exercise';
 import { countTags, EMOTIONS, type EmotionEntry } from '@bht/domain/mood';
 import type { DisplayUnits } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
@@ -9,9 +9,12 @@ import { formatQuantity, KCAL_UNIT, splitQuantity, type QuantityPart } from '@bh
 import { uniq } from 'es-toolkit/array';
 import type { StoreReader } from '../../../data';
 import { joinCaption } from '../../../ui/display/join-caption';
+import { formatCarbs } from '../../diet';
+import { formatEnergy, splitActiveTime } from '../../exercise';
 import { loadHabitsDone } from '../../habits';
 import { getEmotionLabel } from '../../mood';
-import { listNames, t } from '../strings';
+import { listNames } from '../format-transfer';
+import { t } from '../strings';
 
 const MAX_TAG_COUNT = 3;
 const MAX_HABIT_COUNT = 2;
@@ -51,20 +54,19 @@ function summarizeMeals(meals: Meal[]): Summary | undefined {
   const totals = sumMeals(meals);
   const mealCount = t('mealCount', { count: meals.length });
   if (!totals) return { value: [{ text: mealCount, symbol: '' }] };
-  const grams = totals.carbsG?.toFixed(0);
+
   return {
     value: splitQuantity(totals.kcal, KCAL_UNIT),
-    caption: joinCaption(mealCount, grams && t('carbs', { grams })),
+    caption: joinCaption(mealCount, formatCarbs(totals)),
   };
 }
 
 function summarizeExercise(entries: ExerciseEntry[]): Summary | undefined {
   const names = uniq(entries.filter(hasDoneSteps).map(({ name }) => name));
   if (names.length === 0) return undefined;
-  const { activeSec, kcal } = sumEntries(entries);
   return {
-    value: [{ text: Math.max(1, activeSec / SEC_PER_MINUTE).toFixed(0), symbol: t('minutes') }],
-    caption: joinCaption(formatQuantity(kcal, KCAL_UNIT), listNames(names, 1)),
+    value: splitActiveTime(entries),
+    caption: joinCaption(formatEnergy(entries), listNames(names, 1)),
   };
 }
 
@@ -98,7 +100,7 @@ export async function loadCardSections(
     ['bodyRecord', summarizeWeight(await store.findLatest('bodyRecord', filter), units)],
     ['measureRecord', summarizeGirths(await store.list('measureRecord', filter), units)],
     ['exerciseEntry', summarizeExercise(await store.list('exerciseEntry', filter))],
-    ['meal', summarizeMeals(await store.list('meal', filter))],
+    ['meal', summarizeMeals((await store.list('meal', filter)).filter(hasMealContent))],
     ['habitCheck', summarizeHabits(habitsDone?.habits.map(({ title }) => title) ?? [])],
     ['emotionEntry', summarizeMood(await store.list('emotionEntry', filter))],
   ];

@@ -1,6 +1,6 @@
 import type { Day } from '@bht/domain/time';
-import { useEntities, useToday } from '../../../data';
-import { formatFullDay, joinCaption } from '../../../ui';
+import { useEntities, useToday } from '../../data';
+import { formatFullDay, joinCaption } from '../../ui';
 
 /** "Maya · Today, Fri 15 May". */
 export function useDaySubtitle(profileId: string, day: Day): string {

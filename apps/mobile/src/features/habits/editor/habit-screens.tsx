@@ -1,34 +1,35 @@
 import { DEFAULT_HABIT_ICON, HABIT_TEMPLATE_CATALOG } from '@bht/domain/habits';
 import type { ReactNode } from 'react';
-import { useEntity } from '../../../data';
+import { useEntity, useServices } from '../../../data';
 import { useNavigator, type Routes } from '../../../navigation';
-import { DeletedScreen, showToast } from '../../../ui';
+import { DeletedScreen } from '../../../ui';
 import { useCatalog } from '../../catalog';
-import { createHabit } from '../commands';
+import { useOwnedRecord } from '../../profiles';
 import { t } from '../strings';
 import { HabitEditor } from './habit-editor';
 
 export function NewHabitScreen({ profileId, templateId }: Routes['NewHabit']): ReactNode {
+  const { generateId } = useServices();
   const { openTab } = useNavigator();
   const profile = useEntity('profile', profileId);
   const template = useCatalog(HABIT_TEMPLATE_CATALOG).items.find(({ id }) => id === templateId);
   if (!profile) return <DeletedScreen title={t('newHabit')} />;
 
   const { title = '', icon = DEFAULT_HABIT_ICON, reminderDays = [], reminderTime } = template ?? {};
+  const templateFields = { templateId: template?.id, title, icon, reminderDays, reminderTime };
   return (
     <HabitEditor
       // A template that staff have just published can arrive after the first render.
       key={template?.id}
-      heading={t('newHabit')}
-      profileName={profile.name}
-      initialValues={{ title, icon, reminderDays, reminderTime }}
-      saveValues={(services, values) =>
-        createHabit(services, { ...values, profileId, templateId: template?.id })
-      }
-      onSaved={(values) => {
-        showToast(t('habitAdded', { title: values.title }));
-        openTab('Habits');
-      }}
+      profile={profile}
+      getOriginal={() => ({ ...templateFields, id: generateId(), profileId, paused: false })}
+      onSaved={() => openTab('Habits')}
     />
   );
+}
+
+export function EditHabitScreen({ habitId }: Routes['EditHabit']): ReactNode {
+  const owned = useOwnedRecord('habit', habitId);
+  if (!owned) return <DeletedScreen title={t('editHabit')} />;
+  return <HabitEditor habitId={habitId} profile={owned.profile} getOriginal={() => owned.record} />;
 }
