@@ -5,6 +5,9 @@ import { expect, test } from './support/fixtures';
 const selectScaleModel = (phone, name) =>
   phone.usePanel((panel) => panel.getByRole('radio', { name }).click());
 
+const setScaleWeight = (phone, text) =>
+  phone.usePanel((panel) => panel.getByLabel('Scale weight').fill(text));
+
 const storeOnScale = (phone, weightKg, buttonName) =>
   phone.usePanel(async (panel) => {
     await panel.getByLabel('Scale weight').fill(String(weightKg));
@@ -121,19 +124,40 @@ test('an unknown device says so and gives a capture', async ({ openHome }) => {
 test.describe('an account whose first profile is a pet', () => {
   test.use({ seedsProfile: false });
 
-  test("a pet is weighed in someone's arms", async ({ openHome, account }) => {
-    await account.seedRecords((writer) =>
-      writer.create('profile', buildProfile({ name: 'Milo', type: 'pet' })),
-    );
-    const phone = await openHome();
-    await phone.usePanel((panel) => panel.getByLabel('Scale weight').fill(''));
+  /** Opens the first step of a pet's weigh-in, with 64.2 kg on the scale. */
+  async function startInArmsWeighIn(phone) {
+    await setScaleWeight(phone, '');
     await startFirstWeighIn(phone);
     await expect(phone.findByRole('button', 'Try again')).toBeVisible();
-    await phone.usePanel((panel) => panel.getByLabel('Scale weight').fill('64.2'));
+    await setScaleWeight(phone, '64.2');
     await phone.tap('Weigh in someone’s arms');
+  }
+
+  test.beforeEach(({ account }) =>
+    account.seedRecords((writer) =>
+      writer.create('profile', buildProfile({ name: 'Milo', type: 'pet' })),
+    ),
+  );
+
+  test("a pet is weighed in someone's arms", async ({ openHome, account }) => {
+    const phone = await openHome();
+    await startInArmsWeighIn(phone);
     await expect(phone.findByRole('button', 'Next')).toBeVisible();
-    await phone.usePanel((panel) => panel.getByLabel('Scale weight').fill('68.5'));
+    await setScaleWeight(phone, '68.5');
     await phone.tap('Next');
     await expect.poll(() => account.listRecords('bodyRecord')).toMatchObject([{ weightKg: 4.3 }]);
+  });
+
+  test('an in-arms weigh-in asks for a decimal point that the scale does not send', async ({
+    openHome,
+    account,
+  }) => {
+    const phone = await openHome();
+    await selectScaleModel(phone, 'Fitdays Swan');
+    await startInArmsWeighIn(phone);
+    await expect(phone.findText('What does your scale show?')).toBeVisible();
+    await setScaleWeight(phone, '74.2');
+    await phone.tap('6.42 kg');
+    await expect.poll(() => account.listRecords('bodyRecord')).toMatchObject([{ weightKg: 1 }]);
   });
 });

@@ -5,6 +5,7 @@ import { saveReading } from '../../apps/mobile/src/features/body/commands';
 import {
   receiveLiveReading,
   receiveStoredReading,
+  UNASSIGNED_READINGS,
 } from '../../apps/mobile/src/features/body/scale-readings';
 import { createReadingInbox } from '../../apps/mobile/src/features/devices/history/reading-inbox';
 import { openWeighInSession } from '../../apps/mobile/src/features/devices/scale/weigh-in-session';
@@ -68,6 +69,7 @@ export async function createBluetoothPhone({
     receiveLiveReading,
     receiveStoredReading,
     saveReading,
+    UNASSIGNED_READINGS,
   });
 
   /** `state` follows the weigh-in. */

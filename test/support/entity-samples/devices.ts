@@ -1,5 +1,3 @@
-import { v7 } from 'uuid';
-
 export const ENTITY_SAMPLES = {
   device: {
     create: async () => ({
@@ -11,8 +9,8 @@ export const ENTITY_SAMPLES = {
     invalid: { kind: 'thermometer' },
   },
   readingReceipt: {
-    create: async () => ({ fingerprint: v7(), deviceTimeMs: 1_777_705_800_000 }),
+    create: async () => ({ fingerprint: '4200', deviceTimeMs: 1_777_705_800_000 }),
     update: { deviceTimeMs: 1_777_705_801_000 },
-    invalid: { fingerprint: 'not-a-uuid' },
+    invalid: { fingerprint: '64200' },
   },
 };

@@ -5,7 +5,7 @@ export const t = createTranslator({
   rowCaption: 'What is kept, and who can see it',
   'kept.title': 'What is kept',
   'kept.text':
-    'Your email address, and the profiles, records and photos that you add. They are stored on this phone and on our server, so that your other phones can show them. When you delete a reading that a scale has stored, a fingerprint of its time and weight stays in your account, so that the scale cannot bring it back. Everything is left out of your phone’s cloud backup.',
+    'Your email address, and the profiles, records and photos that you add. They are stored on this phone and on our server, so that your other phones can show them. When you delete a scale’s reading, its time and a short check number stay in your account, so that the scale cannot bring it back. They hold no name, and by themselves do not tell the weight. Everything is left out of your phone’s cloud backup.',
   'health.title': 'Apple Health and Health Connect',
   'health.text':
     'With your permission, the app writes and reads the weight and body composition of one person. Imported readings sync to our server like any other record. You can turn both directions off under My.',

@@ -1,4 +1,5 @@
 import {
+  getWeightFingerprint,
   isBelievableTime,
   toMeasurement,
   type ScaleValues,
@@ -10,12 +11,17 @@ import type { Services } from '../../../data';
 import type * as Body from '../../body';
 import { pairDevice } from '../pairing/commands';
 import type { FoundDevice } from '../pairing/identify-device';
-import { getReceiptId, hasReceipt, writeReceipt } from './receipts';
-import { addUndatedReading, removeUndatedReading, type UndatedReading } from './undated-readings';
+import { hasReceipt, writeReceipt, type WeighInIdentity } from './receipts';
+import {
+  addUndatedReading,
+  removeUndatedReading,
+  UNDATED_READINGS,
+  type UndatedReading,
+} from './undated-readings';
 
-type BodyCommands = Pick<
+type BodyFeature = Pick<
   typeof Body,
-  'receiveLiveReading' | 'receiveStoredReading' | 'saveReading'
+  'receiveLiveReading' | 'receiveStoredReading' | 'saveReading' | 'UNASSIGNED_READINGS'
 >;
 type DatedReading = UndatedReading & { measuredAt: Timestamp };
 
@@ -28,14 +34,28 @@ export interface ReadingInbox {
   receiveDated: (reading: DatedReading) => Promise<void>;
   /** Keeps a live weigh-in from returning later, as history or as a repeated advertisement. */
   markReceived: (reading: ScaleValues) => Promise<void>;
+  wasReceived: (reading: WeighInIdentity, toleranceMs?: number) => Promise<boolean>;
 }
 
 /** Passes a scale's readings to the body feature, each weigh-in at most once. */
-export function createReadingInbox(services: Services, body: BodyCommands): ReadingInbox {
-  const { store, clock } = services;
+export function createReadingInbox(services: Services, body: BodyFeature): ReadingInbox {
+  const { store, clock, generateId } = services;
 
-  function markReceived({ weightKg, deviceTimeMs = clock.now() }: ScaleValues): Promise<void> {
-    return store.write((writer) => writeReceipt(writer, { weightKg, deviceTimeMs }));
+  function markReceived(
+    { weightKg, deviceTimeMs = clock.now() }: ScaleValues,
+    readingId?: string,
+  ): Promise<void> {
+    return store.write((writer) =>
+      writeReceipt(writer, { weightKg, deviceTimeMs }, { id: generateId(), readingId }),
+    );
+  }
+
+  async function wasReceived(reading: WeighInIdentity, toleranceMs?: number): Promise<boolean> {
+    const unclearReadings = [
+      ...(await store.getPreference(body.UNASSIGNED_READINGS)),
+      ...(await store.getPreference(UNDATED_READINGS)),
+    ];
+    return hasReceipt(store, reading, { unclearReadings, toleranceMs });
   }
 
   async function findLinkedProfileId(
@@ -48,13 +68,37 @@ export function createReadingInbox(services: Services, body: BodyCommands): Read
     return user && (await store.find('profile', user.id))?.id;
   }
 
-  async function fileReading({ id, profileId, ...reading }: DatedReading): Promise<void> {
-    if (profileId) await body.saveReading(services, { ...reading, profileId, source: 'scale' });
-    else await body.receiveStoredReading(services, { ...reading, id });
+  /** Returns the id under which the reading is kept. */
+  async function fileReading({ id, profileId, ...reading }: DatedReading): Promise<string> {
+    if (profileId) return body.saveReading(services, { ...reading, profileId, source: 'scale' });
+    const result = await body.receiveStoredReading(services, { ...reading, id });
+    return result.status === 'known' ? id : result.recordId;
+  }
+
+  async function fileStoredReading(
+    stored: StoredReading,
+    device: FoundDevice,
+    undatedId: string,
+  ): Promise<string> {
+    const deviceId = await pairDevice(services, device);
+    const profileId = await findLinkedProfileId(deviceId, stored.userId);
+    const reading = { ...toMeasurement(stored), deviceId, profileId };
+    const nowMs = clock.now();
+    if (!isBelievableTime(stored.deviceTimeMs, nowMs)) {
+      await addUndatedReading(services, { ...reading, id: undatedId });
+      return undatedId;
+    }
+    return fileReading({
+      ...reading,
+      // Derived, so that two phones that both fetch the reading create one record.
+      id: deriveId('bodyRecord', getWeightFingerprint(stored.weightKg), stored.deviceTimeMs),
+      measuredAt: createTimestamp(Math.min(stored.deviceTimeMs, nowMs)),
+    });
   }
 
   return {
     markReceived,
+    wasReceived,
 
     async receiveLive(reading, device, selectedProfileId) {
       // Scales' clocks are often unset, so a live reading takes the phone's time.
@@ -68,30 +112,22 @@ export function createReadingInbox(services: Services, body: BodyCommands): Read
       });
       const { transport, capabilities } = device.driver;
       if (transport === 'broadcast' || capabilities.includes('history'))
-        await markReceived(reading);
+        await markReceived(reading, recordId);
       return recordId;
     },
 
     async receiveStored(stored, device) {
-      if (!isInRange(stored.weightKg, WEIGHT_RANGE_KG) || (await hasReceipt(store, stored)))
-        return false;
-      const deviceId = await pairDevice(services, device);
-      const profileId = await findLinkedProfileId(deviceId, stored.userId);
-      const id = deriveId('bodyRecord', getReceiptId(stored));
-      const reading = { ...toMeasurement(stored), id, deviceId, profileId };
-      const nowMs = clock.now();
-      if (isBelievableTime(stored.deviceTimeMs, nowMs))
-        await fileReading({
-          ...reading,
-          measuredAt: createTimestamp(Math.min(stored.deviceTimeMs, nowMs)),
-        });
-      else await addUndatedReading(services, reading);
-      await markReceived(stored);
+      if (!isInRange(stored.weightKg, WEIGHT_RANGE_KG) || (await wasReceived(stored))) return false;
+      const id = generateId();
+      const readingId = await fileStoredReading(stored, device, id);
+      await store.write((writer) => writeReceipt(writer, stored, { id, readingId }));
       return true;
     },
 
     async receiveDated(reading) {
-      await fileReading(reading);
+      const readingId = await fileReading(reading);
+      // An undated reading has the id of its receipt.
+      await store.write((writer) => writer.update('readingReceipt', reading.id, { readingId }));
       await removeUndatedReading(services, reading);
     },
   };

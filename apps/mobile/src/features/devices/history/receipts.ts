@@ -1,31 +1,46 @@
-import { CLOCK_TOLERANCE_MS, getReadingFingerprint, type StoredReading } from '@bht/domain/devices';
-import { deriveId } from '@bht/domain/validation';
+import { CLOCK_TOLERANCE_MS, getWeightFingerprint, type StoredReading } from '@bht/domain/devices';
+import { toGrams } from '@bht/domain/units';
 import type { StoreReader, StoreWriter } from '../../../data';
 
-type WeighInIdentity = Pick<StoredReading, 'weightKg' | 'deviceTimeMs'>;
+export type WeighInIdentity = Pick<StoredReading, 'weightKg' | 'deviceTimeMs'>;
 
-export function getReceiptId({ weightKg, deviceTimeMs }: WeighInIdentity): string {
-  return deriveId(getReadingFingerprint(weightKg), deviceTimeMs);
+interface ReceiptSearch {
+  /** The readings that have no body record yet. */
+  unclearReadings: { id: string; weightKg: number }[];
+  /** Some scales date a reading as "seconds ago", so a repeat's time can differ by this much. */
+  toleranceMs?: number;
 }
 
-/** Some scales date a reading as "seconds ago", so a repeat can differ by up to `toleranceMs`. */
 export async function hasReceipt(
   store: StoreReader,
   { weightKg, deviceTimeMs }: WeighInIdentity,
-  toleranceMs = CLOCK_TOLERANCE_MS,
+  { unclearReadings, toleranceMs = CLOCK_TOLERANCE_MS }: ReceiptSearch,
 ): Promise<boolean> {
-  const receipts = await store.list('readingReceipt', {
-    lookupKey: getReadingFingerprint(weightKg),
-  });
-  return receipts.some((receipt) => Math.abs(receipt.deviceTimeMs - deviceTimeMs) <= toleranceMs);
+  const fingerprint = getWeightFingerprint(weightKg);
+
+  // Different weights share a fingerprint. While its reading exists, that tells them apart.
+  async function isOtherWeighIn(readingId: string): Promise<boolean> {
+    const reading =
+      (await store.find('bodyRecord', readingId)) ??
+      unclearReadings.find(({ id }) => id === readingId);
+    // A weight with another fingerprint was edited, and says nothing about what the scale sent.
+    if (!reading || getWeightFingerprint(reading.weightKg) !== fingerprint) return false;
+    return toGrams(reading.weightKg) !== toGrams(weightKg);
+  }
+
+  for (const receipt of await store.list('readingReceipt', { lookupKey: fingerprint })) {
+    if (Math.abs(receipt.deviceTimeMs - deviceTimeMs) > toleranceMs) continue;
+    if (!receipt.readingId || !(await isOtherWeighIn(receipt.readingId))) return true;
+  }
+  return false;
 }
 
-export function writeReceipt(writer: StoreWriter, reading: WeighInIdentity): Promise<void> {
+export function writeReceipt(
+  writer: StoreWriter,
+  { weightKg, deviceTimeMs }: WeighInIdentity,
+  ids: { id: string; readingId?: string },
+): Promise<void> {
   return writer.upsert('readingReceipt', [
-    {
-      id: getReceiptId(reading),
-      fingerprint: getReadingFingerprint(reading.weightKg),
-      deviceTimeMs: Math.round(reading.deviceTimeMs),
-    },
+    { ...ids, fingerprint: getWeightFingerprint(weightKg), deviceTimeMs: Math.round(deviceTimeMs) },
   ]);
 }

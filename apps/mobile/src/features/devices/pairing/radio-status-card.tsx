@@ -1,7 +1,7 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Column, HeroCard, IconBadge, Row, Text, useTheme } from '../../../ui';
+import { Column, HeroCard, IconBadge, Row, Text, useTheme, useWindowLayout } from '../../../ui';
 
 interface RadioStatusCardProps {
   isBusy: boolean;
@@ -14,10 +14,11 @@ function Spinner(): ReactNode {
 }
 
 export function RadioStatusCard({ isBusy, title, message }: RadioStatusCardProps): ReactNode {
+  const { shouldStackCards } = useWindowLayout();
   return (
     <HeroCard>
       <Row gap={12}>
-        <IconBadge icon={BluetoothSearching} shape="circle" size={44} />
+        {!shouldStackCards && <IconBadge icon={BluetoothSearching} shape="circle" size={44} />}
         <Column grow aria-live="polite">
           <Text variant="heading">{title}</Text>
         </Column>

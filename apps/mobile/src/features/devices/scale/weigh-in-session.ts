@@ -10,7 +10,6 @@ import {
 } from '@bht/domain/devices';
 import type { Services } from '../../../data';
 import type { ReadingInbox } from '../history/reading-inbox';
-import { hasReceipt } from '../history/receipts';
 import type { FoundDevice } from '../pairing/identify-device';
 import { openDeviceSession, type DeviceFailure } from '../session/device-session';
 
@@ -83,7 +82,7 @@ export function openWeighInSession(
   async function isRepeat({ weightKg, deviceTimeMs = 0 }: ScaleReading): Promise<boolean> {
     return (
       isBelievableTime(deviceTimeMs, services.clock.now()) &&
-      hasReceipt(services.store, { weightKg, deviceTimeMs }, 0)
+      inbox.wasReceived({ weightKg, deviceTimeMs }, 0)
     );
   }
 
@@ -96,6 +95,7 @@ export function openWeighInSession(
   }
 
   // A broadcast scale keeps advertising its last result, and most have no flag that says so.
+  // `minWeightKg` already excludes that result, whose fingerprint the next one may share.
   async function isRebroadcast({
     stable,
     weightKg,
@@ -103,8 +103,9 @@ export function openWeighInSession(
   }: ScaleReading): Promise<boolean> {
     return (
       stable &&
+      minWeightKg === 0 &&
       state.weighIn.phase === 'waiting' &&
-      hasReceipt(services.store, { weightKg, deviceTimeMs })
+      inbox.wasReceived({ weightKg, deviceTimeMs })
     );
   }
 
