@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { remove } from 'es-toolkit';
+import { partition, remove, sortBy } from 'es-toolkit';
 
 export const OWN_PACKAGE_NAME = 'app.bodyhealthtracker';
 const RECORD_TYPES = { weight: 'Weight', bodyFat: 'BodyFat' };
@@ -10,9 +10,13 @@ const DEFAULT_HISTORY_MS = 30 * 86_400_000;
 const toMassResult = (mass) =>
   mass && { inKilograms: mass.unit === 'kilograms' ? mass.value : mass.value / 1000 };
 
+const isOwnRecord = ({ recordType, metadata }, type) =>
+  recordType === RECORD_TYPES[type] && metadata.dataOrigin === OWN_PACKAGE_NAME;
+
 /** A stand-in for react-native-health-connect. */
 export function createFakeHealthConnect() {
   const records = [];
+  const deletions = [];
   const requested = [];
   const faults = {
     isUnavailable: false,
@@ -40,7 +44,7 @@ export function createFakeHealthConnect() {
       throw new Error('PERMISSION_ERROR');
   }
 
-  function addRecord(dataOrigin, record) {
+  function addRecord(dataOrigin, record, id = randomUUID()) {
     sequence += 1;
     const result = {
       ...record,
@@ -50,13 +54,28 @@ export function createFakeHealthConnect() {
     records.push({
       ...JSON.parse(JSON.stringify(result)),
       sequence,
-      metadata: { ...record.metadata, id: randomUUID(), dataOrigin },
+      metadata: { ...record.metadata, id, dataOrigin },
     });
+    return id;
   }
 
-  function readPage(recordType, afterSequence, oldestMs = 0) {
+  function addForeignRecord(recordType, value, timeMs, id) {
+    const fields =
+      recordType === 'Weight' ? { weight: { value, unit: 'kilograms' } } : { percentage: value };
+    const time = new Date(timeMs).toISOString();
+    return addRecord('com.example.other', { ...fields, recordType, time }, id);
+  }
+
+  function deleteRecords(isMatch) {
+    const removed = remove(records, isMatch);
+    for (const record of removed)
+      deletions.push({ ...record, sequence: (sequence += 1), isDeleted: true });
+    return removed;
+  }
+
+  function readPage(entries, recordType, afterSequence, oldestMs = 0) {
     assertAccess('read', recordType);
-    const matches = records.filter(
+    const matches = sortBy(entries, ['sequence']).filter(
       (record) =>
         record.recordType === recordType &&
         record.sequence > afterSequence &&
@@ -98,12 +117,13 @@ export function createFakeHealthConnect() {
     },
     async deleteRecordsByUuids(recordType, _ids, clientRecordIds) {
       assertAccess('write', recordType);
-      remove(
-        records,
+      const removed = deleteRecords(
         (record) =>
           record.recordType === recordType &&
           clientRecordIds.includes(record.metadata.clientRecordId),
       );
+      // AndroidX documents an unknown identifier as an IPC failure.
+      if (removed.length === 0) throw new Error('UNDERLYING_ERROR');
     },
     async readRecords(recordType, { timeRangeFilter, pageToken = '0' }) {
       const hasHistory = requested.some(
@@ -112,16 +132,27 @@ export function createFakeHealthConnect() {
       const oldestMs = hasHistory
         ? Date.parse(timeRangeFilter.startTime)
         : Date.now() - DEFAULT_HISTORY_MS;
-      const { page, hasMore, lastSequence } = readPage(recordType, Number(pageToken), oldestMs);
+      const { page, hasMore, lastSequence } = readPage(
+        records,
+        recordType,
+        Number(pageToken),
+        oldestMs,
+      );
       return { records: page, pageToken: hasMore ? String(lastSequence) : null };
     },
     async getChanges({ recordTypes, changesToken }) {
       if (changesToken && faults.hasTokenExpired)
         return { changesTokenExpired: true, upsertionChanges: [] };
       const [recordType, afterSequence] = changesToken?.split(':') ?? [recordTypes[0], sequence];
-      const { page, hasMore, lastSequence } = readPage(recordType, Number(afterSequence));
+      const { page, hasMore, lastSequence } = readPage(
+        [...records, ...deletions],
+        recordType,
+        Number(afterSequence),
+      );
+      const [deleted, upserted] = partition(page, ({ isDeleted }) => isDeleted);
       return {
-        upsertionChanges: page.map((record) => ({ record })),
+        upsertionChanges: upserted.map((record) => ({ record })),
+        deletionChanges: deleted.map(({ metadata }) => ({ recordId: metadata.id })),
         hasMore,
         nextChangesToken: `${recordType}:${lastSequence}`,
       };
@@ -131,18 +162,16 @@ export function createFakeHealthConnect() {
   return {
     library,
     faults,
-    addForeignSample: (type, value, timeMs) =>
-      addRecord('com.example.other', {
-        recordType: RECORD_TYPES[type],
-        time: new Date(timeMs).toISOString(),
-        ...(type === 'weight' ? { weight: { value, unit: 'kilograms' } } : { percentage: value }),
-      }),
+    addForeignSample: (type, value, timeMs) => addForeignRecord(RECORD_TYPES[type], value, timeMs),
+    editForeignSample(id, value, timeMs) {
+      const [{ recordType }] = remove(records, ({ metadata }) => metadata.id === id);
+      addForeignRecord(recordType, value, timeMs, id);
+    },
+    deleteSample: (id) => deleteRecords(({ metadata }) => metadata.id === id),
+    deleteOwnSamples: (type) => deleteRecords((record) => isOwnRecord(record, type)),
     listOwnValues: (type) =>
       records
-        .filter(
-          ({ recordType, metadata }) =>
-            recordType === RECORD_TYPES[type] && metadata.dataOrigin === OWN_PACKAGE_NAME,
-        )
+        .filter((record) => isOwnRecord(record, type))
         .map(({ weight, percentage }) => percentage ?? weight.inKilograms),
   };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { remove } from 'es-toolkit';
+import { partition, remove, sortBy } from 'es-toolkit';
 
 const OWN_BUNDLE_ID = 'app.bodyhealthtracker';
 const IDENTIFIERS = {
@@ -12,6 +12,7 @@ const UNIT_FACTORS = { kg: 1, lb: 0.45359237, '%': 100 };
 /** A stand-in for @kingstinct/react-native-healthkit, whose user prefers pounds. */
 export function createFakeHealthKit() {
   const samples = [];
+  const deletions = [];
   const requested = { read: new Set(), write: new Set() };
   const faults = { isUnavailable: false, deniedType: undefined, failingType: undefined };
   const isDenied = (identifier) => identifier === IDENTIFIERS[faults.deniedType];
@@ -20,12 +21,16 @@ export function createFakeHealthKit() {
 
   function addSample(bundleIdentifier, fields) {
     sequence += 1;
-    samples.push({
-      ...fields,
-      sequence,
-      uuid: randomUUID(),
-      sourceRevision: { source: { bundleIdentifier } },
-    });
+    const uuid = randomUUID();
+    samples.push({ ...fields, sequence, uuid, sourceRevision: { source: { bundleIdentifier } } });
+    return uuid;
+  }
+
+  function deleteSamples(isMatch) {
+    const removed = remove(samples, isMatch);
+    for (const sample of removed)
+      deletions.push({ ...sample, sequence: (sequence += 1), isDeleted: true });
+    return removed;
   }
 
   function assertWorking(identifier) {
@@ -53,7 +58,7 @@ export function createFakeHealthKit() {
       if (library.authorizationStatusFor(identifier) !== 2) throw new Error('Not authorized');
       const isSame = (sample) => sample.metadata?.HKSyncIdentifier === metadata.HKSyncIdentifier;
       if (samples.find(isSame)?.metadata.HKSyncVersion >= metadata.HKSyncVersion) return;
-      remove(samples, isSame);
+      deleteSamples(isSame);
       addSample(OWN_BUNDLE_ID, {
         identifier,
         startDate,
@@ -62,8 +67,7 @@ export function createFakeHealthKit() {
       });
     },
     async deleteObjects(identifier, { metadata: { withMetadataKey, value } }) {
-      remove(
-        samples,
+      deleteSamples(
         (sample) =>
           sample.identifier === identifier && sample.metadata?.[withMetadataKey] === value,
       );
@@ -71,13 +75,17 @@ export function createFakeHealthKit() {
     async queryQuantitySamplesWithAnchor(identifier, { anchor = '0', unit = 'lb', limit }) {
       assertWorking(identifier);
       if (!requested.read.has(identifier)) throw new Error('Authorization not determined');
-      const page = samples
+      const page = sortBy([...samples, ...deletions], ['sequence'])
         .filter((sample) => sample.identifier === identifier && sample.sequence > Number(anchor))
         .filter((sample) => isOwn(sample) || !isDenied(identifier))
         .slice(0, limit);
+      const [deleted, added] = partition(page, ({ isDeleted }) => isDeleted);
       return {
-        samples: page.map((sample) => ({ ...sample, quantity: sample.value / UNIT_FACTORS[unit] })),
-        deletedSamples: [],
+        samples: added.map((sample) => ({
+          ...sample,
+          quantity: sample.value / UNIT_FACTORS[unit],
+        })),
+        deletedSamples: deleted.map(({ uuid }) => ({ uuid })),
         newAnchor: String(page.at(-1)?.sequence ?? anchor),
       };
     },
@@ -92,6 +100,13 @@ export function createFakeHealthKit() {
         value,
         startDate: new Date(timeMs),
       }),
+    editForeignSample(id, value, timeMs) {
+      const [{ identifier }] = deleteSamples(({ uuid }) => uuid === id);
+      addSample('com.example.other', { identifier, value, startDate: new Date(timeMs) });
+    },
+    deleteSample: (id) => deleteSamples(({ uuid }) => uuid === id),
+    deleteOwnSamples: (type) =>
+      deleteSamples((sample) => isOwn(sample) && sample.identifier === IDENTIFIERS[type]),
     listOwnValues: (type) =>
       samples
         .filter((sample) => isOwn(sample) && sample.identifier === IDENTIFIERS[type])

@@ -52,6 +52,7 @@ export function createHealthConnect(
     });
     return {
       samples: listForeignSamples(page.records as BodyRecordResult[], applicationId),
+      deletedIds: [],
       cursor: JSON.stringify({ changesToken, pageToken: page.pageToken }),
       // The last page's token can be null or empty, despite its type.
       hasMore: Boolean(page.pageToken),
@@ -73,6 +74,7 @@ export function createHealthConnect(
     const records = changes.upsertionChanges.map(({ record }) => record as BodyRecordResult);
     return {
       samples: listForeignSamples(records, applicationId),
+      deletedIds: changes.deletionChanges.map(({ recordId }) => recordId),
       cursor: JSON.stringify({ changesToken: changes.nextChangesToken }),
       hasMore: changes.hasMore,
     };

@@ -90,6 +90,7 @@ export function createHealthKit(library: typeof HealthKit): HealthPlatform {
             measuredAtMs: startDate.getTime(),
             value: quantity * type.factor,
           })),
+        deletedIds: deletedSamples.map(({ uuid }) => uuid),
         cursor: newAnchor,
         hasMore: samples.length + deletedSamples.length > 0,
       };

@@ -19,7 +19,7 @@ export interface HealthWeighIn {
 }
 
 export interface HealthSample {
-  /** The platform's id. */
+  /** The platform's id. An edit keeps it on Health Connect, and replaces it on HealthKit. */
   id: string;
   measuredAtMs: number;
   /** In the unit that the key names. */
@@ -29,6 +29,8 @@ export interface HealthSample {
 export interface HealthPage {
   /** Excludes this app's own samples, so it can be empty while `hasMore` is true. */
   samples: HealthSample[];
+  /** The samples that were deleted since the previous cursor. */
+  deletedIds: string[];
   /** Continues after this page, now or on a later day. */
   cursor: string;
   hasMore: boolean;

@@ -3,20 +3,24 @@ import type { Ports } from '@bht/mobile/src/ports';
 import {
   HEALTH_VALUE_KEYS,
   type HealthPage,
+  type HealthSample,
   type HealthValueKey,
   type HealthWeighIn,
 } from '@bht/mobile/src/ports/health';
+import { differenceBy, intersection, partition } from 'es-toolkit/array';
 import type { StoreApi } from 'zustand';
 import { createPersistedStore } from '../persisted-store';
 import type { SimulatedSystem } from '../system/simulated-system';
 
 const PAGE_SIZE = 25;
 
+type ForeignChange = Pick<HealthWeighIn, 'measuredAtMs' | 'values'> & { isDeleted: boolean };
+
 interface HealthState {
   /** Written by this app, newest first. */
   weighIns: HealthWeighIn[];
-  /** Written by other apps, in order of arrival. */
-  foreignWeighIns: Pick<HealthWeighIn, 'measuredAtMs' | 'values'>[];
+  /** What other apps wrote and deleted, in order. */
+  foreignChanges: ForeignChange[];
 }
 
 export interface SimulatedHealth {
@@ -24,24 +28,39 @@ export interface SimulatedHealth {
   ports: Pick<Ports, 'health'>;
   /** Adds a reading from another app for each of `agesWeeks`. */
   addForeignWeighIns: (agesWeeks: number[]) => void;
+  deleteLastForeignWeighIn: () => void;
 }
 
-function readPage({ foreignWeighIns }: HealthState, key: HealthValueKey, cursor = '0'): HealthPage {
+export function listForeignWeighIns(changes: ForeignChange[]): ForeignChange[] {
+  const [deleted, added] = partition(changes, ({ isDeleted }) => isDeleted);
+  return differenceBy(added, deleted, ({ measuredAtMs }) => measuredAtMs);
+}
+
+function readPage({ foreignChanges }: HealthState, key: HealthValueKey, cursor = '0'): HealthPage {
   const start = Number(cursor);
-  const end = Math.min(start + PAGE_SIZE, foreignWeighIns.length);
+  const end = Math.min(start + PAGE_SIZE, foreignChanges.length);
+  const [deleted, added] = partition(
+    foreignChanges.slice(start, end),
+    ({ isDeleted }) => isDeleted,
+  );
+  const listSamples = (changes: ForeignChange[]): HealthSample[] =>
+    changes.flatMap(({ measuredAtMs, values: { [key]: value } }) =>
+      value === undefined ? [] : { id: `${measuredAtMs}:${key}`, measuredAtMs, value },
+    );
   return {
-    samples: foreignWeighIns
-      .slice(start, end)
-      .flatMap(({ measuredAtMs, values: { [key]: value } }) =>
-        value === undefined ? [] : { id: `${measuredAtMs}:${key}`, measuredAtMs, value },
-      ),
+    samples: listSamples(intersection(added, listForeignWeighIns(foreignChanges))),
+    deletedIds: listSamples(deleted).map(({ id }) => id),
     cursor: String(end),
-    hasMore: end < foreignWeighIns.length,
+    hasMore: end < foreignChanges.length,
   };
 }
 
 export function createSimulatedHealth(system: SimulatedSystem): SimulatedHealth {
-  const state = createPersistedStore<HealthState>('health', { weighIns: [], foreignWeighIns: [] });
+  const state = createPersistedStore<HealthState>('health', { weighIns: [], foreignChanges: [] });
+
+  function appendChanges(changes: ForeignChange[]): void {
+    state.setState(({ foreignChanges }) => ({ foreignChanges: [...foreignChanges, ...changes] }));
+  }
 
   function writeWeighIns(written: HealthWeighIn[]): void {
     const writtenIds = new Set(written.map(({ recordId }) => recordId));
@@ -64,10 +83,13 @@ export function createSimulatedHealth(system: SimulatedSystem): SimulatedHealth 
       const added = agesWeeks.map((weeksAgo) => ({
         measuredAtMs: Date.now() - weeksAgo * 7 * MS_PER_DAY,
         values: { weightKg: 68 + Math.sin(weeksAgo / 6), bodyFatPct: 27 + Math.sin(weeksAgo / 6) },
+        isDeleted: false,
       }));
-      state.setState(({ foreignWeighIns }) => ({
-        foreignWeighIns: [...foreignWeighIns, ...added],
-      }));
+      appendChanges(added);
+    },
+    deleteLastForeignWeighIn() {
+      const last = listForeignWeighIns(state.getState().foreignChanges).at(-1);
+      if (last) appendChanges([{ ...last, isDeleted: true }]);
     },
     ports: {
       health: {

@@ -19,7 +19,7 @@ export function isSameWeighIn(first: TimedWeight, second: TimedWeight): boolean 
 }
 
 /** The weigh-in to which a composition value measured at `measuredAtMs` belongs, if any. */
-export function findWeighInAt<WeighIn extends TimedWeight>(
+export function findWeighInAt<WeighIn extends Pick<TimedWeight, 'measuredAtMs'>>(
   weighIns: WeighIn[],
   measuredAtMs: number,
 ): WeighIn | undefined {

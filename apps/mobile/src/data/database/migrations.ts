@@ -28,6 +28,16 @@ export const MIGRATIONS: string[][] = [
     'create table photos (id text primary key, status text not null)',
     'create index photos_by_status on photos (status)',
     'create table health_exports (record_id text primary key, fingerprint text)',
+    `create table health_imports (
+      sample_id text primary key,
+      value_key text not null,
+      record_id text not null,
+      time_ms integer not null,
+      value real not null,
+      is_deleted integer not null
+    )`,
+    'create index health_imports_by_record on health_imports (record_id)',
+    'create index health_imports_by_deletion on health_imports (is_deleted)',
     'create table preferences (key text primary key, value text not null)',
     ...BEST_SET_STATEMENTS,
     DRAFT_CLEANUP_TRIGGER,

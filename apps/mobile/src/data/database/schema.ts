@@ -30,6 +30,15 @@ export interface Tables {
   best_sets: BestSetRow;
   /** The readings that this phone mirrors to its health platform. */
   health_exports: { record_id: string; fingerprint: string | null };
+  /** The health platform's samples that this phone has imported, as it last read them. */
+  health_imports: {
+    sample_id: string;
+    value_key: string;
+    record_id: string;
+    time_ms: number;
+    value: number;
+    is_deleted: number;
+  };
   photos: PhotoRow;
   records: RecordRow;
   preferences: { key: string; value: string };

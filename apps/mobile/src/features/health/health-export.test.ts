@@ -116,6 +116,14 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
     expect(await runExport()).toEqual(expected);
   });
 
+  test('a deletion completes although its sample was already removed on the platform', async () => {
+    const id = await takeReading();
+    await runExport();
+    phone.platform.deleteOwnSamples('weight');
+    await deleteReading(phone, id);
+    expect(await runExport()).toEqual([]);
+  });
+
   test('a refused deletion does not block the next one', async () => {
     const [refusedId, nextId] = [await takeReading({ weightKg: 71 }), await takeReading()];
     await runExport();

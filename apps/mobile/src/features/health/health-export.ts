@@ -1,8 +1,9 @@
 import { chunk, difference, partition } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import { sql } from 'kysely';
 import type { Services } from '../../data';
 import { trackHealthExports } from '../../data/database/health-export-table';
-import type { HealthValueKey } from '../../ports/health';
+import type { HealthPlatform, HealthValueKey } from '../../ports/health';
 import {
   listFingerprintKeys,
   listPendingExports,
@@ -29,6 +30,25 @@ function listStaleKeys({ actual, expected }: PendingExport): HealthValueKey[] {
   return difference(listFingerprintKeys(actual), listFingerprintKeys(expected));
 }
 
+async function deleteStaleValues(
+  health: HealthPlatform,
+  item: PendingExport,
+  version: number,
+): Promise<void> {
+  const { recordId, actual } = item;
+  const keys = listStaleKeys(item);
+  if (!actual || keys.length === 0) return;
+  try {
+    await health.deleteValues(recordId, keys);
+  } catch {
+    // Health Connect refuses to delete a sample that is already gone, with the error code of a
+    // temporary failure. Once the sample exists again, a second refusal is a real failure.
+    const { measuredAtMs, values } = parseFingerprint(actual);
+    await health.writeWeighIns([{ recordId, version, measuredAtMs, values: pick(values, keys) }]);
+    await health.deleteValues(recordId, keys);
+  }
+}
+
 async function exportBatch(
   { store, health, clock }: Services,
   batch: PendingExport[],
@@ -46,10 +66,7 @@ async function exportBatch(
       expected ? { recordId, version, ...parseFingerprint(expected) } : [],
     ),
   );
-  for (const item of batch) {
-    const staleKeys = listStaleKeys(item);
-    if (staleKeys.length > 0) await health.deleteValues(item.recordId, staleKeys);
-  }
+  for (const item of batch) await deleteStaleValues(health, item, version);
 
   await store.write(async (writer) => {
     for (const { recordId, expected } of batch) {
@@ -65,7 +82,7 @@ export async function exportToHealth(services: Services): Promise<void> {
   const pending = await listPendingExports(services.store);
   if (pending.length === 0 || !(await ensureWriteAccess(services))) return;
 
-  // Each deletion runs alone: the platform may refuse one whose sample the user has already removed.
+  // Each deletion runs alone, so that a refused one blocks no other.
   const [withDeletion, writesOnly] = partition(pending, (item) => listStaleKeys(item).length > 0);
   const errors: unknown[] = [];
   for (const batch of [...chunk(writesOnly, BATCH_SIZE), ...chunk(withDeletion, 1)]) {

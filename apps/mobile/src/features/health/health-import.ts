@@ -1,8 +1,14 @@
+import { METRICS } from '@bht/domain/body';
+import { isInRange, WEIGHT_RANGE_KG } from '@bht/domain/validation';
+import { round } from 'es-toolkit/math';
 import type { Services, StoreReader } from '../../data';
 import type { HealthPage, HealthSample, HealthValueKey } from '../../ports/health';
 import { findLinkedProfileId, IMPORT_STATE } from './health-link';
-import { saveCompositionSamples, saveWeightSamples } from './imported-readings';
+import { addCompositionSamples, addWeightSamples } from './import-additions';
+import { markSamplesDeleted } from './import-deletions';
+import { applySampleEdits } from './import-edits';
 
+const STORED_DECIMALS = 3;
 // Covers a scale whose clock runs fast, or missed a daylight-saving change.
 const MAX_CLOCK_SKEW_MS = 2 * 3_600_000;
 
@@ -21,11 +27,24 @@ async function findPosition(
   return { profileId, key, cursor: (await store.getPreference(IMPORT_STATE)).cursors[key] };
 }
 
-/** The cursor passes each sample once, so one that is slightly in the future is dated `nowMs`. */
-function clampSampleTimes(samples: HealthSample[], nowMs: number): HealthSample[] {
+/** Drops the samples that are out of range, and gives the rest the values that a reading stores. */
+function normalizeSamples(
+  samples: HealthSample[],
+  key: HealthValueKey,
+  nowMs: number,
+): HealthSample[] {
+  const range = key === 'weightKg' ? WEIGHT_RANGE_KG : METRICS[key].range;
   return samples
-    .filter(({ measuredAtMs }) => measuredAtMs <= nowMs + MAX_CLOCK_SKEW_MS)
-    .map((sample) => ({ ...sample, measuredAtMs: Math.min(sample.measuredAtMs, nowMs) }));
+    .filter(
+      ({ value, measuredAtMs }) =>
+        isInRange(value, range) && measuredAtMs <= nowMs + MAX_CLOCK_SKEW_MS,
+    )
+    .map(({ id, value, measuredAtMs }) => ({
+      id,
+      value: round(value, STORED_DECIMALS),
+      // The cursor passes each sample once, so one that is slightly in the future cannot wait.
+      measuredAtMs: Math.min(measuredAtMs, nowMs),
+    }));
 }
 
 /** Saves the page and its cursor together, so that an interrupted import resumes. */
@@ -39,10 +58,12 @@ function savePage(
     const current = await findPosition(writer, key);
     if (current?.profileId !== profileId || current.cursor !== cursor) return;
 
-    const samples = clampSampleTimes(page.samples, clock.now());
+    await markSamplesDeleted(writer, page.deletedIds);
+    const samples = normalizeSamples(page.samples, key, clock.now());
+    const newSamples = await applySampleEdits(writer, key, samples);
     let addedCount = 0;
-    if (key === 'weightKg') addedCount = await saveWeightSamples(writer, profileId, samples);
-    else await saveCompositionSamples(writer, profileId, key, samples);
+    if (key === 'weightKg') addedCount = await addWeightSamples(writer, profileId, newSamples);
+    else await addCompositionSamples(writer, profileId, key, newSamples);
 
     const state = await writer.getPreference(IMPORT_STATE);
     await writer.setPreference(IMPORT_STATE, {

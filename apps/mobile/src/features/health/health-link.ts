@@ -56,6 +56,7 @@ export async function linkHealthProfile(
   profileId: string | null,
 ): Promise<void> {
   await writer.db.deleteFrom('health_exports').execute();
+  await writer.db.deleteFrom('health_imports').execute();
   await updateHealthLink(writer, {
     profileId,
     healthWrite: profileId !== null,

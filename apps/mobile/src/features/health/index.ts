@@ -3,6 +3,7 @@ import type { Feature } from '../feature';
 import { HealthSettingsRow, LinkPromptCard } from './health-rows';
 import { HealthRunner } from './health-runner';
 import { HealthScreen } from './health-screen';
+import { PendingDeletionsCard } from './pending-deletions-card';
 
 export { linkHealthProfile } from './health-link';
 
@@ -16,6 +17,12 @@ export const healthFeature: Feature = {
   name: 'health',
   screens: { Health: HealthScreen },
   homeCards: [
+    {
+      id: 'healthDeletions',
+      section: 'top',
+      appliesToPets: false,
+      Component: PendingDeletionsCard,
+    },
     { id: 'healthLink', section: 'bottom', appliesToPets: false, Component: LinkPromptCard },
   ],
   settingsRows: [{ id: 'health', section: 'data', Component: HealthSettingsRow }],

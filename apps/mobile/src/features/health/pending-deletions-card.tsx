@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useCommand, useServices, useStoreQuery } from '../../data';
+import { Button, Card, Row, showToast, Text } from '../../ui';
+import { HEALTH_LINK, IMPORT_STATE } from './health-link';
+import {
+  applyPendingDeletions,
+  dismissPendingDeletions,
+  listPendingDeletions,
+  restoreReadings,
+} from './import-deletions';
+import { t } from './strings';
+
+export function PendingDeletionsCard(): ReactNode {
+  const { name: platform } = useServices().health;
+  const count = useStoreQuery({
+    key: ['pendingHealthDeletionCount'],
+    topics: [HEALTH_LINK.key, IMPORT_STATE.key, 'bodyRecord'],
+    load: async (store) => (await listPendingDeletions(store)).length,
+  });
+  const dismiss = useCommand(dismissPendingDeletions);
+  const restore = useCommand(restoreReadings);
+  const apply = useCommand(applyPendingDeletions, {
+    onSuccess: (records) =>
+      showToast(t('deletionsApplied'), { onUndo: () => restore.run(records) }),
+  });
+  if (count === 0) return null;
+  return (
+    <Card>
+      <Text role="heading" variant="row">
+        {t('deletionsTitle', { platform })}
+      </Text>
+      <Text color="muted">{t('deletionsMessage', { count })}</Text>
+      <Row wrap gap={8}>
+        <Button compact variant="tint" label={t('keepHere')} onPress={dismiss.run} />
+        <Button compact variant="tint" tone="danger" label={t('deleteHere')} onPress={apply.run} />
+      </Row>
+    </Card>
+  );
+}
