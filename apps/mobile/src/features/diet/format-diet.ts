@@ -1,5 +1,5 @@
 import type { Amount, Meal, MealItem, Nutrients } from '@bht/domain/diet';
-import { formatQuantity, KCAL_UNIT, type DisplayUnit } from '@bht/domain/units';
+import { formatQuantity, KCAL_UNIT, toDisplayValue, type DisplayUnit } from '@bht/domain/units';
 import { round } from 'es-toolkit/math';
 import { joinCaption } from '../../ui/display/join-caption';
 import { t } from './strings';
@@ -17,10 +17,17 @@ export function formatCarbs({ carbsG }: Nutrients): string | undefined {
   return carbsG === undefined ? undefined : formatQuantity(carbsG, CARBS_UNIT);
 }
 
+/** Adds a decimal for a pinch, which would otherwise read as zero. */
+function formatWeight(grams: number, unit: DisplayUnit): string {
+  const decimals = toDisplayValue(grams, unit) === 0 ? unit.decimals + 1 : unit.decimals;
+  return formatQuantity(grams, { ...unit, decimals });
+}
+
 /** "150 g", "1 medium · 118 g" or "2 × medium · 236 g". */
 export function formatAmount({ grams, serving }: Amount, unit: DisplayUnit): string {
-  const weight = formatQuantity(grams, unit);
-  if (!serving) return weight;
+  const weight = formatWeight(grams, unit);
+  // A serving named "3 oz" would only repeat a weight in ounces.
+  if (!serving || serving.name?.replace(/^\S+ /, '') === unit.symbol) return weight;
   const count = round(grams / serving.grams, 2);
   const name = serving.name ?? t('oneServing');
   return joinCaption(count === 1 ? name : `${count} × ${name.replace(/^1 /, '')}`, weight);

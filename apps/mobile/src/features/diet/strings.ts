@@ -1,4 +1,4 @@
-import { createTranslator } from '../../ui';
+import { createTranslator } from '../../ui/translator';
 
 export const t = createTranslator({
   title: 'Diet',

@@ -119,6 +119,16 @@ test.each([
     'Date,Run,Read,\n2023-02-01,Entry(timestamp=2023-02-01, value=0),Entry(timestamp=2023-02-01, value=2),',
     [{ habit: 'Read' }],
   ],
+  [
+    'Loop’s numbers as a spreadsheet formats them',
+    'Date;Run;Read;Pages\n2023-02-01;−1;2,0;5.000',
+    [{ habit: 'Read' }, { habit: 'Pages' }],
+  ],
+  [
+    'weights with three decimals as weights, and not as Loop’s amounts',
+    'Date,Weight (kg)\n2023-02-01,70.000',
+    [{ weightKg: 70 }],
+  ],
 ])('reads %s', async (_name, text, rows) => {
   expect(await readImport(text)).toMatchObject({ rows });
 });

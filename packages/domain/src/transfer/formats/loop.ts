@@ -9,7 +9,18 @@ const AMOUNT_SCALE = 1000;
 const MIN_RECOGNIZED_SHARE = 0.9;
 const DONE_PATTERN = /^(2|yes_manual)$/i;
 const STATE_PATTERN = /^(-1|[0-3]|yes_manual|yes_auto|no|skip|unknown)$/i;
+const GROUPED_PATTERN = /^[1-9]\d{0,2}([.,\s]\d{3})+$/;
 const AMOUNT_PATTERN = /^\d{2,}0$/;
+
+/** Undoes a spreadsheet's formatting of a whole number, as in `−1` or `2.0`. */
+function normalizeNumber(cell: string): string {
+  return cell.replace('−', '-').replace(/^(-?\d+)[.,]00?$/, '$1');
+}
+
+/** Loop writes only whole numbers, so `5.000` is five thousand whatever the decimal mark. */
+function removeGrouping(cell: string): string {
+  return GROUPED_PATTERN.test(cell) ? cell.replace(/\D/g, '') : cell;
+}
 
 /** One version wrote `Entry(timestamp=…, value=2)` unquoted, which splits each cell in two. */
 function repairCells(cells: string[]): string[] {
@@ -25,10 +36,11 @@ function isCheckmarkTable({ columns, rows }: Section): boolean {
   const dateIndex = findColumn(columns, 'date')?.index;
   const values = rows
     .flatMap(({ cells }) => repairCells(cells).filter((_, index) => index !== dateIndex))
-    .filter(Boolean);
+    .filter(Boolean)
+    .map(normalizeNumber);
   if (values.some((value) => /^yes_manual$/i.test(value))) return true;
   const stateCount = values.filter((value) => STATE_PATTERN.test(value)).length;
-  const amountCount = values.filter((value) => AMOUNT_PATTERN.test(value)).length;
+  const amountCount = values.filter((value) => AMOUNT_PATTERN.test(removeGrouping(value))).length;
   return (
     stateCount + amountCount >= values.length * MIN_RECOGNIZED_SHARE &&
     values.some((value) => /^(-1|2|unknown|\d+000)$/i.test(value))
@@ -79,7 +91,7 @@ export const LOOP: TableFormat = {
       const cells = repairCells(row.cells);
       return habits
         .filter(({ index, habit, definition }) =>
-          isDone(row, habit, cells[index] ?? '', definition),
+          isDone(row, habit, removeGrouping(normalizeNumber(cells[index] ?? '')), definition),
         )
         .map(({ habit, isArchived }): MappedRow => ({ type: 'habit', ...time, habit, isArchived }));
     };

@@ -15,6 +15,7 @@ import {
   type ExerciseDef,
   type ExerciseSet,
 } from '../../exercise';
+import { getUtcOffset } from '../../time';
 import type { RowOf } from '../import/import-row';
 import { groupBySliced, yieldIfDue } from '../time-slicing';
 import type { PlanBuilder } from './plan-builder';
@@ -56,11 +57,12 @@ function buildSet(builder: PlanBuilder, entryId: string, row: SetRow): ExerciseS
 
 /** The workout's own length is not used, so a forgotten timer cannot inflate its calories. */
 async function planEntries(builder: PlanBuilder, def: ExerciseDef, rows: SetRows): Promise<void> {
-  const [{ day, time, exercise, workout, reps }] = rows;
+  const [{ day, time, timestamp, exercise, workout, reps }] = rows;
   const startTime = time?.slice(0, 5);
   const sharedFields = {
     date: day,
     startTime,
+    utcOffset: time && getUtcOffset(timestamp),
     ...copyExerciseFields(def),
     bodyWeightKg: await builder.context.findBodyWeightKg(day),
     routineName: builder.shortenText(rows[0], workout, ROUTINE_NAME_LENGTH) || undefined,

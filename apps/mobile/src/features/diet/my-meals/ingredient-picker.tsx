@@ -1,7 +1,7 @@
 import { getCurrentSlot, type MealItem } from '@bht/domain/diet';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../data';
-import { Button, Screen, TabHeader } from '../../../ui';
+import { Button, Screen, TabHeader, useSheetDiscardGuard } from '../../../ui';
 import { useSelection } from '../../profiles';
 import { FoodPicker } from '../picker/food-picker';
 import { PickerFooter } from '../picker/picker-footer';
@@ -14,6 +14,9 @@ export function IngredientPicker({ onDone }: { onDone: (items: MealItem[]) => vo
   const { profile } = useSelection();
   const [slot] = useState(() => getCurrentSlot(clock.now()));
   const selection = useFoodSelection();
+  const { discardPrompt, requestClose } = useSheetDiscardGuard(selection.items.length > 0, () =>
+    onDone([]),
+  );
   const submitItems = (): void =>
     onDone(selection.items.map((item) => ({ ...item, id: generateId() })));
   return (
@@ -22,7 +25,7 @@ export function IngredientPicker({ onDone }: { onDone: (items: MealItem[]) => vo
       header={
         <TabHeader
           title={t('addFood')}
-          actions={<Button compact variant="tint" label={t('cancel')} onPress={() => onDone([])} />}
+          actions={<Button compact variant="tint" label={t('cancel')} onPress={requestClose} />}
         />
       }
       footer={
@@ -30,6 +33,7 @@ export function IngredientPicker({ onDone }: { onDone: (items: MealItem[]) => vo
       }
     >
       <FoodPicker profileId={profile.id} slot={slot} selection={selection} />
+      {discardPrompt}
     </Screen>
   );
 }

@@ -2,29 +2,21 @@ import { parseBarcode } from '@bht/domain/diet';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCommand, useServices } from '../../../data';
+import { useServices } from '../../../data';
 import { Button, IconButton, Notice, RADIUS, useTheme } from '../../../ui';
 import { t } from '../strings';
+import { useCameraPermission } from './use-camera-permission';
 
 /** The viewfinder with its torch, or an explanation of why it is hidden. `onBarcode` fires once. */
 export function CameraPane({ onBarcode }: { onBarcode: (barcode: string) => void }): ReactNode {
   const { barcodeScanner, haptics } = useServices();
   const { colors } = useTheme();
-  const [status, setStatus] = useState<'requesting' | 'granted' | 'denied' | 'failed'>(
-    'requesting',
-  );
+  const { status, openSettings } = useCameraPermission();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasScannedRef = useRef(false);
-  const openSettings = useCommand(({ linking }) => linking.openSettings());
-
-  useEffect(() => {
-    barcodeScanner.requestPermission().then(
-      (isGranted) => setStatus(isGranted ? 'granted' : 'denied'),
-      () => setStatus('failed'),
-    );
-  }, [barcodeScanner]);
 
   function handleScan(code: string): void {
     // A misread fails its check digit, and the camera simply keeps looking.
@@ -35,16 +27,11 @@ export function CameraPane({ onBarcode }: { onBarcode: (barcode: string) => void
     onBarcode(barcode);
   }
 
-  if (status === 'failed') return <Notice icon={CameraOff} message={t('cameraFailed')} />;
+  if (status === 'failed' || hasCameraFailed)
+    return <Notice icon={CameraOff} message={t('cameraFailed')} />;
   if (status === 'denied') {
     const action = (
-      <Button
-        compact
-        variant="plain"
-        tone="neutral"
-        label={t('settings')}
-        onPress={openSettings.run}
-      />
+      <Button compact variant="plain" tone="neutral" label={t('settings')} onPress={openSettings} />
     );
     return <Notice icon={CameraOff} message={t('cameraDenied')} action={action} />;
   }
@@ -55,7 +42,7 @@ export function CameraPane({ onBarcode }: { onBarcode: (barcode: string) => void
         <barcodeScanner.Viewfinder
           isTorchOn={isTorchOn}
           onScan={handleScan}
-          onError={() => setStatus('failed')}
+          onError={() => setHasCameraFailed(true)}
         />
       )}
       <View style={[styles.guide, { borderColor: colors.glow }]} />

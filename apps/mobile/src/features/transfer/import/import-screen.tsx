@@ -38,6 +38,12 @@ export function ImportScreen(): ReactNode {
 
   useTransactionGuard(undo.isPending);
 
+  /** The toast that offers this can outlast the screen and its notice. */
+  function undoFromToast(batchId: string): void {
+    showToast(t('undoing'));
+    undo.run(batchId);
+  }
+
   if (file.status === 'tables') {
     return (
       <PreviewScreen
@@ -45,7 +51,7 @@ export function ImportScreen(): ReactNode {
         source={file.source}
         onClose={clearFile}
         onImported={({ id, recordCount }) =>
-          showToast(t('imported', { count: recordCount }), { onUndo: () => undo.run(id) })
+          showToast(t('imported', { count: recordCount }), { onUndo: () => undoFromToast(id) })
         }
       />
     );
