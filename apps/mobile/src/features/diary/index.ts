@@ -3,7 +3,5 @@ export { DeleteButton } from './delete-button';
 export { DiaryScreen, type DiaryViewProps } from './diary-screen';
 export { PetEmptyState } from './pet-empty-state';
 export { useDaySubtitle } from './use-day-subtitle';
-export { useDraftForm } from './use-draft-form';
-export { useDraftGuard } from './use-draft-guard';
 export { useOtherPeople } from './use-other-people';
-export { useSaveWithUndo } from './use-save-with-undo';
+export { useProfile } from './use-profile';

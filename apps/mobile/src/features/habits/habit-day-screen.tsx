@@ -1,7 +1,7 @@
 import { getHabitCheckId } from '@bht/domain/habits';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
-import { useEntity, useToday } from '../../data';
+import { useToday } from '../../data';
 import { useNavigator, type Routes } from '../../navigation';
 import {
   DeletedScreen,
@@ -13,6 +13,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../ui';
+import { useProfile } from '../diary';
 import { RecordMenuButton } from '../records';
 import { getHabitGlyph } from './habit-glyphs';
 import { useHabitProgress } from './queries';
@@ -22,7 +23,7 @@ import { t } from './strings';
 export function HabitDayScreen({ profileId, day }: Routes['HabitDay']): ReactNode {
   const { open } = useNavigator();
   const today = useToday();
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   const doneHabits = useHabitProgress({ profileId }, { from: day, to: day })
     .filter(({ doneDays }) => doneDays.includes(day))
     .map(({ habit }) => habit);

@@ -26,7 +26,7 @@ export function RepeatButton({ label, items, onPress }: RepeatButtonProps): Reac
         <Text variant="label" color="strong">
           {label}
         </Text>
-        <Text variant="caption" color="strong" numberOfLines={1}>
+        <Text variant="caption" color="strong" numberOfLines={2}>
           {formatItemNames(items)}
         </Text>
         {hasLargeText && kcal}

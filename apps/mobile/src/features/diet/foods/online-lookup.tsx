@@ -42,7 +42,7 @@ export function OnlineLookup({
 
   return (
     <>
-      <Row gap={12}>
+      <Row wrap gap={12}>
         <Button
           compact
           variant="tint"
@@ -55,7 +55,7 @@ export function OnlineLookup({
             lookUp.run(query);
           }}
         />
-        <Text grow variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={{ flexGrow: 1, flexBasis: 140 }}>
           {t(query.barcode ? 'sendsBarcode' : 'sendsName')}
         </Text>
       </Row>

@@ -1,7 +1,8 @@
 import { getCurrentSlot, type MealItem } from '@bht/domain/diet';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../data';
-import { Button, Screen, TabHeader, useSheetDiscardGuard } from '../../../ui';
+import { IconButton, Screen, TabHeader, useSheetDiscardGuard } from '../../../ui';
 import { useSelection } from '../../profiles';
 import { FoodPicker } from '../picker/food-picker';
 import { PickerFooter } from '../picker/picker-footer';
@@ -25,7 +26,7 @@ export function IngredientPicker({ onDone }: { onDone: (items: MealItem[]) => vo
       header={
         <TabHeader
           title={t('addFood')}
-          actions={<Button compact variant="tint" label={t('cancel')} onPress={requestClose} />}
+          actions={<IconButton icon={X} label={t('cancel')} onPress={requestClose} />}
         />
       }
       footer={

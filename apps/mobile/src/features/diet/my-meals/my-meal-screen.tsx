@@ -19,7 +19,8 @@ import {
   TextField,
   useFormField,
 } from '../../../ui';
-import { DeleteButton, useDraftForm, useSaveWithUndo } from '../../diary';
+import { DeleteButton } from '../../diary';
+import { useDraftForm, useSaveWithUndo } from '../../forms';
 import { useSelection } from '../../profiles';
 import { formatCarbs } from '../format-diet';
 import { ItemList } from '../items/item-list';

@@ -3,11 +3,12 @@ import type { Timestamp } from '@bht/domain/time';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
 import { startTransition, useState, type ReactNode } from 'react';
-import { useDraft, useEntity, useServices, useToday } from '../../../data';
+import { useDraft, useServices, useToday } from '../../../data';
 import { defineDraft } from '../../../data/store/drafts';
 import type { Routes } from '../../../navigation';
 import { formatTimestamp, IconButton, joinCaption, Screen, ScreenHeader } from '../../../ui';
-import { useDraftGuard, useOtherPeople } from '../../diary';
+import { useOtherPeople, useProfile } from '../../diary';
+import { useDraftGuard } from '../../forms';
 import type { Portion } from '../meals/log-commands';
 import { MealTimeSheet } from '../meals/meal-time-sheet';
 import { useRecentMeals } from '../meals/queries';
@@ -31,7 +32,7 @@ export function AddFoodScreen({
 }: Routes['AddFood']): ReactNode {
   const { clock } = useServices();
   const today = useToday();
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   const otherPeople = useOtherPeople(profileId);
   const recentMeals = useRecentMeals(profileId, day);
   const suggestTime = (slot: MealSlot): Timestamp =>

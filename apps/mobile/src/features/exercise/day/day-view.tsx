@@ -55,8 +55,8 @@ export function DayView({ profile, day, emptyAction }: DayViewProps): ReactNode 
         <HeatBar entries={entries} />
       </Card>
       {isUnfinished && (
-        <Row gap={16} style={{ paddingLeft: 4 }}>
-          <Column grow gap={4}>
+        <Row wrap gap={16} style={{ paddingLeft: 4 }}>
+          <Column gap={4} style={{ flexGrow: 1 }}>
             <Text variant="label">{t('stepProgress', steps)}</Text>
             <ProgressBar
               label={t('workoutProgress')}

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCommand } from '../../../data';
 import { useNavigator } from '../../../navigation';
 import {
@@ -45,11 +46,11 @@ export function EntryCard({ entry, unit }: { entry: ExerciseEntry; unit: Display
   const addSet = useCommand(repeatLastSet, { allowsConcurrentRuns: true });
   return (
     <Card role="group" aria-label={name}>
-      <Row gap={8}>
+      <Row wrap gap={8}>
         <Touchable
           accessibilityHint={t('editNamed', { name })}
           onPress={() => open('ExerciseEntry', { entryId })}
-          style={{ flex: 1, minHeight: HEIGHT.touchTarget, justifyContent: 'center' }}
+          style={styles.title}
         >
           <Row gap={6}>
             <Text variant="row">{name}</Text>
@@ -82,3 +83,7 @@ export function EntryCard({ entry, unit }: { entry: ExerciseEntry; unit: Display
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexBasis: 120, minHeight: HEIGHT.touchTarget, justifyContent: 'center' },
+});

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useEntity } from '../../../data';
 import { DeletedScreen, Screen, ScreenHeader } from '../../../ui';
-import { useDaySubtitle } from '../../diary';
+import { useDaySubtitle, useProfile } from '../../diary';
 import { useDayEntries, type ProfileDay } from '../entries/queries';
 import { t } from '../strings';
 import { DayFooter } from './day-footer';
@@ -9,7 +8,7 @@ import { DayView } from './day-view';
 
 /** One person's day, whichever person and day Home has selected. */
 export function WorkoutScreen({ profileId, day }: ProfileDay): ReactNode {
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   const entries = useDayEntries({ profileId, day });
   const subtitle = useDaySubtitle(profileId, day);
   const title = entries.findLast(({ routineName }) => routineName)?.routineName ?? t('workout');

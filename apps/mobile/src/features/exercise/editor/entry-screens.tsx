@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useEntity } from '../../../data';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
+import { useProfile } from '../../diary';
 import { useOwnedRecord } from '../../profiles';
 import { useExerciseDefs } from '../picker/queries';
 import { t } from '../strings';
@@ -14,7 +14,7 @@ export function LogExerciseScreen({
   defId,
   durationSec,
 }: Routes['LogExercise']): ReactNode {
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   const def = useExerciseDefs().get(defId);
   if (!profile || !def) return <DeletedScreen title={t('title')} />;
   return <NewEntry profile={profile} day={day} def={def} durationSec={durationSec} />;

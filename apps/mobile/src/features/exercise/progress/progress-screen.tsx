@@ -3,7 +3,7 @@ import type { Profile } from '@bht/domain/profiles';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { startTransition, useState, type ReactNode } from 'react';
-import { useEntity, useToday } from '../../../data';
+import { useToday } from '../../../data';
 import { useNavigator, type Routes } from '../../../navigation';
 import {
   Button,
@@ -17,6 +17,7 @@ import {
   ScreenHeader,
   SectionHeading,
 } from '../../../ui';
+import { useProfile } from '../../diary';
 import { useUnits } from '../../profiles';
 import { TrendPanel } from '../../trends';
 import { useBestSet, useHistory } from '../entries/queries';
@@ -89,7 +90,7 @@ function ExerciseProgress({ profile, defId }: { profile: Profile; defId: string 
 }
 
 export function ProgressScreen({ profileId, defId }: Routes['ExerciseProgress']): ReactNode {
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   if (!profile) return <DeletedScreen title={t('progress')} />;
   return <ExerciseProgress profile={profile} defId={defId} />;
 }

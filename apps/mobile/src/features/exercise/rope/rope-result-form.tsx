@@ -14,7 +14,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, CountField, Notice, Screen, useDiscardGuard, useFormField } from '../../../ui';
-import { useSaveWithUndo } from '../../diary';
+import { useSaveWithUndo } from '../../forms';
 import { typedDurationSchema } from '../fields/form-schemas';
 import { DurationField } from '../fields/number-fields';
 import { t } from '../strings';

@@ -2,7 +2,8 @@ import { ROUTINE_GOAL_LENGTH, ROUTINE_NAME_LENGTH, type Routine } from '@bht/dom
 import type { Profile } from '@bht/domain/profiles';
 import { type ReactNode } from 'react';
 import { Button, Screen, ScreenHeader, TextField, useFormField } from '../../../ui';
-import { DeleteButton, useDraftForm, useSaveWithUndo } from '../../diary';
+import { DeleteButton } from '../../diary';
+import { useDraftForm, useSaveWithUndo } from '../../forms';
 import { t } from '../strings';
 import { saveRoutine } from './commands';
 import { PurposeField } from './purpose-field';

@@ -1,15 +1,16 @@
 import { listStarterItems, STARTER_ROUTINES, type Routine } from '@bht/domain/exercise';
 import { type ReactNode } from 'react';
-import { useEntity, useServices } from '../../../data';
+import { useServices } from '../../../data';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
+import { useProfile } from '../../diary';
 import { useOwnedRecord } from '../../profiles';
 import { t } from '../strings';
 import { RoutineEditor } from './routine-editor';
 
 function NewRoutine({ profileId, starterId }: Routes['Routine']): ReactNode {
   const { generateId } = useServices();
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   if (!profile) return <DeletedScreen title={t('routine')} />;
 
   function createRoutine(): Routine {

@@ -10,9 +10,10 @@ import { useScheduleCaption } from '../reminders/queries';
 import { t } from '../strings';
 
 export function ProgressCard({ habit, today }: { habit: Habit; today: Day }): ReactNode {
+  const scheduleCaption = useScheduleCaption(habit);
   // The month's range, so that this card and the calendar below it share one query.
   const [progress] = useHabitProgress({ ids: [habit.id] }, getMonthRange(getMonthIndex(today)));
-  const scheduleCaption = useScheduleCaption(habit);
+
   const hasLargeText = useHasLargeText();
   if (!progress) return null;
 

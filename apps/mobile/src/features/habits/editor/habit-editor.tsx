@@ -14,7 +14,7 @@ import {
   TextField,
   useFormField,
 } from '../../../ui';
-import { useDraftForm, useSaveWithUndo } from '../../diary';
+import { useDraftForm, useSaveWithUndo } from '../../forms';
 import { saveHabit } from '../commands';
 import { PermissionNotice } from '../reminders/reminder-notices';
 import { useNotificationPermission } from '../reminders/use-notification-permission';

@@ -1,9 +1,10 @@
 import { DEFAULT_HABIT_ICON, HABIT_TEMPLATE_CATALOG } from '@bht/domain/habits';
 import type { ReactNode } from 'react';
-import { useEntity, useServices } from '../../../data';
+import { useServices } from '../../../data';
 import { useNavigator, type Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
 import { useCatalog } from '../../catalog';
+import { useProfile } from '../../diary';
 import { useOwnedRecord } from '../../profiles';
 import { t } from '../strings';
 import { HabitEditor } from './habit-editor';
@@ -11,7 +12,7 @@ import { HabitEditor } from './habit-editor';
 export function NewHabitScreen({ profileId, templateId }: Routes['NewHabit']): ReactNode {
   const { generateId } = useServices();
   const { openTab } = useNavigator();
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   const template = useCatalog(HABIT_TEMPLATE_CATALOG).items.find(({ id }) => id === templateId);
   if (!profile) return <DeletedScreen title={t('newHabit')} />;
 

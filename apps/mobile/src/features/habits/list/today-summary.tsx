@@ -1,7 +1,7 @@
 import { HABIT_FORMED_COUNT } from '@bht/domain/habits';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, ProgressRing, Text, useTheme } from '../../../ui';
+import { Card, Column, ProgressRing, Text, useHasLargeText, useTheme } from '../../../ui';
 import type { Checklist } from '../checks/checklist';
 import { t } from '../strings';
 
@@ -13,6 +13,7 @@ function getHeadline(doneCount: number, dueCount: number): string {
 
 export function TodaySummary({ dueCount, doneCount }: Checklist): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card gap={16} style={[styles.card, { backgroundColor: colors.tint }]}>
@@ -25,7 +26,7 @@ export function TodaySummary({ dueCount, doneCount }: Checklist): ReactNode {
       >
         <Text variant="row" maxFontSizeMultiplier={1.1}>{`${doneCount}/${dueCount}`}</Text>
       </ProgressRing>
-      <Column grow gap={2}>
+      <Column gap={2} style={hasLargeText ? { width: '100%' } : { flex: 1 }}>
         <Text variant="heading">{getHeadline(doneCount, dueCount)}</Text>
         <Text variant="caption" color="muted">
           {t('encouragement', { target: HABIT_FORMED_COUNT })}
@@ -36,5 +37,5 @@ export function TodaySummary({ dueCount, doneCount }: Checklist): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

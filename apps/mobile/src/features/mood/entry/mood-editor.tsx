@@ -15,7 +15,7 @@ import {
   TimestampField,
   useFormField,
 } from '../../../ui';
-import { useDraftForm, useSaveWithUndo } from '../../diary';
+import { useDraftForm, useSaveWithUndo } from '../../forms';
 import { RecordMenuButton } from '../../records';
 import { t } from '../strings';
 import { SupportLink } from '../support-link';

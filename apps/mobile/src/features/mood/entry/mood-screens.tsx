@@ -1,16 +1,17 @@
 import { DEFAULT_INTENSITY } from '@bht/domain/mood';
 import { createTimestampOnDay } from '@bht/domain/time';
 import type { ReactNode } from 'react';
-import { useEntity, useServices } from '../../../data';
+import { useServices } from '../../../data';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
+import { useProfile } from '../../diary';
 import { useOwnedRecord } from '../../profiles';
 import { t } from '../strings';
 import { MoodEditor } from './mood-editor';
 
 export function NewMoodScreen({ profileId, day }: Routes['NewMood']): ReactNode {
   const { clock, generateId } = useServices();
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   if (!profile) return <DeletedScreen title={t('title')} />;
   return (
     <MoodEditor

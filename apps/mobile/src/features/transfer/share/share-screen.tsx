@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { startTransition, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCommand, useEntity, useStoreQuery, useToday, type Services } from '../../../data';
+import { useCommand, useStoreQuery, useToday, type Services } from '../../../data';
 import type { Routes } from '../../../navigation';
 import {
   Button,
@@ -23,6 +23,7 @@ import {
   SwitchRow,
   Text,
 } from '../../../ui';
+import { useProfile } from '../../diary';
 import { useUnits } from '../../profiles';
 import { getKindDisplay } from '../kind-display';
 import { t } from '../strings';
@@ -129,7 +130,7 @@ function CardComposer({ profile, initialDay }: { profile: Profile; initialDay: D
 }
 
 export function ShareScreen({ profileId, day }: Routes['Share']): ReactNode {
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   return profile ? (
     <CardComposer profile={profile} initialDay={day} />
   ) : (

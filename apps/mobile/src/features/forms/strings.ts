@@ -1,0 +1,6 @@
+import { createTranslator } from '../../ui';
+
+export const t = createTranslator({
+  draftRestored: 'Your unsaved draft is back.',
+  discardDraft: 'Discard',
+});
