@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { createEmailAddress, signInByEmail } from '../support/api-client';
 import { buildBodyRecord, buildProfile } from '../support/entities';
 import { uploadTestPhoto } from '../support/images';
-import { IMPORT_SAMPLES, toFile } from '../support/import-samples';
+import { buildWeightCsv, IMPORT_SAMPLES, toFile } from '../support/import-samples';
 import { expect, test } from './support/fixtures';
 import { pickFile, readSharedFile } from './support/transfer';
 
@@ -163,4 +163,24 @@ test('an Excel workbook named .csv is explained', async ({ openHome }) => {
   const phone = await openHome();
   await startImport(phone, toFile([0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1]));
   await expect(phone.findText(/Excel workbook.*save it as CSV/)).toBeVisible();
+});
+
+test('the screen stays open while an import is being written', async ({ openHome }) => {
+  const phone = await openHome();
+  await phone.setPanelSwitch('Airplane mode', true);
+  await phone.openRoute('Import');
+  await pickFile(phone, 'Choose a file', {
+    name: 'weight.csv',
+    bytes: Buffer.from(buildWeightCsv(3000)),
+  });
+  // In the page, so that the tap cannot arrive after the import has ended.
+  await phone.findByRole('button', 'Back').evaluate((backButton) => {
+    new MutationObserver((_mutations, observer) => {
+      if (!document.querySelector('[aria-label=Importing]')) return;
+      observer.disconnect();
+      backButton.click();
+    }).observe(document.body, { subtree: true, childList: true });
+  });
+  await phone.tap('Import 3,000 records');
+  await expect(phone.findText('Your imports')).toBeVisible();
 });

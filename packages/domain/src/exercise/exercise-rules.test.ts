@@ -4,8 +4,10 @@ import {
   buildPlannedSet,
   buildSet,
 } from '../../../../test/support/exercise-entities';
+import { getCatalogExercise } from './catalog/exercise-catalog';
 import { findPersonalBest, listProgressMeasures, PROGRESS_MEASURES } from './progress';
 import { resolveMet } from './rope';
+import { proposeRoutineItem } from './routine';
 import { getActiveSec, sumByBodyPart, sumEntries } from './totals';
 
 test.each([
@@ -72,4 +74,12 @@ test.each([
 test('bodyweight sets offer no load graphs', () => {
   const entry = buildExerciseEntry({ sets: [buildSet(10), buildSet(8, 0)] });
   expect(listProgressMeasures([entry])).toEqual(['totalReps', 'duration']);
+});
+
+test.each([
+  ['goblet-squat', 'strength', { sets: 5, reps: 5 }],
+  ['goblet-squat', 'a purpose set over REST', { sets: 3, reps: 10 }],
+  ['plank', 'strength', { durationSec: 60 }],
+])('%s in a routine for %s starts at %j', (defId, purpose, expected) => {
+  expect(proposeRoutineItem(getCatalogExercise(defId), purpose)).toEqual({ defId, ...expected });
 });

@@ -1,4 +1,5 @@
 export * from './catalog/exercise-catalog';
+export * from './duration-units';
 export * from './exercise-def';
 export * from './exercise-entry';
 export * from './exercise-search';

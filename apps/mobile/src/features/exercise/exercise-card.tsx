@@ -1,4 +1,9 @@
-import { countSteps, sumActiveSecByDay, type ExerciseEntry } from '@bht/domain/exercise';
+import {
+  countSteps,
+  splitActiveTime,
+  sumActiveSecByDay,
+  type ExerciseEntry,
+} from '@bht/domain/exercise';
 import { DAYS_PER_WEEK, getTrailingRange, listDays, type Day } from '@bht/domain/time';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
@@ -7,7 +12,7 @@ import { useNavigator } from '../../navigation';
 import { EmptyKindCard, joinCaption, KindCard, Row, Stat, Text, useTheme } from '../../ui';
 import type { HomeCardProps } from '../feature';
 import { useWeekEntries } from './entries/queries';
-import { formatEnergy, splitActiveTime } from './format-exercise';
+import { formatEnergy } from './format-exercise';
 import { t } from './strings';
 
 const BAR_HEIGHT = { min: 3, max: 22 };

@@ -1,32 +1,18 @@
 import {
   DEFAULT_BODY_WEIGHT_KG,
-  isDurationEstimated,
+  getDurationUnit,
   listDoneSets,
   SEC_PER_MINUTE,
+  splitActiveTime,
   sumEntries,
   type BodyPart,
   type ExerciseEntry,
   type SetResult,
 } from '@bht/domain/exercise';
-import {
-  formatQuantity,
-  KCAL_UNIT,
-  splitQuantity,
-  toDisplayValue,
-  type DisplayUnit,
-  type QuantityPart,
-} from '@bht/domain/units';
+import { formatQuantity, KCAL_UNIT, toDisplayValue, type DisplayUnit } from '@bht/domain/units';
 import { groupBy } from 'es-toolkit/array';
 import { joinCaption } from '../../ui/display/join-caption';
 import { t } from './strings';
-
-export const MINUTES_UNIT: DisplayUnit = { symbol: 'min', decimals: 0, factor: SEC_PER_MINUTE };
-export const SECONDS_UNIT: DisplayUnit = { symbol: 's', decimals: 0 };
-
-/** Seconds below one minute, so that a short hold never reads as "0 min". */
-function getDurationUnit(durationSec: number): DisplayUnit {
-  return durationSec > 0 && durationSec < SEC_PER_MINUTE ? SECONDS_UNIT : MINUTES_UNIT;
-}
 
 export function formatDuration(durationSec: number): string {
   return formatQuantity(durationSec, getDurationUnit(durationSec));
@@ -36,16 +22,6 @@ export function formatDuration(durationSec: number): string {
 export function formatClock(durationSec: number): string {
   const seconds = String(durationSec % SEC_PER_MINUTE).padStart(2, '0');
   return `${Math.floor(durationSec / SEC_PER_MINUTE)}:${seconds}`;
-}
-
-/** The active time, marked "≈" if part of it is estimated from sets. */
-export function splitActiveTime(entries: ExerciseEntry[]): QuantityPart[] {
-  const { activeSec } = sumEntries(entries);
-  const prefix = entries.some(isDurationEstimated) ? '≈' : '';
-  return splitQuantity(activeSec, getDurationUnit(activeSec)).map(({ text, symbol }) => ({
-    text: prefix + text,
-    symbol,
-  }));
 }
 
 export function formatEnergy(entries: ExerciseEntry[]): string {

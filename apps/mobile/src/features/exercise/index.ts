@@ -15,7 +15,6 @@ import { exerciseTimelineSource } from './timeline-source';
 import { KCAL_METRIC, MINUTES_METRIC } from './trend-metrics';
 
 export { loadDailyExercise } from './entries/daily-totals';
-export { formatEnergy, splitActiveTime } from './format-exercise';
 
 declare module '../../navigation' {
   interface Routes {

@@ -1,4 +1,4 @@
-import { hasDoneSteps, type ExerciseEntry } from '@bht/domain/exercise';
+import { hasDoneSteps, splitActiveTime, type ExerciseEntry } from '@bht/domain/exercise';
 import type { DisplayUnit } from '@bht/domain/units';
 import { groupBy } from 'es-toolkit/array';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -6,7 +6,7 @@ import { joinCaption } from '../../ui/display/join-caption';
 import type { TimelineEntry, TimelineSource } from '../feature';
 import { refreshBodyWeights } from './entries/body-weight';
 import { getStartTimestamp } from './entries/start-time';
-import { formatEnergy, formatWork, splitActiveTime } from './format-exercise';
+import { formatEnergy, formatWork } from './format-exercise';
 import { t } from './strings';
 
 /** `entries` is one entry, or all those of one routine on one day. */

@@ -1,8 +1,7 @@
-import type { ExerciseTotals } from '@bht/domain/exercise';
+import { MINUTES_UNIT, type ExerciseTotals } from '@bht/domain/exercise';
 import { KCAL_UNIT, type DisplayUnit } from '@bht/domain/units';
 import type { TrendMetric } from '../trend-metric';
 import { loadDailyExercise } from './entries/daily-totals';
-import { MINUTES_UNIT } from './format-exercise';
 import { t } from './strings';
 
 export const BASE_METRIC = {

@@ -4,7 +4,7 @@ import { TrendPane } from '../trends';
 import { RecordsScreen } from './records-screen';
 import { t } from './strings';
 
-export { deleteRecords, restoreRecords } from './commands';
+export { restoreRecords } from './commands';
 export { MoveSheet } from './move-sheet';
 export { RecordMenuButton } from './record-menu';
 export { useDeleteWithUndo } from './use-delete-with-undo';

@@ -1,9 +1,9 @@
-import { sumByBodyPart, type ExerciseEntry } from '@bht/domain/exercise';
+import { MINUTES_UNIT, sumByBodyPart, type ExerciseEntry } from '@bht/domain/exercise';
 import { toDisplayValue } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, RADIUS, Row, Text, useHasLargeText, useTheme } from '../../../ui';
-import { formatDuration, MINUTES_UNIT } from '../format-exercise';
+import { formatDuration } from '../format-exercise';
 import { t } from '../strings';
 
 // Above this, `glow` leaves the number too little contrast in the dark theme.

@@ -1,8 +1,7 @@
-import { sumEntries, type ExerciseEntry } from '@bht/domain/exercise';
+import { splitActiveTime, sumEntries, type ExerciseEntry } from '@bht/domain/exercise';
 import { KCAL_UNIT, splitQuantity } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { Row, Stat } from '../../../ui';
-import { splitActiveTime } from '../format-exercise';
 
 export function TotalsRow({ entries }: { entries: ExerciseEntry[] }): ReactNode {
   return (

@@ -1,8 +1,13 @@
-import { DURATION_RANGE_SEC, LOAD_RANGE_KG, SEC_PER_MINUTE } from '@bht/domain/exercise';
+import {
+  DURATION_RANGE_SEC,
+  LOAD_RANGE_KG,
+  MINUTES_UNIT,
+  SEC_PER_MINUTE,
+  SECONDS_UNIT,
+} from '@bht/domain/exercise';
 import { toDisplayValue, type DisplayUnit } from '@bht/domain/units';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { NumberField } from '../../../ui';
-import { MINUTES_UNIT, SECONDS_UNIT } from '../format-exercise';
 import { t } from '../strings';
 
 type NumberFieldProps = ComponentProps<typeof NumberField>;

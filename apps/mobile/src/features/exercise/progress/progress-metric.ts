@@ -1,9 +1,8 @@
-import { PROGRESS_MEASURES, type ProgressMeasure } from '@bht/domain/exercise';
+import { MINUTES_UNIT, PROGRESS_MEASURES, type ProgressMeasure } from '@bht/domain/exercise';
 import type { Day } from '@bht/domain/time';
 import type { DisplayUnit } from '@bht/domain/units';
 import { groupBy } from 'es-toolkit/array';
 import type { TrendMetric } from '../../trend-metric';
-import { MINUTES_UNIT } from '../format-exercise';
 import { t } from '../strings';
 import { BASE_METRIC } from '../trend-metrics';
 

@@ -1,4 +1,4 @@
-import { hasDoneSteps, sumActiveSecByDay, sumByBodyPart } from '@bht/domain/exercise';
+import { hasDoneSteps, MINUTES_UNIT, sumActiveSecByDay, sumByBodyPart } from '@bht/domain/exercise';
 import { DAYS_PER_WEEK, getTrailingRange } from '@bht/domain/time';
 import { uniqBy } from 'es-toolkit/array';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -10,7 +10,7 @@ import { useSelection } from '../../profiles';
 import { HeatBar } from '../day/heat-bar';
 import { TotalsRow } from '../day/totals-row';
 import { useWeekEntries } from '../entries/queries';
-import { formatBodyParts, formatTotals, MINUTES_UNIT } from '../format-exercise';
+import { formatBodyParts, formatTotals } from '../format-exercise';
 import { GROUP_ICONS } from '../group-icons';
 import { t } from '../strings';
 import { MINUTES_METRIC } from '../trend-metrics';

@@ -1,6 +1,11 @@
 import { mergeGirths, type BodyRecord, type MeasureRecord } from '@bht/domain/body';
 import { hasMealContent, sumMeals, type Meal } from '@bht/domain/diet';
-import { hasDoneSteps, type ExerciseEntry } from '@bht/domain/exercise';
+import {
+  hasDoneSteps,
+  splitActiveTime,
+  sumEntries,
+  type ExerciseEntry,
+} from '@bht/domain/exercise';
 import { countTags, EMOTIONS, type EmotionEntry } from '@bht/domain/mood';
 import type { DisplayUnits } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
@@ -10,7 +15,6 @@ import { uniq } from 'es-toolkit/array';
 import type { StoreReader } from '../../../data';
 import { joinCaption } from '../../../ui/display/join-caption';
 import { formatCarbs } from '../../diet';
-import { formatEnergy, splitActiveTime } from '../../exercise';
 import { loadHabitsDone } from '../../habits';
 import { getEmotionLabel } from '../../mood';
 import { listNames } from '../format-transfer';
@@ -66,7 +70,7 @@ function summarizeExercise(entries: ExerciseEntry[]): Summary | undefined {
   if (names.length === 0) return undefined;
   return {
     value: splitActiveTime(entries),
-    caption: joinCaption(formatEnergy(entries), listNames(names, 1)),
+    caption: joinCaption(formatQuantity(sumEntries(entries).kcal, KCAL_UNIT), listNames(names, 1)),
   };
 }
 
