@@ -35,6 +35,7 @@ test('Home offers to follow a deletion on the health platform', async ({ openHom
 
   await tapInPanel(phone, 'Another app deletes a reading');
   await returnToApp(phone);
+  await expect(phone.findText(/The reading imported for \d+ \w+,/)).toBeVisible();
   await phone.tap('Delete here too');
   await expect(phone.findByRole('button', 'Record now: Weight')).toBeVisible();
 });

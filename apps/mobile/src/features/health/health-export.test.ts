@@ -5,7 +5,7 @@ import { buildBodyRecord } from '../../../../../test/support/entities';
 import { createHealthPhone, HEALTH_PLATFORM_NAMES } from '../../../../../test/support/health-phone';
 import { deleteReading, saveReading } from '../body/commands';
 import { exportToHealth, queueEarlierReadings } from './health-export';
-import { setHealthWrite } from './health-link';
+import { chooseHealthProfile, setHealthWrite } from './health-link';
 
 const OTHER_PROFILE_ID = deriveId('other');
 
@@ -64,6 +64,21 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
     phone.platform.faults.isUnavailable = true;
     await takeReading();
     expect(await runExport()).toEqual([]);
+  });
+
+  test('a platform that is installed after the first reading is asked for access', async () => {
+    phone.platform.faults.isUnavailable = true;
+    await takeReading();
+    await runExport();
+    phone.platform.faults.isUnavailable = false;
+    expect(await runExport()).toEqual([70, 25]);
+  });
+
+  test('turning writing off does not count as having asked for access', async () => {
+    await setHealthWrite(phone, false);
+    await chooseHealthProfile(phone, phone.profileId);
+    await takeReading();
+    expect(await runExport()).toEqual([70, 25]);
   });
 
   test('another profile’s reading is not written', async () => {

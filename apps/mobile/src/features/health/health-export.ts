@@ -18,6 +18,7 @@ const BATCH_SIZE = 200;
 
 /** Prompts at the first reading, when the reason is plain, and never again unasked. */
 async function ensureWriteAccess({ store, health }: Services): Promise<boolean> {
+  if (!(await health.isAvailable())) return false;
   if (!(await store.getPreference(HEALTH_LINK)).hasRequestedWrite) {
     await health.requestAccess('write');
     await store.write((writer) => updateHealthLink(writer, { hasRequestedWrite: true }));

@@ -73,7 +73,10 @@ export async function setHealthWrite({ store, health }: Services, isOn: boolean)
   await store.write(async (writer) => {
     // Readings taken while writing was off are sent only by an export of earlier readings.
     await writer.db.deleteFrom('health_exports').where('fingerprint', 'is', null).execute();
-    await updateHealthLink(writer, { healthWrite: isOn, hasRequestedWrite: true });
+    await updateHealthLink(
+      writer,
+      isOn ? { healthWrite: true, hasRequestedWrite: true } : { healthWrite: false },
+    );
   });
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useCommand, useServices, useStoreQuery } from '../../data';
-import { Button, Card, Row, showToast, Text } from '../../ui';
+import { useCommand, useServices, useStoreQuery, useToday } from '../../data';
+import { Button, Card, formatShortDay, Row, showToast, Text } from '../../ui';
 import { HEALTH_LINK, IMPORT_STATE } from './health-link';
 import {
   applyPendingDeletions,
@@ -12,10 +12,11 @@ import { t } from './strings';
 
 export function PendingDeletionsCard(): ReactNode {
   const { name: platform } = useServices().health;
-  const count = useStoreQuery({
-    key: ['pendingHealthDeletionCount'],
+  const today = useToday();
+  const days = useStoreQuery({
+    key: ['pendingHealthDeletionDays'],
     topics: [HEALTH_LINK.key, IMPORT_STATE.key, 'bodyRecord'],
-    load: async (store) => (await listPendingDeletions(store)).length,
+    load: async (store) => (await listPendingDeletions(store)).map(({ record }) => record.day),
   });
   const dismiss = useCommand(dismissPendingDeletions);
   const restore = useCommand(restoreReadings);
@@ -23,13 +24,16 @@ export function PendingDeletionsCard(): ReactNode {
     onSuccess: (records) =>
       showToast(t('deletionsApplied'), { onUndo: () => restore.run(records) }),
   });
-  if (count === 0) return null;
+  const [earliestDay] = days;
+  if (!earliestDay) return null;
   return (
     <Card>
       <Text role="heading" variant="row">
         {t('deletionsTitle', { platform })}
       </Text>
-      <Text color="muted">{t('deletionsMessage', { count })}</Text>
+      <Text color="muted">
+        {t('deletionsMessage', { count: days.length, day: formatShortDay(earliestDay, today) })}
+      </Text>
       <Row wrap gap={8}>
         <Button compact variant="tint" label={t('keepHere')} onPress={dismiss.run} />
         <Button compact variant="tint" tone="danger" label={t('deleteHere')} onPress={apply.run} />

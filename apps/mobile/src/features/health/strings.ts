@@ -27,8 +27,9 @@ export const t = createTranslator({
   importAgain: 'Check all history again',
   importAgainCaption: 'Use this after allowing more access. Nothing doubles.',
   deletionsTitle: 'Deleted in {{platform}}',
-  deletionsMessage_one: 'An imported reading, or a value of it, is no longer there.',
-  deletionsMessage_other: '{{count}} imported readings, or values of them, are no longer there.',
+  deletionsMessage_one: 'The reading imported for {{day}}, or a value of it, is no longer there.',
+  deletionsMessage_other:
+    '{{count}} imported readings, or values of them, are no longer there. The earliest is from {{day}}.',
   keepHere: 'Keep here',
   deleteHere: 'Delete here too',
   deletionsApplied: 'Deleted here too',

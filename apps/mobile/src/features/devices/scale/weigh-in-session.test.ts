@@ -87,7 +87,10 @@ test('a result that is resent two minutes later is not a new weigh-in', async ()
   expect((await phone.runWeighIn(profileId, scale, [RESULT_NOW])).weighIn.phase).toBe('waiting');
 });
 
-test('the weight is kept alone when composition times out', async () => {
+test.each([
+  { cause: 'times out', endAnalysis: () => advanceTime(13_000) },
+  { cause: 'is skipped', endAnalysis: (session) => session.skipComposition() },
+])('the weight is kept alone when composition $cause', async ({ endAnalysis }) => {
   const phone = await createBluetoothPhone();
   const session = phone.startWeighIn();
   await playDevice(phone.addPeripheral({ ...STANDARD_SCALE, characteristics: ['2a9d', '2a9c'] }), [
@@ -95,7 +98,7 @@ test('the weight is kept alone when composition times out', async () => {
   ]);
   expect(session.state.weighIn.phase).toBe('analyzing');
 
-  await advanceTime(13_000);
+  await endAnalysis(session);
   expect(session.state.weighIn).toMatchObject({ phase: 'complete', measurement: { weightKg: 70 } });
 });
 
