@@ -6,7 +6,7 @@ import { useKeyboard } from './use-keyboard';
 // Room for the error message or the button that follows an input.
 const REVEAL_MARGIN = 76;
 
-type FormScrollViewProps = Pick<ScrollViewProps, 'children' | 'contentContainerStyle' | 'tabIndex'>;
+type FormScrollViewProps = Pick<ScrollViewProps, 'children' | 'contentContainerStyle'>;
 
 /** Keeps the focused input in view. iOS scrolls to it only at focus, before the keyboard shrinks this view. */
 export function FormScrollView(props: FormScrollViewProps): ReactNode {
@@ -34,6 +34,7 @@ export function FormScrollView(props: FormScrollViewProps): ReactNode {
       {...props}
       ref={scrollRef}
       innerViewRef={contentRef as RefObject<View>}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {

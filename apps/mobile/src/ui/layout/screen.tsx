@@ -67,7 +67,6 @@ export function Screen({
         <Boundary>
           {scroll ? (
             <FormScrollView
-              tabIndex={0}
               contentContainerStyle={[
                 styles.content,
                 widthStyle,

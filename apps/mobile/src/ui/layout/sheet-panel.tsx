@@ -11,7 +11,7 @@ import { t } from '../strings';
 import { ToneContext, useTheme } from '../theme/theme';
 import { CARD_GAP, GUTTER, RADIUS, SCRIM_COLOR, type Tone } from '../theme/tokens';
 import { FormScrollView } from './form-scroll-view';
-import { PinnedHeader } from './pinned-header';
+import { MAX_HEADER_FONT_SCALE, PinnedHeader } from './pinned-header';
 import { Column, Row } from './stack';
 import { useKeyboard } from './use-keyboard';
 import { useWindowLayout } from './window-layout';
@@ -68,11 +68,19 @@ export function SheetPanel({
           <PinnedHeader>
             <Row gap={8} style={styles.header}>
               <Column grow>
-                <Text role="heading" variant="heading">
+                <Text
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="caption" color="muted">
+                  <Text
+                    variant="caption"
+                    color="muted"
+                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                  >
                     {subtitle}
                   </Text>
                 ) : null}
