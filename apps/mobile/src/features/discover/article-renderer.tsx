@@ -1,6 +1,6 @@
 import { httpsUrlSchema } from '@bht/domain/catalog';
 import type { ReactNode } from 'react';
-import { Text, type TextStyle } from 'react-native';
+import { Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import { MarkedTokenizer, Renderer, type Tokens } from 'react-native-marked';
 
 function isHttpsUrl(url: string): boolean {
@@ -29,6 +29,30 @@ export class ArticleRenderer extends Renderer {
       <Text key={this.getKey()} role="heading" style={style}>
         {children}
       </Text>
+    );
+  }
+
+  // The library gives a marker a fixed width, which large text overflows.
+  override list(
+    isOrdered: boolean,
+    items: ReactNode[],
+    _listStyle?: ViewStyle,
+    textStyle?: TextStyle,
+    startIndex = 1,
+  ): ReactNode {
+    return (
+      <View key={this.getKey()} role="list">
+        {items.map((item, index) => (
+          <View key={index} role="listitem" style={{ flexDirection: 'row', gap: 6 }}>
+            <Text
+              style={[textStyle, { flexShrink: 0, minWidth: 18, fontVariant: ['tabular-nums'] }]}
+            >
+              {isOrdered ? `${startIndex + index}.` : '•'}
+            </Text>
+            {item}
+          </View>
+        ))}
+      </View>
     );
   }
 

@@ -54,6 +54,8 @@ export function CatalogList<Item extends CatalogItem>({
         ))}
       </ScrollView>
       <FlatList
+        // A mounted FlatList cannot change `numColumns`.
+        key={columnCount}
         data={items}
         numColumns={columnCount}
         renderItem={({ item, index }) => renderItem(item, index)}
