@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDirectoryMediaStore } from '@bht/server/src/adapters/directory-media-store';
+import { createStaffToken } from '@bht/server/src/features/auth/staff-tokens';
 import { createDevServer } from '../../dev/server/create-dev-server';
 import { dropDatabase } from '../../dev/server/database-admin';
 import { DATABASE_URL, LOOPBACK_HOST } from '../../dev/server/environment';
@@ -37,6 +38,8 @@ export async function startTestServer({ configureApp, ...overrides } = {}) {
     db: server.ports.db,
     anonymous: createApiClient(url),
     signIn: (email) => signInByEmail(url, email),
+    signInStaff: async (name = 'staff') =>
+      createApiClient(url, await createStaffToken(server.ports.db, name)),
     async stop() {
       server.app.server.closeAllConnections();
       await server.app.close();

@@ -17,7 +17,9 @@ export async function sendRequest(method: string, path: string, body?: object): 
     throw new Error(
       'STAFF_TOKEN is missing, invalid or revoked. Create one with "token create <name>".',
     );
-  throw new Error(((await response.json()) as { message: string }).message);
+  // A proxy's error page is not JSON.
+  const refusal = (await response.json().catch(() => null)) as { message?: string } | null;
+  throw new Error(refusal?.message ?? `${API_URL} responded with status ${response.status}`);
 }
 
 export async function requestJson<Body>(

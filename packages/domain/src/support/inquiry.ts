@@ -12,6 +12,8 @@ export const inquirySchema = z.object({
   text: createTextSchema(INQUIRY_TEXT_LENGTH),
   photoIds: z.array(idSchema).max(MAX_INQUIRY_PHOTOS),
   createdAt: timestampSchema,
+  /** The `repliedAt` of the last reply that the user has read, on any phone. */
+  readReplyAt: z.iso.datetime().optional(),
 });
 
 const inquiryReplySchema = z.object({

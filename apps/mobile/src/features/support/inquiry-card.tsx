@@ -1,28 +1,20 @@
 import type { Inquiry } from '@bht/domain/support';
 import { createTimestamp } from '@bht/domain/time';
 import type { ReactNode } from 'react';
-import { usePreference, useStoreQuery, useToday } from '../../data';
+import { usePreference, useToday } from '../../data';
 import { Card, Column, formatTimestamp, RADIUS, Row, Tag, Text, useTheme } from '../../ui';
 import { Photo } from '../photos';
+import { useQueuedInquiryIds, useUnreadInquiryIds } from './queries';
 import { REPLY_STATE } from './replies';
 import { t } from './strings';
 
 function StatusTag({ inquiryId }: { inquiryId: string }): ReactNode {
-  const { repliesByInquiryId, unreadIds } = usePreference(REPLY_STATE);
-  const queuedRows = useStoreQuery({
-    key: ['queuedInquiries'],
-    topics: ['outbox'],
-    load: (store) =>
-      store.selectRows('inquiry', {}).select('id').where('dirty_revision', '>', 0).execute(),
-  });
+  const { repliesByInquiryId } = usePreference(REPLY_STATE);
+  const unreadIds = useUnreadInquiryIds();
+  const queuedIds = useQueuedInquiryIds();
   if (unreadIds.includes(inquiryId)) return <Tag tone="habit" label={t('newReply')} />;
   if (repliesByInquiryId[inquiryId]) return <Tag label={t('answered')} />;
-  return (
-    <Tag
-      tone="neutral"
-      label={t(queuedRows.some(({ id }) => id === inquiryId) ? 'queued' : 'open')}
-    />
-  );
+  return <Tag tone="neutral" label={t(queuedIds.includes(inquiryId) ? 'queued' : 'open')} />;
 }
 
 export function InquiryCard({ inquiry }: { inquiry: Inquiry }): ReactNode {

@@ -1,14 +1,13 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { usePreference } from '../../data';
 import { useNavigator } from '../../navigation';
 import { Button, ListRow, Notice, Tag } from '../../ui';
-import { REPLY_STATE } from './replies';
+import { useUnreadInquiryIds } from './queries';
 import { t } from './strings';
 
 export function InquiryRow(): ReactNode {
   const { open } = useNavigator();
-  const hasUnread = usePreference(REPLY_STATE).unreadIds.length > 0;
+  const hasUnread = useUnreadInquiryIds().length > 0;
   return (
     <ListRow
       icon={MessageCircle}
@@ -22,7 +21,7 @@ export function InquiryRow(): ReactNode {
 
 export function UnreadReplyNotice(): ReactNode {
   const { open } = useNavigator();
-  if (usePreference(REPLY_STATE).unreadIds.length === 0) return null;
+  if (useUnreadInquiryIds().length === 0) return null;
   return (
     <Notice
       tone="body"

@@ -24,7 +24,7 @@ import {
 import { PhotoField } from '../photos';
 import { t } from './strings';
 
-const formSchema = inquirySchema.omit({ createdAt: true });
+const formSchema = inquirySchema.pick({ category: true, text: true, photoIds: true });
 const CATEGORY_OPTIONS = INQUIRY_CATEGORIES.map((category) => ({
   value: category,
   label: t(`category.${category}`),

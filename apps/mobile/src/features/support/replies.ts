@@ -1,17 +1,16 @@
 import type { InquiryReply, InquiryUpdates } from '@bht/domain/support';
-import { keyBy, union } from 'es-toolkit/array';
-import { definePreference, type Services } from '../../data';
+import { keyBy } from 'es-toolkit/array';
+import type { Services, StoreReader } from '../../data';
+import { definePreference } from '../../data/store/preferences';
 
 interface ReplyState {
   cursor: number;
   repliesByInquiryId: Partial<Record<string, InquiryReply>>;
-  unreadIds: string[];
 }
 
 export const REPLY_STATE = definePreference<ReplyState>('inquiryReplies', {
   cursor: 0,
   repliesByInquiryId: {},
-  unreadIds: [],
 });
 
 export async function pullReplies({ store, session }: Services): Promise<void> {
@@ -29,15 +28,22 @@ export async function pullReplies({ store, session }: Services): Promise<void> {
     await writer.setPreference(REPLY_STATE, {
       cursor,
       repliesByInquiryId: { ...state.repliesByInquiryId, ...received },
-      unreadIds: union(state.unreadIds, Object.keys(received)),
     });
+  });
+}
+
+export async function listUnreadReplies(store: StoreReader): Promise<InquiryReply[]> {
+  const { repliesByInquiryId } = await store.getPreference(REPLY_STATE);
+  const inquiries = await store.list('inquiry');
+  return inquiries.flatMap(({ id, readReplyAt = '' }) => {
+    const reply = repliesByInquiryId[id];
+    return reply && reply.repliedAt > readReplyAt ? reply : [];
   });
 }
 
 export function markRepliesRead({ store }: Services): Promise<void> {
   return store.write(async (writer) => {
-    const state = await writer.getPreference(REPLY_STATE);
-    if (state.unreadIds.length > 0)
-      await writer.setPreference(REPLY_STATE, { ...state, unreadIds: [] });
+    for (const { inquiryId, repliedAt } of await listUnreadReplies(writer))
+      await writer.update('inquiry', inquiryId, { readReplyAt: repliedAt });
   });
 }

@@ -20,6 +20,10 @@ export async function selectCatalogItems(db: Database, catalog: Catalog): Promis
   return [...itemsById.values()].filter((item) => item !== null);
 }
 
+export async function hasCatalogItem(db: Database, catalog: Catalog, id: string): Promise<boolean> {
+  return (await selectCatalogItems(db, catalog)).some((item) => item.id === id);
+}
+
 /** A null `item` withdraws the id. */
 export async function upsertCatalogItem(
   db: Database,

@@ -3,14 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { countBy } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createApiClient } from '../../../../../test/support/api-client';
 import { createImage } from '../../../../../test/support/images';
 import { startTestServer } from '../../../../../test/support/test-server';
-import { createStaffToken, revokeStaffToken } from '../auth/staff-tokens';
+import { revokeStaffToken } from '../auth/staff-tokens';
 import { readItemFile } from './item-file';
 
 const server = await startTestServer();
-const staff = createApiClient(server.url, await createStaffToken(server.db, 'editor'));
+const staff = await server.signInStaff();
 afterAll(() => server.stop());
 
 const listItems = async (path) => (await server.anonymous.get(`/${path}`)).body.items;
@@ -73,7 +72,7 @@ test("a user's token opens no staff route", async () => {
 });
 
 test('a revoked token is refused', async () => {
-  const formerStaff = createApiClient(server.url, await createStaffToken(server.db, 'former'));
+  const formerStaff = await server.signInStaff('former');
   await revokeStaffToken(server.db, 'former');
   expect((await formerStaff.get('/staff/inquiries')).status).toBe(401);
 });
@@ -84,4 +83,51 @@ test('a Markdown file saved on Windows, with a byte-order mark, is read', async 
   const path = join(directory, 'Winter Soups.MD');
   await writeFile(path, '\uFEFF---\r\ntitle: Soups\r\ntopic: nutrition\r\n---\r\nLentils.');
   expect(await readItemFile(path)).toEqual({ ...article, id: 'winter-soups' });
+});
+
+const card = {
+  id: 'stairs',
+  kind: 'health',
+  ruleKey: 'bodyFatHigh',
+  activityType: 'aerobic',
+  title: 'Take the stairs',
+  body: 'Two floors a day.',
+  targetType: 'habit',
+  targetId: 'daily-walk',
+};
+
+test.each([
+  { path: 'rec-cards', item: card },
+  {
+    path: 'habit-templates',
+    item: { id: 'floss', category: 'sleep', title: 'Floss', icon: 'sprout' },
+  },
+])('an item published to $path is listed', async ({ path, item }) => {
+  await staff.put(`/staff/${path}`, { items: [item] });
+  expect(await listItems(path)).toContainEqual(item);
+});
+
+test('a recommendation card must lead to an item that exists', async () => {
+  const { body } = await staff.put('/staff/rec-cards', {
+    items: [{ ...card, targetId: 'daily-wlak' }],
+  });
+  expect(body.message).toBe('stairs: targetId: Not in habit-templates');
+});
+
+test('a habit template with an unknown icon is refused', async () => {
+  const item = { id: 'floss', category: 'sleep', title: 'Floss', icon: 'sprot' };
+  const { body } = await staff.put('/staff/habit-templates', { items: [item] });
+  expect(body.message).toMatch(/^floss: icon: .*sprout/);
+});
+
+test('two items with one id are refused', async () => {
+  const { body } = await staff.put('/staff/contents', { items: [article, article] });
+  expect(body.message).toMatch(/^soups: id: /);
+});
+
+test('a catalogue is paged by its cursor', async () => {
+  const { body: first } = await server.anonymous.get('/exercises?limit=2');
+  expect([...first.items, ...(await listItems(`exercises?cursor=${first.next}`))]).toEqual(
+    await listItems('exercises'),
+  );
 });

@@ -5,6 +5,7 @@ import type { Database, Tables } from '../../database/schema';
 import { ApiError } from '../../http/api-error';
 import { encodePhoto } from '../media/encode-photo';
 import { getImageUrl, selectCatalogItems, upsertCatalogItem } from './catalog-table';
+import type { ServedCatalog } from './catalogs';
 
 /** The item's fields, and optionally its image as base64. */
 type Submission = Record<string, unknown> & { id: string; image?: string };
@@ -54,19 +55,19 @@ async function preparePublication(
 /** Publishes or updates all of `submissions`, or none if one is invalid. An update keeps the date and image. */
 export async function publishItems(
   db: Database,
-  catalog: Catalog,
+  catalog: ServedCatalog,
   submissions: Submission[],
 ): Promise<CatalogItem[]> {
   const currentItems = await selectCatalogItems(db, catalog);
   const publications: Publication[] = [];
   for (const submission of submissions) {
-    publications.push(
-      await preparePublication(
-        catalog,
-        submission,
-        currentItems.find(({ id }) => id === submission.id),
-      ),
-    );
+    if (publications.some(({ item }) => item.id === submission.id))
+      rejectSubmission(submission, 'id: Used by two of the items');
+    const current = currentItems.find(({ id }) => id === submission.id);
+    const publication = await preparePublication(catalog, submission, current);
+    const reason = await catalog.findError?.(publication.item, db);
+    if (reason) rejectSubmission(submission, reason);
+    publications.push(publication);
   }
 
   await db.transaction().execute(async (transaction) => {

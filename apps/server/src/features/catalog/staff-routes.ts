@@ -2,7 +2,7 @@ import { slugSchema } from '@bht/domain/catalog';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error';
 import type { RoutePlugin } from '../../server-context';
-import { selectCatalogItems, upsertCatalogItem } from './catalog-table';
+import { hasCatalogItem, upsertCatalogItem } from './catalog-table';
 import { publishItems } from './publish-items';
 
 const MAX_PUBLISH_BYTES = 64 * 1024 * 1024;
@@ -15,7 +15,7 @@ const publishBody = z.object({
 });
 
 export const catalogStaffRoutes: RoutePlugin = async (app, { db, catalogs }) => {
-  for (const catalog of catalogs.filter(({ isEditable }) => isEditable)) {
+  for (const catalog of catalogs.filter(({ isReadOnly }) => !isReadOnly)) {
     app.put(`/${catalog.path}`, {
       bodyLimit: MAX_PUBLISH_BYTES,
       schema: { summary: 'Publish or update items, all or none', body: publishBody },
@@ -25,8 +25,7 @@ export const catalogStaffRoutes: RoutePlugin = async (app, { db, catalogs }) => 
     app.delete(`/${catalog.path}/:id`, {
       schema: { summary: 'Withdraw an item', params: z.object({ id: slugSchema }) },
       handler: async ({ params: { id } }, reply) => {
-        const items = await selectCatalogItems(db, catalog);
-        if (!items.some((item) => item.id === id))
+        if (!(await hasCatalogItem(db, catalog, id)))
           throw new ApiError(404, 'not_found', `id: Not in ${catalog.path}`);
         await upsertCatalogItem(db, catalog, id, null);
         return reply.code(204).send();

@@ -1,11 +1,10 @@
 import { afterAll, expect, test } from 'vitest';
-import { createApiClient } from '../../../../../test/support/api-client';
 import { uploadTestPhoto } from '../../../../../test/support/images';
+import { createStaffCli } from '../../../../../test/support/staff-cli';
 import { startTestServer } from '../../../../../test/support/test-server';
-import { createStaffToken } from '../auth/staff-tokens';
 
 const server = await startTestServer();
-const staff = createApiClient(server.url, await createStaffToken(server.db, 'support'));
+const staff = await server.signInStaff();
 afterAll(() => server.stop());
 
 async function createInquiry(fields) {
@@ -60,3 +59,30 @@ test.each(['/body-records', '/sync/pull', '/media/00000000-0000-7000-8000-000000
     expect((await staff.get(path)).status).toBe(401);
   },
 );
+
+test('an inquiry has at most three photos', async () => {
+  const { inquiry } = await createInquiry({
+    photoIds: [1, 2, 3, 4].map(() => crypto.randomUUID()),
+  });
+  expect(inquiry.message).toMatch(/^photoIds: .*3/);
+});
+
+test('a reference to an unknown account gets a 404', async () => {
+  const path = `/staff/inquiries/${crypto.randomUUID()}/${crypto.randomUUID()}/reply`;
+  expect((await staff.put(path, { reply: 'Hello' })).status).toBe(404);
+});
+
+test('no cache may store an inquiry', async () => {
+  const { api, staffPath } = await createInquiry();
+  const responses = [await api.get('/inquiries'), await staff.get(staffPath)];
+  expect(responses.map(({ headers }) => headers.get('cache-control'))).toEqual([
+    'no-store',
+    'no-store',
+  ]);
+});
+
+test("the staff command escapes control characters in a user's text", async () => {
+  await createInquiry({ text: 'red\x1b[31m\x9b31m' });
+  const runStaff = await createStaffCli(server, 'terminal');
+  expect(await runStaff('inquiries')).toContain(String.raw`"red\e[31m\x9b31m"`);
+});
