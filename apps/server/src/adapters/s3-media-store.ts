@@ -1,6 +1,9 @@
 import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import type { MediaKey, MediaStore } from '../ports/media-store';
 
+// The SDK has no timeout by default, and an upload holds a database connection while it waits.
+const REQUEST_OPTIONS = { requestTimeout: 15_000, throwOnRequestTimeout: true };
+
 interface S3Settings {
   bucket: string;
   /** For a server other than AWS. */
@@ -9,7 +12,11 @@ interface S3Settings {
 
 /** The SDK reads the region and credentials from its usual sources, such as `AWS_REGION`. */
 export function createS3MediaStore({ bucket, endpoint }: S3Settings): MediaStore {
-  const client = new S3({ endpoint, forcePathStyle: endpoint !== undefined });
+  const client = new S3({
+    endpoint,
+    forcePathStyle: endpoint !== undefined,
+    requestHandler: REQUEST_OPTIONS,
+  });
   const locateObject = ({ accountId, mediaId }: MediaKey): { Bucket: string; Key: string } => ({
     Bucket: bucket,
     Key: `${accountId}/${mediaId}.jpg`,

@@ -31,7 +31,7 @@ export async function assertNotDeleted(db: Database, accountId: string): Promise
 async function enterScope(
   transaction: Transaction<Tables>,
   accountId: string,
-  { lock }: { lock: boolean },
+  lock?: 'write' | 'deletion',
 ): Promise<AccountScope> {
   const account = await transaction
     .selectFrom('accounts')
@@ -42,7 +42,8 @@ async function enterScope(
       sql`set_config('app.account_id', id::text, true)`.as('account_id'),
     ])
     .where('id', '=', accountId)
-    .$if(lock, (query) => query.forNoKeyUpdate())
+    .$if(lock === 'write', (query) => query.forNoKeyUpdate())
+    .$if(lock === 'deletion', (query) => query.forKeyShare())
     .executeTakeFirst();
   if (account) return { transaction, accountId, version: account.version, recordCache: new Map() };
 
@@ -52,16 +53,16 @@ async function enterScope(
   throw new ApiError(401, 'invalid_token', 'The account in the access token does not exist');
 }
 
+/** The `deletion` lock makes the account's deletion wait for `callback`, and blocks no write. */
 export function withAccount<Result>(
   db: Database,
   accountId: string,
   callback: (scope: AccountScope) => Promise<Result>,
+  lock?: 'deletion',
 ): Promise<Result> {
   return db
     .transaction()
-    .execute(async (transaction) =>
-      callback(await enterScope(transaction, accountId, { lock: false })),
-    );
+    .execute(async (transaction) => callback(await enterScope(transaction, accountId, lock)));
 }
 
 export function withLockedAccount<Result>(
@@ -70,7 +71,7 @@ export function withLockedAccount<Result>(
   callback: (scope: LockedAccountScope) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    const scope = await enterScope(transaction, accountId, { lock: true });
+    const scope = await enterScope(transaction, accountId, 'write');
     return callback({ ...scope, locked: true });
   });
 }

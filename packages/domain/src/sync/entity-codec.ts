@@ -1,6 +1,12 @@
 import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
-import { getEntityDefinition, isEntityKind, type Entity, type EntityKind } from '../entities';
+import {
+  getEntityDefinition,
+  isEntityKind,
+  type Entity,
+  type EntityDefinition,
+  type EntityKind,
+} from '../entities';
 import { getDay, toEpochMs, type Day, type Timestamp } from '../time';
 import type { RecordData, SyncRecord } from './sync-record';
 
@@ -71,24 +77,38 @@ export function decodeEntity<Kind extends EntityKind>(
   return entity as Entity<Kind>;
 }
 
+function findDefinition({ kind }: SyncRecord): EntityDefinition | undefined {
+  return isEntityKind(kind) ? getEntityDefinition(kind) : undefined;
+}
+
+function readString({ data }: SyncRecord, field: string | undefined): string | null {
+  const value = field && data?.[field];
+  return typeof value === 'string' ? value : null;
+}
+
+function readMediaIds(record: SyncRecord): string[] {
+  const field = findDefinition(record)?.mediaField;
+  return field ? [record.data?.[field]].flat().filter((id) => typeof id === 'string') : [];
+}
+
+/** Null for a tombstone, and for a record that the account owns. */
+export function getOwnerProfileId(record: SyncRecord): string | null {
+  return findDefinition(record)?.owner === 'account' ? null : readString(record, 'profileId');
+}
+
 /** The values that both databases index. They are null for a tombstone. */
-export function getIndexedValues({ kind, data }: SyncRecord): IndexedValues {
-  const definition = isEntityKind(kind) ? getEntityDefinition(kind) : undefined;
-  const readString = (field: string | undefined): string | null => {
-    const value = field && data?.[field];
-    return typeof value === 'string' ? value : null;
-  };
-  const media = definition?.mediaField && data?.[definition.mediaField];
-  const time = readString(definition?.timeField) as Timestamp | null;
+export function getIndexedValues(record: SyncRecord): IndexedValues {
+  const definition = findDefinition(record);
+  const time = readString(record, definition?.timeField) as Timestamp | null;
   return {
-    profileId: definition?.owner === 'account' ? null : readString('profileId'),
+    profileId: getOwnerProfileId(record),
     day: time && getDay(time),
     timeMs: time && toEpochMs(time),
-    lookupKey: readString(definition?.lookupField),
-    mediaIds: [media].flat().filter((id) => typeof id === 'string'),
+    lookupKey: readString(record, definition?.lookupField),
+    mediaIds: readMediaIds(record),
   };
 }
 
 export function listMediaIds(records: SyncRecord[]): string[] {
-  return records.flatMap((record) => getIndexedValues(record).mediaIds);
+  return records.flatMap(readMediaIds);
 }

@@ -10,26 +10,24 @@ export const UNKNOWN_CHECKPOINT = 'unknown_checkpoint';
 /** `<version>.<token>` of the newest server commit that a phone has seen. */
 export type Checkpoint = string;
 
-export interface PushRequest {
-  checkpoint: Checkpoint | null;
+/** Every request carries this as `?since=&checkpoint=`, and every response has the next one. */
+export interface SyncPosition {
   /** The version up to which the phone has pulled. */
   cursor: number;
-  records: SyncRecord[];
+  /** From the last push or pull, so it can be ahead of `cursor`. */
+  checkpoint: Checkpoint | null;
 }
 
-export interface PushResponse {
-  /** Advanced past this push if pulling it would return only what the phone sent. */
-  cursor: number;
-  checkpoint: Checkpoint | null;
+/** `cursor` is advanced past this push if pulling it would return only what the phone sent. */
+export interface PushResponse extends SyncPosition {
   /** `index` is the record's index in the request. */
   rejections: { index: number; reason: string }[];
+  /** The photos that the pushed records refer to and the server lacks. */
+  missingMediaIds: string[];
 }
 
-export interface PullResponse {
-  checkpoint: Checkpoint | null;
+export interface PullResponse extends SyncPosition {
   records: SyncRecord[];
-  /** The `since` value for the next request. */
-  cursor: number;
   /** The account's newest version. More pages remain while `cursor` is below it. */
   latestVersion: number;
 }

@@ -1,6 +1,7 @@
 import { getIndexedValues, listMediaIds, type RecordData, type SyncRecord } from '@bht/domain/sync';
 import { chunk } from 'es-toolkit/array';
 import { sql, type RawBuilder } from 'kysely';
+import { buildPhotoEnqueue } from './photo-table';
 import type { Database, RecordRow } from './schema';
 
 const ROWS_PER_STATEMENT = 500;
@@ -61,11 +62,13 @@ async function upsertRecords(
         mediaIds.length > 0 ? mediaIds : null,
       ];
     });
+    // Materialized as JSONB, so that each row is parsed once and not once per column.
     await sql`
+      with input as materialized (select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
       insert into records (kind, id, generation, data, stamps, profile_id, day, time_ms, lookup_key, media_ids, dirty_revision)
       select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
         value ->> 5, value ->> 6, value ->> 7, value ->> 8, value ->> 9, ${sql.lit(dirtyRevision)}
-      from json_each(${JSON.stringify(rows)}) where true
+      from input where true
       on conflict (kind, id) do update set
         generation = excluded.generation, data = excluded.data, stamps = excluded.stamps,
         profile_id = excluded.profile_id, day = excluded.day, time_ms = excluded.time_ms,
@@ -80,12 +83,7 @@ export async function saveLocalRecords(db: Database, records: SyncRecord[]): Pro
   await upsertRecords(db, records, 1);
   const mediaIds = listMediaIds(records);
   if (mediaIds.length === 0) return;
-  await db
-    .updateTable('photos')
-    .set({ status: 'pending' })
-    .where('status', '=', 'draft')
-    .where('id', 'in', toSqlList(mediaIds))
-    .execute();
+  await buildPhotoEnqueue(db, 'draft').where('id', 'in', toSqlList(mediaIds)).execute();
 }
 
 /** Stores pulled records and leaves the outbox unchanged. */

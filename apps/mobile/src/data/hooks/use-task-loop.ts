@@ -9,7 +9,7 @@ import { useServices } from './use-services';
  * when one of `topics` changes. `topics` must be a stable reference.
  */
 export function useTaskLoop(loop: TaskLoop, topics: readonly Topic[]): void {
-  const { store, network } = useServices();
+  const { store, network, monitoring } = useServices();
   useEffect(() => {
     const unsubscribeStore = store.subscribe((hasChanged) => {
       if (topics.some(hasChanged)) loop.trigger();
@@ -20,12 +20,12 @@ export function useTaskLoop(loop: TaskLoop, topics: readonly Topic[]): void {
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') loop.trigger();
     });
-    loop.start();
+    loop.start(monitoring.reportError);
     return () => {
       loop.stop();
       unsubscribeStore();
       unsubscribeNetwork();
       appStateSubscription.remove();
     };
-  }, [loop, topics, store, network]);
+  }, [loop, topics, store, network, monitoring]);
 }

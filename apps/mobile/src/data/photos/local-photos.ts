@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { PhotoFiles } from '../../ports/photos';
+import { IS_PHOTO_REFERENCED } from '../database/photo-table';
 import type { PhotoRow } from '../database/schema';
 import type { Session } from '../session/session';
 import type { Store } from '../store/store';
@@ -38,17 +38,13 @@ export async function deleteUnreferencedPhotos({
   store,
   photoFiles,
 }: PhotoServices): Promise<void> {
-  const referencedIds = sql<string>`(select value from records, json_each(media_ids) where media_ids is not null)`;
   const photos = await store.db
     .selectFrom('photos')
     .select('id')
-    .where('id', 'not in', referencedIds)
+    .where((expression) => expression.not(IS_PHOTO_REFERENCED))
     .execute();
   for (const { id } of photos) {
     await photoFiles.delete(id);
-    await store.write(async (writer) => {
-      await writer.db.deleteFrom('photos').where('id', '=', id).execute();
-      writer.markChanged('photoQueue');
-    });
+    await store.db.deleteFrom('photos').where('id', '=', id).execute();
   }
 }

@@ -17,11 +17,16 @@ async function createPhoneWithAvatar(bytes = jpeg) {
   const phone = await createSignedInPhone(server, createEmailAddress(), { network });
   const avatarId = phone.generateId();
   await savePhoto(phone, avatarId, bytes);
-  await phone.store.write((writer) => writer.create('profile', buildProfile({ avatarId })));
+  const profileId = await phone.store.write((writer) =>
+    writer.create('profile', buildProfile({ avatarId })),
+  );
   await phone.sync();
   return {
     ...phone,
     avatarId,
+    setAvatar: (id) =>
+      phone.store.write((writer) => writer.update('profile', profileId, { avatarId: id })),
+    download: () => phone.session.getApi().request(`media/${avatarId}`, { responseType: 'bytes' }),
     upload: () => uploadPhotos(phone.store, phone.session.getApi(), phone.photoFiles),
   };
 }
@@ -58,4 +63,33 @@ test('cleanup deletes only the photos that no record refers to', async () => {
   expect(await phone.store.db.selectFrom('photos').select('id').execute()).toEqual([
     { id: phone.avatarId },
   ]);
+});
+
+test('a photo that is removed before its upload never leaves the phone', async () => {
+  const phone = await createPhoneWithAvatar();
+  await phone.setAvatar(null);
+  await phone.sync();
+  await phone.upload();
+  await expect(phone.download()).rejects.toMatchObject({ status: 404 });
+});
+
+test('removing a refused photo clears the pending count', async () => {
+  const phone = await createPhoneWithAvatar(Uint8Array.of(1, 2, 3));
+  await phone.upload();
+  await phone.setAvatar(null);
+  await phone.sync();
+  expect(await countPendingChanges(phone.store)).toBe(0);
+});
+
+test('a photo is sent again if its record returns after the server deleted it', async () => {
+  const phone = await createPhoneWithAvatar();
+  await phone.upload();
+  await phone.setAvatar(null);
+  await phone.sync();
+  await server.db.deleteFrom('media').where('id', '=', phone.avatarId).execute();
+
+  await phone.setAvatar(phone.avatarId);
+  await phone.sync();
+  await phone.upload();
+  expect(await phone.download()).toBeInstanceOf(Uint8Array);
 });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { PhotoFiles } from '../../ports/photos';
 import { ApiError } from '../api/errors';
 import type { HttpClient } from '../api/http-client';
+import { IS_PHOTO_REFERENCED } from '../database/photo-table';
 import { IS_DIRTY } from '../database/record-table';
 import type { PhotoRow } from '../database/schema';
 import type { Store } from '../store/store';
@@ -43,6 +44,7 @@ export async function uploadPhotos(
     .selectFrom('photos')
     .select('id')
     .where('status', '=', 'pending')
+    .where(IS_PHOTO_REFERENCED)
     .where('id', 'not in', unsyncedIds)
     .execute();
 

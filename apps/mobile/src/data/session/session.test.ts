@@ -89,3 +89,10 @@ test('a write that lands after sign-out does not reach the next account', async 
   await phone.session.signIn((await server.signIn()).login);
   expect(await phone.store.list('profile')).toEqual([]);
 });
+
+test('signing out clears the phone although the keychain cannot be read', async () => {
+  const { phone } = await createPhoneWithChange();
+  phone.secrets.getItem = () => Promise.reject(new Error('Could not decrypt the value'));
+  await phone.session.signOut();
+  expect(await phone.store.getPreference(ACCOUNT)).toBeNull();
+});

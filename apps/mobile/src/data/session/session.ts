@@ -88,7 +88,8 @@ export async function openSession(ports: Ports, store: Store): Promise<Session> 
     },
 
     async signOut() {
-      const tokens = await tokenStorage.read();
+      // An unreadable keychain must not prevent signing out.
+      const tokens = await tokenStorage.read().catch(noop);
       await clearLocalData();
       if (!tokens) return;
       // Signing out works offline. The discarded token then expires unused.

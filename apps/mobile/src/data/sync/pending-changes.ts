@@ -1,5 +1,6 @@
 import type { Day } from '@bht/domain/time';
 import { sql, type NotNull } from 'kysely';
+import { buildPhotoEnqueue, IS_PHOTO_REFERENCED } from '../database/photo-table';
 import { IS_DIRTY } from '../database/record-table';
 import type { PhotoRow } from '../database/schema';
 import type { StoreReader } from '../store/reader';
@@ -21,6 +22,7 @@ async function countPhotos({ db }: StoreReader, statuses: PhotoRow['status'][]):
     .selectFrom('photos')
     .select(db.fn.countAll<number>().as('count'))
     .where('status', 'in', statuses)
+    .where(IS_PHOTO_REFERENCED)
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -58,10 +60,6 @@ export async function listPendingChanges(store: StoreReader): Promise<PendingCha
 
 export async function requeueRefusedChanges(writer: StoreWriter): Promise<void> {
   await writer.db.updateTable('records').set({ rejection: null }).where(IS_DIRTY).execute();
-  await writer.db
-    .updateTable('photos')
-    .set({ status: 'pending' })
-    .where('status', '=', 'refused')
-    .execute();
+  await buildPhotoEnqueue(writer.db, 'refused').execute();
   for (const topic of PENDING_TOPICS) writer.markChanged(topic);
 }

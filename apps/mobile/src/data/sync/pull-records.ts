@@ -3,6 +3,7 @@ import {
   mergeRecords,
   serializeRecordKey,
   type PullResponse,
+  type SyncPosition,
   type SyncRecord,
 } from '@bht/domain/sync';
 import type { Clock } from '../../ports/system';
@@ -16,7 +17,7 @@ import {
 } from '../database/record-table';
 import type { Store } from '../store/store';
 import type { StoreWriter } from '../store/writer';
-import { SYNC_STATE, type SyncState } from './sync-state';
+import { SYNC_STATE, toSearchParams } from './sync-state';
 
 /** The server's version already includes every acknowledged edit, so only dirty rows need a merge. */
 async function applyRemoteRecords(writer: StoreWriter, remoteRecords: SyncRecord[]): Promise<void> {
@@ -39,13 +40,8 @@ async function applyRemoteRecords(writer: StoreWriter, remoteRecords: SyncRecord
   if (dirtyRows.length > 0) writer.markChanged('outbox');
 }
 
-function requestPage(
-  api: AccountClient,
-  { cursor, checkpoint }: Pick<SyncState, 'cursor' | 'checkpoint'>,
-): Promise<PullResponse> {
-  return api.request('sync/pull', {
-    searchParams: { since: cursor, checkpoint: checkpoint ?? undefined },
-  });
+function requestPage(api: AccountClient, position: SyncPosition): Promise<PullResponse> {
+  return api.request('sync/pull', { searchParams: toSearchParams(position) });
 }
 
 function isLastPage({ cursor, latestVersion }: PullResponse): boolean {

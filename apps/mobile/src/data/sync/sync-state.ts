@@ -1,12 +1,8 @@
-import type { Checkpoint } from '@bht/domain/sync';
+import type { SyncPosition } from '@bht/domain/sync';
 import { definePreference } from '../store/preferences';
 
-export interface SyncState {
-  /** The version up to which this phone has pulled. */
-  cursor: number;
+export interface SyncState extends SyncPosition {
   latestVersion: number;
-  /** From the last push or pull, so it can be ahead of `cursor`. */
-  checkpoint: Checkpoint | null;
   /** When a pull last reached the end. Null until the first one does. */
   completedAtMs: number | null;
 }
@@ -17,3 +13,10 @@ export const SYNC_STATE = definePreference<SyncState>('syncState', {
   checkpoint: null,
   completedAtMs: null,
 });
+
+export function toSearchParams({ cursor, checkpoint }: SyncPosition): {
+  since: number;
+  checkpoint: string | undefined;
+} {
+  return { since: cursor, checkpoint: checkpoint ?? undefined };
+}

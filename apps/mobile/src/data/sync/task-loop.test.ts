@@ -1,6 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { buildProfile } from '../../../../../test/support/entities';
 import { createTestPhone } from '../../../../../test/support/test-phone';
+import { ApiError, TransportError } from '../api/errors';
 import { countPendingChanges } from './pending-changes';
 import { createTaskLoop } from './task-loop';
 
@@ -40,4 +41,15 @@ test('a call that takes over 10 seconds fails and its change stays queued', asyn
   await vi.advanceTimersByTimeAsync(10_100);
   expect(phone.recordSync.status.getState().error).toMatchObject({ name: 'TransportError' });
   expect(await countPendingChanges(phone.store)).toBe(1);
+});
+
+test.each([
+  { error: new TypeError(), reportCount: 1 },
+  { error: new TransportError(), reportCount: 0 },
+  { error: new ApiError(500, 'internal_error'), reportCount: 0 },
+])('a repeated $error.name is reported $reportCount times', async ({ error, reportCount }) => {
+  const reportError = vi.fn();
+  createTaskLoop(() => Promise.reject(error), 1000).start(reportError);
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(reportError).toHaveBeenCalledTimes(reportCount);
 });

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ApiError, TransportError } from '../api/errors';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
@@ -11,7 +12,8 @@ export interface TaskStatus {
 
 export interface TaskLoop {
   status: StoreApi<TaskStatus>;
-  start(): void;
+  /** `onFault` gets the error of a run that fails on this phone. Repeats in its retries are skipped. */
+  start(onFault?: (error: unknown) => void): void;
   stop(): void;
   /** Runs the task now, or once more after the run in progress. Does nothing while stopped. */
   trigger: () => void;
@@ -23,16 +25,22 @@ function getRetryDelayMs(failureCount: number): number {
   return delayMs * (0.75 + Math.random() / 4);
 }
 
+function isFault(error: unknown): boolean {
+  return error !== null && !(error instanceof ApiError || error instanceof TransportError);
+}
+
 /** Runs `task` every `intervalMs` and on demand, never concurrently, with backoff on failure. */
 export function createTaskLoop(task: () => Promise<void>, intervalMs: number): TaskLoop {
   const status = createStore<TaskStatus>(() => ({ isRunning: false, error: null }));
   let isStarted = false;
   let isRerunRequested = false;
   let failureCount = 0;
+  let faultListener: ((error: unknown) => void) | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function finishRun(error: unknown): void {
     failureCount = error ? failureCount + 1 : 0;
+    if (isFault(error) && !isFault(status.getState().error)) faultListener?.(error);
     status.setState({ isRunning: false, error });
     if (isRerunRequested) trigger();
     else if (isStarted)
@@ -50,7 +58,8 @@ export function createTaskLoop(task: () => Promise<void>, intervalMs: number): T
   return {
     status,
     trigger,
-    start() {
+    start(onFault) {
+      faultListener = onFault;
       isStarted = true;
       trigger();
     },

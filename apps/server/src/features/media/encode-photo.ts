@@ -1,9 +1,12 @@
 import { MAX_PHOTO_EDGE_PX } from '@bht/domain/media';
-import { once } from 'es-toolkit';
+import { once, Semaphore } from 'es-toolkit';
 import { ApiError } from '../../http/api-error';
 
 export const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
 const MAX_INPUT_PIXELS = 64_000_000;
+
+// Node's four pool threads also verify tokens and run gzip, so uploads must not occupy them all.
+const encoderSlots = new Semaphore(2);
 
 // Loaded on first use, because libvips is a large part of an idle server's memory.
 const loadSharp = once(async () => {
@@ -34,11 +37,13 @@ export async function encodePhoto(input: Uint8Array): Promise<Buffer> {
   if (width * height > MAX_INPUT_PIXELS) {
     throw new ApiError(413, 'image_too_large', `file: Expected at most ${MAX_INPUT_PIXELS} pixels`);
   }
+  await encoderSlots.acquire();
   return image
     .autoOrient()
     .resize(MAX_PHOTO_EDGE_PX, MAX_PHOTO_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 80 })
     .toBuffer()
-    .catch(rejectUnreadableImage);
+    .catch(rejectUnreadableImage)
+    .finally(() => encoderSlots.release());
 }

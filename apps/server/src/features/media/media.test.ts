@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import sharp from 'sharp';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { buildProfile } from '../../../../../test/support/entities';
 import { createImage, uploadImage, uploadTestPhoto } from '../../../../../test/support/images';
 import { startTestServer } from '../../../../../test/support/test-server';
@@ -19,12 +19,12 @@ async function readStoredMetadata(image) {
   return sharp((await api.get(body.url)).body).metadata();
 }
 
-async function runCleanupAfterHours(hourCount) {
+async function runCleanupAfterHours(hourCount, reportError = console.error) {
   await server.db
     .updateTable('media')
     .set({ check_references_at: sql`check_references_at - make_interval(hours => ${hourCount})` })
     .execute();
-  await deleteUnreferencedMedia(server.ports);
+  await deleteUnreferencedMedia({ ...server.ports, reportError });
 }
 
 const listStoredFiles = () => readdir(join(server.mediaDirectory, api.login.account.id));
@@ -110,3 +110,29 @@ test.each([
     expect((await listStoredFiles()).includes(`${avatarId}.jpg`)).toBe(isStored);
   },
 );
+
+test("a failure in one account does not keep another's photo from being deleted", async () => {
+  await runCleanupAfterHours(25);
+  const ids = [await uploadTestPhoto(api), await uploadTestPhoto(stranger)];
+  vi.spyOn(server.ports.mediaStore, 'delete').mockRejectedValueOnce(new Error('disk error'));
+  await runCleanupAfterHours(25, vi.fn());
+  expect(
+    await server.db.selectFrom('media').select('id').where('id', 'in', ids).execute(),
+  ).toHaveLength(1);
+});
+
+test('repeating an upload replaces a file that a restore lost', async () => {
+  const mediaId = await uploadTestPhoto(api);
+  await server.ports.mediaStore.delete({ accountId: api.login.account.id, mediaId });
+  await uploadImage(api, await createImage().png().toBuffer(), `?id=${mediaId}`);
+  expect((await api.get(`/media/${mediaId}`)).status).toBe(200);
+});
+
+test('a record can be saved while a photo is being stored', async () => {
+  let response;
+  vi.spyOn(server.ports.mediaStore, 'write').mockImplementationOnce(async () => {
+    response = await api.post('/profiles', buildProfile());
+  });
+  await uploadTestPhoto(api);
+  expect(response.status).toBe(201);
+});

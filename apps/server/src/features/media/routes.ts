@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { v7 } from 'uuid';
 import { z } from 'zod';
-import { withAccount, withLockedAccount } from '../../database/account-scope';
+import { withAccount, type AccountScope } from '../../database/account-scope';
 import { ApiError } from '../../http/api-error';
 import type { RoutePlugin } from '../../server-context';
 import { encodePhoto, MAX_UPLOAD_BYTES } from './encode-photo';
@@ -29,6 +29,13 @@ async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
 export const mediaRoutes: RoutePlugin = async (app, { db, mediaStore, rateLimiter }) => {
   await app.register(multipart, { limits: { files: 1, fields: 10, fileSize: MAX_UPLOAD_BYTES } });
 
+  async function storePhoto(scope: AccountScope, mediaId: string, bytes: Buffer): Promise<void> {
+    const key = { accountId: scope.accountId, mediaId };
+    const isNew = await insertMedia(scope, mediaId);
+    // A restored database can list a photo that the restored files lack.
+    if (isNew || !(await mediaStore.read(key))) await mediaStore.write(key, bytes);
+  }
+
   app.post('/media', {
     schema: {
       summary: 'Upload one photo as a multipart file; repeating an id changes nothing',
@@ -43,12 +50,8 @@ export const mediaRoutes: RoutePlugin = async (app, { db, mediaStore, rateLimite
       } = request;
       await rateLimiter.consume('uploadsPerAccount', accountId);
       const bytes = await encodePhoto(await readUploadedFile(request));
-      // Under the lock, so that no file can appear after the account has been wiped.
-      await withLockedAccount(db, accountId, async (scope) => {
-        if (await hasMedia(scope, id)) return;
-        await insertMedia(scope, id);
-        await mediaStore.write({ accountId, mediaId: id }, bytes);
-      });
+      // The lock keeps a file from appearing after the account has been wiped.
+      await withAccount(db, accountId, (scope) => storePhoto(scope, id, bytes), 'deletion');
       return reply.code(201).send({ id, url: getMediaUrl(id) });
     },
   });

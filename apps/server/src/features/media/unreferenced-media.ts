@@ -1,18 +1,23 @@
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { withLockedAccount, type LockedAccountScope } from '../../database/account-scope';
 import type { MediaStore } from '../../ports/media-store';
 import type { ServerContext } from '../../server-context';
 
 const IS_CHECK_DUE = sql<boolean>`check_references_at <= now()`;
+// The account's writes wait while a batch of files is deleted.
+const BATCH_SIZE = 50;
 
-async function checkAccountMedia(
+async function checkMediaBatch(
   { transaction, accountId }: LockedAccountScope,
   mediaStore: MediaStore,
+  mediaIds: string[],
 ): Promise<void> {
+  const isInBatch = sql<boolean>`account_id = ${accountId} and id = any(${mediaIds}::uuid[])`;
   const referencedIds = sql<string>`(select unnest(media_ids) from records where account_id = ${accountId} and media_ids is not null)`;
   const deleted = await transaction
     .deleteFrom('media')
-    .where('account_id', '=', accountId)
+    .where(isInBatch)
     .where(IS_CHECK_DUE)
     .where('id', 'not in', referencedIds)
     .returning('id')
@@ -20,22 +25,30 @@ async function checkAccountMedia(
   await transaction
     .updateTable('media')
     .set({ check_references_at: null })
-    .where('account_id', '=', accountId)
+    .where(isInBatch)
     .where(IS_CHECK_DUE)
     .execute();
-  for (const { id } of deleted) await mediaStore.delete({ accountId, mediaId: id });
+  await Promise.all(deleted.map(({ id }) => mediaStore.delete({ accountId, mediaId: id })));
 }
 
+/** A failure in one account is reported, and does not stop the others. */
 export async function deleteUnreferencedMedia({
   db,
   mediaStore,
-}: Pick<ServerContext, 'db' | 'mediaStore'>): Promise<void> {
-  const accountIds = db.selectFrom('media').select('account_id').where(IS_CHECK_DUE);
+  reportError,
+}: ServerContext): Promise<void> {
   const accounts = await db
-    .selectFrom('accounts')
-    .select('id')
-    .where('id', 'in', accountIds)
+    .selectFrom('media')
+    .innerJoin('accounts', 'accounts.id', 'account_id')
+    .select(['account_id', sql<string[]>`array_agg(media.id)`.as('mediaIds')])
+    .where(IS_CHECK_DUE)
+    .groupBy('account_id')
     .execute();
-  for (const { id } of accounts)
-    await withLockedAccount(db, id, (scope) => checkAccountMedia(scope, mediaStore));
+  for (const { account_id, mediaIds } of accounts) {
+    for (const batch of chunk(mediaIds, BATCH_SIZE)) {
+      await withLockedAccount(db, account_id, (scope) =>
+        checkMediaBatch(scope, mediaStore, batch),
+      ).catch(reportError);
+    }
+  }
 }

@@ -49,29 +49,24 @@ export async function upsertRecords(
   if (records.length === 0) return;
   const { accountId, version } = scope;
   const lastVersion = version + records.length;
-  const rows = records.map((record, index) => {
-    const { profileId, day, mediaIds } = getIndexedValues(record);
-    const { kind, id, generation, data, stamps } = record;
-    return {
-      kind,
-      id,
-      generation,
-      data,
-      stamps,
-      version: version + index + 1,
-      profile_id: profileId,
-      day,
-      media_ids: mediaIds.length > 0 ? mediaIds : null,
-    };
-  });
+  const indexed = records.map(getIndexedValues);
+  // One array per column: json_to_recordset parses each value twice, and builds a hash table per row.
   await sql`
     with counter as (update accounts set version = ${lastVersion} where id = ${accountId}),
       checkpoint as (insert into commits (account_id, version) values (${accountId}, ${lastVersion}))
     insert into records (account_id, version, kind, id, generation, profile_id, day, media_ids, data, stamps)
-    select ${accountId}, * from json_to_recordset(${JSON.stringify(rows)}) as input (
-      version bigint, kind text, id uuid, generation integer,
-      profile_id uuid, day text, media_ids uuid[], data json, stamps json
-    )
+    select ${accountId}, ${version}::bigint + ordinal, kind, id, generation, profile_id, day,
+      string_to_array(nullif(media_ids, ''), ',')::uuid[], case when json_typeof(data) = 'object' then data end, stamps
+    from rows from (
+      unnest(${records.map(({ kind }) => kind)}::text[]),
+      unnest(${records.map(({ id }) => id)}::uuid[]),
+      unnest(${records.map(({ generation }) => generation)}::integer[]),
+      unnest(${indexed.map(({ profileId }) => profileId)}::uuid[]),
+      unnest(${indexed.map(({ day }) => day)}::text[]),
+      unnest(${indexed.map(({ mediaIds }) => mediaIds.join())}::text[]),
+      json_array_elements(${JSON.stringify(records.map(({ data }) => data))}),
+      json_array_elements(${JSON.stringify(records.map(({ stamps }) => stamps))})
+    ) with ordinality as input (kind, id, generation, profile_id, day, media_ids, data, stamps, ordinal)
     on conflict (account_id, kind, id) do update set
       (version, generation, profile_id, day, media_ids, data, stamps) =
       (excluded.version, excluded.generation, excluded.profile_id, excluded.day, excluded.media_ids, excluded.data, excluded.stamps)

@@ -7,17 +7,14 @@ import {
 import { z } from 'zod';
 import { withAccount, withLockedAccount } from '../../database/account-scope';
 import type { RoutePlugin } from '../../server-context';
+import { selectMissingMediaIds } from '../media/media-table';
 import { assertKnownCheckpoint, checkpointSchema, findCheckpoint } from './checkpoints';
 import { selectPullPage } from './pull-page';
 import { writeRecords } from './write-records';
 
-const pushBody = z.object({
-  checkpoint: checkpointSchema.nullish(),
-  cursor: z.int().nonnegative().default(0),
-  records: z.array(z.unknown()).max(MAX_PUSH_RECORDS),
-});
+const pushBody = z.object({ records: z.array(z.unknown()).max(MAX_PUSH_RECORDS) });
 
-const pullQuery = z.object({
+const querystring = z.object({
   checkpoint: checkpointSchema.optional(),
   since: z.coerce.number().int().nonnegative().default(0),
 });
@@ -25,25 +22,33 @@ const pullQuery = z.object({
 export const syncRoutes: RoutePlugin = async (app, { db }) => {
   app.post('/sync/push', {
     bodyLimit: MAX_PUSH_BYTES,
-    schema: { summary: 'Merge records from a phone; each is validated alone', body: pushBody },
-    handler: ({ accountId, body }): Promise<PushResponse> => {
+    schema: {
+      summary: 'Merge records from a phone; each is validated alone',
+      querystring,
+      body: pushBody,
+    },
+    handler: ({ accountId, query, body }): Promise<PushResponse> => {
       const results = body.records.map(validateRecord);
       const records = results.flatMap((result) => (result.valid ? result.record : []));
       const rejections = results.flatMap((result, index) =>
         result.valid ? [] : { index, reason: result.reason },
       );
       return withLockedAccount(db, accountId, async (scope) => {
-        await assertKnownCheckpoint(scope, body.checkpoint);
-        const wasUpToDate = body.cursor === scope.version;
-        const { isVerbatim } = await writeRecords(scope, records);
-        const cursor = wasUpToDate && isVerbatim ? scope.version : body.cursor;
-        return { checkpoint: await findCheckpoint(scope, scope.version), cursor, rejections };
+        await assertKnownCheckpoint(scope, query.checkpoint);
+        const wasUpToDate = query.since === scope.version;
+        const { isVerbatim, mediaIds } = await writeRecords(scope, records);
+        return {
+          cursor: wasUpToDate && isVerbatim ? scope.version : query.since,
+          checkpoint: await findCheckpoint(scope, scope.version),
+          rejections,
+          missingMediaIds: await selectMissingMediaIds(scope, mediaIds),
+        };
       });
     },
   });
 
   app.get('/sync/pull', {
-    schema: { summary: 'List the records changed after a version', querystring: pullQuery },
+    schema: { summary: 'List the records changed after a version', querystring },
     handler: async ({ accountId, query }, reply) => {
       const page = await withAccount(db, accountId, async (scope) => {
         await assertKnownCheckpoint(scope, query.checkpoint);

@@ -1,6 +1,6 @@
 import {
   createCascadeTombstone,
-  getIndexedValues,
+  getOwnerProfileId,
   listMediaIds,
   mergeRecords,
   serializeRecordKey,
@@ -42,7 +42,7 @@ async function deleteLateArrivals(
   merged: RecordMap,
 ): Promise<SyncRecord[]> {
   const records = [...merged.values()];
-  const profileIds = records.map((record) => getIndexedValues(record).profileId);
+  const profileIds = records.map(getOwnerProfileId);
   const profileKeys = uniq(profileIds).flatMap((id) => (id ? { kind: 'profile', id } : []));
   if (profileKeys.length === 0) return records;
 
@@ -56,14 +56,18 @@ async function deleteLateArrivals(
   );
 }
 
-/**
- * The only write path for records: both push and the REST routes call it.
- * `isVerbatim` means that every row it wrote equals the incoming record.
- */
+interface WriteResult {
+  /** Every row that was written equals its incoming record. */
+  isVerbatim: boolean;
+  /** The photos that the records refer to after the merge. */
+  mediaIds: string[];
+}
+
+/** The only write path for records: both push and the REST routes call it. */
 export async function writeRecords(
   scope: LockedAccountScope,
   incoming: SyncRecord[],
-): Promise<{ isVerbatim: boolean }> {
+): Promise<WriteResult> {
   const storedRecords = await selectRecords(scope, incoming);
   const stored = indexRecords(storedRecords);
   const merged = await deleteLateArrivals(scope, mergeIncoming(stored, incoming));
@@ -76,12 +80,14 @@ export async function writeRecords(
     deletedProfileIds.length > 0 ? await selectProfileRecords(scope, deletedProfileIds) : [];
   await upsertRecords(scope, orphans.map(createCascadeTombstone));
 
-  const droppedMediaIds = difference(listMediaIds(storedRecords), listMediaIds(results));
+  const mediaIds = listMediaIds(results);
+  const droppedMediaIds = difference(listMediaIds(storedRecords), mediaIds);
   await scheduleReferenceCheck(scope, [...droppedMediaIds, ...listMediaIds(orphans)]);
 
   const sent = indexRecords(incoming);
   return {
     isVerbatim:
       orphans.length === 0 && changed.every((record) => containsEqualRecord(sent, record)),
+    mediaIds,
   };
 }
