@@ -29,8 +29,17 @@ test.each([
   { name: 'JWT_SECRET', value: 'secret' },
   { name: 'JWT_SECRET', value: 'a'.repeat(64) },
   { name: 'SMTP_URL', value: '' },
+  { name: 'MEDIA_DIR', value: '' },
+  { name: 'MEDIA_DIR', value: 'package.json' },
+  { name: 'TRUSTED_PROXIES', value: '127.0.0.1, nginx' },
+  { name: 'SENTRY_DSN', value: 'http://127.0.0.1' },
+  { name: 'APPLE_PRIVATE_KEY', value: '-----BEGIN PRIVATE KEY-----\\nMIGT' },
 ])('it refuses to start with $name="$value"', async ({ name, value }) => {
   await expect(startServer({ [name]: value })).rejects.toThrow(name);
+});
+
+test('it names PORT if that port is in use', async () => {
+  await expect(startServer({ PORT: new URL(testServer.url).port })).rejects.toThrow(/PORT.*in use/);
 });
 
 test('it answers /health', async () => {

@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { createAppleIdentity } from './src/adapters/apple-identity';
 import { createDirectoryMediaStore } from './src/adapters/directory-media-store';
@@ -26,16 +27,21 @@ function createOptionalAppleIdentity(): AppleIdentity | undefined {
 async function loadMediaStore({
   S3_BUCKET,
   S3_ENDPOINT,
-  MEDIA_DIR,
+  MEDIA_DIR = '',
 }: Settings): Promise<MediaStore> {
   if (S3_BUCKET) {
     const { createS3MediaStore } = await import('./src/adapters/s3-media-store');
     return createS3MediaStore({ bucket: S3_BUCKET, endpoint: S3_ENDPOINT });
   }
-  if (MEDIA_DIR) return createDirectoryMediaStore(MEDIA_DIR);
-  throw new StartupError(
-    'Invalid settings. MEDIA_DIR: Expected a directory for photos, unless S3_BUCKET is set',
-  );
+  try {
+    await mkdir(MEDIA_DIR, { recursive: true, mode: 0o700 });
+    await access(MEDIA_DIR, constants.W_OK);
+  } catch {
+    throw new StartupError(
+      'Invalid settings. MEDIA_DIR: Expected a writable directory for photos, unless S3_BUCKET is set',
+    );
+  }
+  return createDirectoryMediaStore(MEDIA_DIR);
 }
 
 async function loadErrorReporter(dsn: string | undefined): Promise<ErrorReporter | undefined> {
@@ -58,7 +64,10 @@ async function startServer(): Promise<void> {
     trustedProxies: settings.TRUSTED_PROXIES,
     logStream: process.stdout,
   });
-  await server.listen({ host: settings.HOST, port: settings.PORT });
+  await server.ready();
+  await server.listen({ host: settings.HOST, port: settings.PORT }).catch((error: unknown) => {
+    throw new StartupError(`Cannot listen on HOST and PORT: ${(error as Error).message}`);
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
 }
 

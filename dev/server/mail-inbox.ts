@@ -26,6 +26,9 @@ export async function startMailInbox(): Promise<MailInbox> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      callback(address.endsWith('.invalid') ? new Error('No such mailbox') : undefined);
+    },
     onData(stream, _session, callback) {
       receiveMessage(stream).then(() => callback(), callback);
     },

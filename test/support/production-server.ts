@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import manifest from '../../package.json' with { type: 'json' };
 
 export const TEST_JWT_SECRET = '0123456789abcdef0123456789abcdef-test';
 
@@ -16,9 +17,12 @@ export function getProductionSettings(testServer) {
   };
 }
 
-/** Rejects with the process's standard error if it exits before it listens. */
+/** Runs the `start` script. Rejects with its standard error if it exits before it listens. */
 export async function startProductionServer(settings) {
-  const child = spawn(process.execPath, ['apps/server/dist/main.js'], { env: settings });
+  const child = spawn(manifest.scripts.start, {
+    shell: true,
+    env: { PATH: process.env.PATH, ...settings },
+  });
   const exited = once(child, 'exit');
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', function findAddress(chunk) {

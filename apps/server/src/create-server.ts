@@ -52,12 +52,14 @@ export async function createServer(
     ports.errorReporter?.reportError(error);
   }
 
+  const keys = await createSigningKeys(ports.jwtSecret);
   const context: ServerContext = {
     ...ports,
     catalogs: await loadCatalogs(ports.articleDirectory),
-    keys: await createSigningKeys(ports.jwtSecret),
-    rateLimiter: createRateLimiter(ports.db, ports.rateLimits),
+    keys,
+    rateLimiter: createRateLimiter(ports.db, keys.rateLimit, ports.rateLimits),
     jobQueue: createJobQueue(ports.db).on('error', reportError),
+    log: app.log,
     reportError,
   };
   app.addHook('onReady', () => startWorkers(context));

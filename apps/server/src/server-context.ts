@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type PgBoss from 'pg-boss';
 import type { Database } from './database/schema';
@@ -19,6 +20,7 @@ export interface ServerContext {
   keys: SigningKeys;
   rateLimiter: RateLimiter;
   jobQueue: PgBoss;
+  log: FastifyBaseLogger;
   reportError: (error: unknown) => void;
 }
 

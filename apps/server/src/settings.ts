@@ -1,5 +1,7 @@
+import { createPrivateKey } from 'node:crypto';
 import { describeIssues } from '@bht/domain/validation';
-import { pickBy } from 'es-toolkit';
+import { attempt, pickBy } from 'es-toolkit';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
@@ -9,6 +11,15 @@ export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 10;
 const SECRET_ERROR = `Expected at least ${MIN_SECRET_LENGTH} random characters, such as the output of "openssl rand -hex 32"`;
+
+function isAddressList(list: string): boolean {
+  return list.split(/\s*,\s*/).every((entry) => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry));
+}
+
+function isEllipticCurveKey(pem: string): boolean {
+  const [, key] = attempt(() => createPrivateKey(pem));
+  return pem.startsWith('-----BEGIN PRIVATE KEY-----') && key?.asymmetricKeyType === 'ec';
+}
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a postgres:// URL' }),
@@ -25,8 +36,15 @@ const settingsSchema = z.object({
   MEDIA_DIR: z.string().optional(),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: z.url().optional(),
-  TRUSTED_PROXIES: z.string().optional(),
-  SENTRY_DSN: z.url().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .trim()
+    .refine(isAddressList, 'Expected comma-separated IP addresses or CIDR ranges')
+    .optional(),
+  SENTRY_DSN: z
+    .string()
+    .regex(/^https?:\/\/[\w:]+@.+\/\d+$/, 'Expected https://<key>@<host>/<project id>')
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
 });
@@ -35,7 +53,9 @@ const appleSettingsSchema = z.object({
   APPLE_CLIENT_ID: z.string(),
   APPLE_TEAM_ID: z.string(),
   APPLE_KEY_ID: z.string(),
-  APPLE_PRIVATE_KEY: z.string().startsWith('-----BEGIN PRIVATE KEY-----'),
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .refine(isEllipticCurveKey, 'Expected the text of the .p8 file, with its line breaks'),
 });
 
 /** An empty variable counts as unset. */

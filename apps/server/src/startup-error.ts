@@ -21,11 +21,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
     'The user in DATABASE_URL lacks a privilege. It needs CREATEROLE, and must own the database or have CREATEDB.',
 };
 
-function describeStartupError(error: Error & { code?: string; port?: number }): string | undefined {
+function describeStartupError(error: Error & { code?: string }): string | undefined {
   if (error instanceof StartupError) return error.message;
-  if (error.code === 'EADDRINUSE') {
-    return `Port ${String(error.port)} is in use. Stop the program that uses it, or set PORT to another port.`;
-  }
   // pg reports these two without a code.
   if (error.message.startsWith('SASL:')) return CREDENTIALS_REFUSED;
   if (error.message.includes('timeout')) return DATABASE_UNREACHABLE;

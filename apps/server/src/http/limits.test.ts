@@ -14,6 +14,7 @@ const server = await startTestServer({
     guessesPerAddress: TWO_PER_HOUR,
     guessesPerClient: TWO_PER_HOUR,
     requestsPerAccount: { points: 10, duration: 3600 },
+    requestsPerClient: { points: 10, duration: 3600 },
   },
 });
 const api = await server.signIn();
@@ -113,4 +114,20 @@ test('requests are limited per account', async () => {
   const busyApi = await server.signIn();
   for (let index = 0; index < 10; index += 1) await busyApi.get('/profiles');
   expect((await busyApi.get('/profiles')).status).toBe(429);
+});
+
+test.each(['/contents', '/staff/inquiries'])('%s is limited per client', async (url) => {
+  const request = { url, remoteAddress: createClientAddress() };
+  for (let index = 0; index < 10; index += 1) await server.app.inject(request);
+  expect((await server.app.inject(request)).statusCode).toBe(429);
+});
+
+test('a REST body over 1 MiB gets 413', async () => {
+  const response = await server.app.inject({
+    method: 'POST',
+    url: '/profiles',
+    headers: { authorization: `Bearer ${api.login.accessToken}` },
+    payload: { name: 'x'.repeat(2 ** 20) },
+  });
+  expect(response.statusCode).toBe(413);
 });

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { mapValues } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
@@ -18,6 +18,7 @@ const DEFAULT_RATE_LIMITS = {
   guessesPerClient: { points: 300, duration: HOUR_SEC },
   uploadsPerAccount: { points: 2000, duration: HOUR_SEC },
   requestsPerAccount: { points: 20_000, duration: MINUTE_SEC },
+  requestsPerClient: { points: 20_000, duration: MINUTE_SEC },
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;
@@ -32,7 +33,11 @@ export function getClientKey({ ip }: FastifyRequest): string {
   return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join('.') : ip;
 }
 
-export function createRateLimiter(db: Database, overrides: Partial<RateLimits> = {}): RateLimiter {
+export function createRateLimiter(
+  db: Database,
+  hashKey: Buffer,
+  overrides: Partial<RateLimits> = {},
+): RateLimiter {
   const storeOptions = {
     storeType: 'pool',
     storeClient: {
@@ -43,8 +48,8 @@ export function createRateLimiter(db: Database, overrides: Partial<RateLimits> =
     tableCreated: true,
   };
   const limiters = mapValues({ ...DEFAULT_RATE_LIMITS, ...overrides }, (limit, name) =>
-    // Every request counts against this one, so it is per process and costs no database write.
-    name === 'requestsPerAccount'
+    // Every request counts against one of these, so they are per process and cost no database write.
+    name === 'requestsPerAccount' || name === 'requestsPerClient'
       ? new RateLimiterMemory(limit)
       : new RateLimiterPostgres({ ...limit, ...storeOptions, keyPrefix: name }),
   );
@@ -52,8 +57,10 @@ export function createRateLimiter(db: Database, overrides: Partial<RateLimits> =
   return {
     async consume(limitName, key) {
       try {
-        // Hashed, so that the table holds no address.
-        await limiters[limitName].consume(createHash('sha256').update(key).digest('base64url'));
+        // Keyed, because an unkeyed hash of an address is reversed by guessing.
+        await limiters[limitName].consume(
+          createHmac('sha256', hashKey).update(key).digest('base64url'),
+        );
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         const retryAfterSec = String(Math.ceil(error.msBeforeNext / 1000));

@@ -1,13 +1,13 @@
 import { deleteExpiredCredentials } from '../features/auth/expired-credentials';
-import { wipeAccount } from '../features/deletion/wipe-account';
+import { wipeAccount, wipePendingAccounts } from '../features/deletion/wipe-account';
 import { deleteUnreferencedMedia } from '../features/media/unreferenced-media';
 import type { ServerContext } from '../server-context';
 import { CLEANUP_QUEUE, WIPE_ACCOUNT_QUEUE } from './job-queue';
 
 const HOURLY = '17 * * * *';
 
-// A job whose server crashed expires and is retried. Doubling from 1 s, 20 retries span three weeks.
-const RETRY_OPTIONS = { expireInSeconds: 120, retryLimit: 20, retryDelay: 1, retryBackoff: true };
+// A job whose server crashed expires and is retried. After the last retry, the cleanup job takes over.
+const RETRY_OPTIONS = { expireInSeconds: 120, retryLimit: 10, retryDelay: 1, retryBackoff: true };
 
 export async function startWorkers(context: ServerContext): Promise<void> {
   const { jobQueue } = context;
@@ -27,6 +27,7 @@ export async function startWorkers(context: ServerContext): Promise<void> {
   await jobQueue.createQueue(CLEANUP_QUEUE);
   await jobQueue.schedule(CLEANUP_QUEUE, HOURLY);
   await jobQueue.work(CLEANUP_QUEUE, async () => {
+    await wipePendingAccounts(context).catch(reportAndRethrow);
     await deleteUnreferencedMedia(context).catch(reportAndRethrow);
     await deleteExpiredCredentials(context.db).catch(reportAndRethrow);
   });

@@ -5,6 +5,6 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Rejects if the mail server does not accept `mail`. */
-  sendMail(mail: Mail): Promise<void>;
+  /** Rejects if the mail server is unreachable, or refuses `mail` for any other reason. */
+  sendMail(mail: Mail): Promise<'accepted' | 'unknownRecipient'>;
 }

@@ -39,11 +39,13 @@ export async function sendEmailCode(
     .values({ email, purpose, ...values })
     .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(values))
     .execute();
-  await mailer.sendMail({
+  const outcome = await mailer.sendMail({
     to: email,
     subject: `Your Body Health Tracker ${purpose} code`,
     text: `Your ${purpose} code is ${code}.\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this message.`,
   });
+  if (outcome === 'unknownRecipient')
+    throw new ApiError(400, 'unknown_recipient', 'email: The mail server refused this address');
 }
 
 /** Throws a 401 unless `code` is correct. One statement, so concurrent guesses all count. */

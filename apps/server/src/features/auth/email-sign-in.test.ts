@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { createEmailAddress, readEmailedCode } from '../../../../../test/support/api-client';
 import { startTestServer } from '../../../../../test/support/test-server';
+import { deleteExpiredCredentials } from './expired-credentials';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -75,4 +76,21 @@ test('an invalid address gets an error that names the field', async () => {
     status: 400,
     body: { message: expect.stringMatching(/^email: /) },
   });
+});
+
+test('an address that the mail server refuses gets a 400', async () => {
+  expect(
+    await server.anonymous.post('/auth/signup', { email: 'maya@example.invalid' }),
+  ).toMatchObject({ status: 400, body: { code: 'unknown_recipient' } });
+});
+
+test('the cleanup job deletes an expired code with its address', async () => {
+  await requestCode();
+  await server.db
+    .updateTable('email_codes')
+    .set({ expires_at: new Date(0) })
+    .execute();
+  const { email } = await requestCode();
+  await deleteExpiredCredentials(server.db);
+  expect(await server.db.selectFrom('email_codes').select('email').execute()).toEqual([{ email }]);
 });

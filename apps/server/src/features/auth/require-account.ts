@@ -23,9 +23,4 @@ export function requireAccount(app: FastifyInstance, { keys, rateLimiter }: Serv
     request.accountId = await verifyAccessToken(keys, getBearerToken(request));
     await rateLimiter.consume('requestsPerAccount', request.accountId);
   });
-  // The phone's HTTP cache would otherwise keep health data after sign-out.
-  app.addHook(
-    'preHandler',
-    async (_request, reply) => void reply.header('cache-control', 'no-store'),
-  );
 }

@@ -41,3 +41,12 @@ test('a refresh token is not an access token', async () => {
     401,
   );
 });
+
+test('an expired session cannot be refreshed', async () => {
+  const { login } = await server.signIn();
+  await server.db
+    .updateTable('sessions')
+    .set({ expires_at: new Date(0) })
+    .execute();
+  expect((await refreshTokens(login)).status).toBe(401);
+});

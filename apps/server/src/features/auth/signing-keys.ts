@@ -5,6 +5,7 @@ export interface SigningKeys {
   accessToken: webcrypto.CryptoKey;
   refreshToken: webcrypto.CryptoKey;
   emailCode: Buffer;
+  rateLimit: Buffer;
 }
 
 export async function createSigningKeys(secret: string): Promise<SigningKeys> {
@@ -19,5 +20,6 @@ export async function createSigningKeys(secret: string): Promise<SigningKeys> {
     accessToken: await importKey(Buffer.from(secret)),
     refreshToken: await importKey(deriveKey('refresh-token')),
     emailCode: deriveKey('email-code'),
+    rateLimit: deriveKey('rate-limit'),
   };
 }

@@ -5,6 +5,7 @@ import { buildProfile } from '../../../../../test/support/entities';
 import { uploadTestPhoto } from '../../../../../test/support/images';
 import { startTestServer } from '../../../../../test/support/test-server';
 import { waitForWipe } from '../../../../../test/support/wait-for-wipe';
+import { wipePendingAccounts } from './wipe-account';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -97,4 +98,12 @@ test('a sign-in code cannot delete an account', async () => {
 test('the deletion page shows typed markup as text', async () => {
   const { body } = await server.anonymous.post('/delete-account', { email: '"><b>' });
   expect(String(body)).toContain('value="&quot;&gt;&lt;b&gt;"');
+});
+
+test('the cleanup job wipes a deleted account that has no job of its own', async () => {
+  const accountId = (await createAccountWithPhoto()).login.account.id;
+  await server.db.deleteFrom('accounts').where('id', '=', accountId).execute();
+  await server.db.insertInto('account_deletions').values({ account_id: accountId }).execute();
+  await wipePendingAccounts(server.ports);
+  expect(await readdir(server.mediaDirectory)).not.toContain(accountId);
 });

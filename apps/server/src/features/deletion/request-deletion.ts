@@ -2,8 +2,11 @@ import { toJobConnection, WIPE_ACCOUNT_QUEUE } from '../../jobs/job-queue';
 import type { ServerContext } from '../../server-context';
 
 /** In one transaction: records the request, invalidates every token, and enqueues the wipe. */
-export function requestDeletion({ db, jobQueue }: ServerContext, accountId: string): Promise<void> {
-  return db.transaction().execute(async (transaction) => {
+export async function requestDeletion(
+  { db, jobQueue, log }: ServerContext,
+  accountId: string,
+): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
     // Waits for the row lock, so no write to the account can commit after this transaction.
     const account = await transaction
       .deleteFrom('accounts')
@@ -18,4 +21,6 @@ export function requestDeletion({ db, jobQueue }: ServerContext, accountId: stri
       .execute();
     await jobQueue.send(WIPE_ACCOUNT_QUEUE, { accountId }, { db: toJobConnection(transaction) });
   });
+  // After a restore from a backup, the log is the only record of the later deletions.
+  log.info({ accountId }, 'account deleted');
 }

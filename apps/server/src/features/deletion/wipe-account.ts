@@ -24,3 +24,14 @@ export async function wipeAccount(
     .where('account_id', '=', accountId)
     .execute();
 }
+
+/** Finishes each deletion whose job ran out of retries, or that an operator recorded without one. */
+export async function wipePendingAccounts(context: ServerContext): Promise<void> {
+  const deletions = await context.db
+    .selectFrom('account_deletions')
+    .select('account_id')
+    .where('completed_at', 'is', null)
+    .execute();
+  for (const { account_id } of deletions)
+    await wipeAccount(context, account_id).catch(context.reportError);
+}

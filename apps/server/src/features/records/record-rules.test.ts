@@ -95,3 +95,31 @@ test("row-level security hides other accounts' rows from a query without a filte
   );
   expect(rows).toEqual([{ id: profileId }]);
 });
+
+test('two list items with one id are refused', async () => {
+  const { api } = await createAccount();
+  const item = { id: crypto.randomUUID(), name: 'Toast', nutrients: { kcal: 80 } };
+  expect(await api.post('/my-meals', { name: 'Breakfast', items: [item, item] })).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(/^items: /) },
+  });
+});
+
+test('an exercise entry takes the weight of the latest instant, whatever its UTC offset', async () => {
+  const { api, profileId } = await createAccount();
+  await api.post(
+    '/body-records',
+    buildBodyRecord(profileId, { measuredAt: '2026-05-02T07:00:00Z', weightKg: 71 }),
+  );
+  await api.post(
+    '/body-records',
+    buildBodyRecord(profileId, { measuredAt: '2026-05-02T09:00:00+16:00', weightKg: 72 }),
+  );
+  const { body } = await api.post('/exercise-entries', {
+    profileId,
+    date: '2026-05-03',
+    defId: 'cycling',
+    durationSec: 600,
+  });
+  expect(body.bodyWeightKg).toBe(71);
+});

@@ -9,14 +9,21 @@ import { getRepresentation } from './representations';
 
 const generatedIdSchema = idSchema.optional().transform((id) => id ?? v7());
 
+/** A list is stored by item id, so a repeated id would drop an item. */
+function hasDistinctIds(items: unknown[]): boolean {
+  return new Set(items.map((item) => (item as Fields).id)).size === items.length;
+}
+
 /** In a request, null clears an optional field, and a list item may omit its id. */
 function toRequestField(field: z.core.$ZodType): z.ZodType {
   if (field instanceof z.ZodOptional) return field.nullish();
   if (field instanceof z.ZodArray && field.element instanceof z.ZodObject) {
-    return field.clone({
-      ...field.def,
-      element: field.element.safeExtend({ id: generatedIdSchema }),
-    });
+    return field
+      .clone({
+        ...field.def,
+        element: field.element.safeExtend({ id: generatedIdSchema }),
+      })
+      .refine(hasDistinctIds, 'Expected a different id for each item');
   }
   return field as z.ZodType;
 }

@@ -1,4 +1,5 @@
 import { computeAbdominalRate, getRateGirths } from '@bht/domain/body';
+import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Representations } from '../representation';
 import { selectEntities } from '../select-entities';
@@ -17,14 +18,13 @@ export const BODY_REPRESENTATIONS: Representations = {
   measureRecord: {
     derivedShape: { abdominalRate: z.number().optional() },
     async deriveFields(scope, records) {
-      if (records.length === 0) return [];
       const days = records.map(({ day }) => day).sort();
-      const sameDays = await selectEntities(scope, 'measureRecord', {
-        from: days[0],
-        to: days.at(-1),
-      });
+      const recordsByDay = groupBy(
+        await selectEntities(scope, 'measureRecord', { from: days[0], to: days.at(-1) }),
+        ({ day }) => day,
+      );
       return records.map((record) => ({
-        abdominalRate: computeAbdominalRate(getRateGirths(record, sameDays)),
+        abdominalRate: computeAbdominalRate(getRateGirths(record, recordsByDay[record.day] ?? [])),
       }));
     },
   },

@@ -9,10 +9,9 @@ import {
   type ExerciseEntry,
   type Routine,
 } from '@bht/domain/exercise';
-import { decodeEntity } from '@bht/domain/sync';
+import { toEpochMs } from '@bht/domain/time';
 import { idSchema } from '@bht/domain/validation';
-import { differenceBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { differenceBy, maxBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { AccountScope } from '../../../database/account-scope';
 import { ApiError } from '../../../http/api-error';
@@ -37,13 +36,13 @@ async function selectBodyWeightKg(
   scope: AccountScope,
   { profileId, date }: ExerciseEntry,
 ): Promise<number | undefined> {
-  const row = await selectRows(scope, 'bodyRecord', { profileId, to: date })
-    .select(['id', 'data'])
-    .orderBy('day', 'desc')
-    .orderBy(sql`(data ->> 'measuredAt')::timestamptz`, 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row?.data ? decodeEntity('bodyRecord', row.id, row.data).weightKg : undefined;
+  const { day } = await selectRows(scope, 'bodyRecord', { profileId, to: date })
+    .select(({ fn }) => fn.max('day').as('day'))
+    .executeTakeFirstOrThrow();
+  if (!day) return undefined;
+  // Compared here, because PostgreSQL refuses some valid timestamps, such as one at UTC+16.
+  const readings = await selectEntities(scope, 'bodyRecord', { profileId, from: day, to: day });
+  return maxBy(readings, ({ measuredAt }) => toEpochMs(measuredAt))?.weightKg;
 }
 
 /** Adds the copies that a phone makes. Values in the request take precedence over them. */

@@ -18,11 +18,7 @@ const HABIT_ID = sql<string>`data ->> 'habitId'`;
 
 export function selectCheckTotals(scope: AccountScope, habits: Habit[]): Promise<CheckTotal[]> {
   return selectRows(scope, KIND, {})
-    .where(
-      HABIT_ID,
-      'in',
-      habits.map(({ id }) => id),
-    )
+    .where(HABIT_ID, '=', sql<string>`any(${habits.map(({ id }) => id)})`)
     .where(sql`data ->> 'done'`, '=', 'true')
     .select([
       HABIT_ID.as('habitId'),
