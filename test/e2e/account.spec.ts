@@ -86,4 +86,45 @@ test.describe('an expired session', () => {
     await phone.waitForHome();
     await expect.poll(() => account.listRecords('bodyRecord')).toHaveLength(1);
   });
+
+  test('is explained when it prevents deleting the account', async ({ openHome }) => {
+    const phone = await openHome();
+    await phone.page.route(/\/(account|auth\/refresh)$/, (route) =>
+      route.fulfill({ status: 401, json: { code: 'invalid_token' } }),
+    );
+    await phone.openRoute('DeleteAccount');
+    await phone.tap('Delete my account');
+    await phone.tap('Delete everything');
+    await expect(phone.findText('Sign in again first')).toBeVisible();
+    await phone.tap('Keep my account');
+    await expect(phone.findByRole('button', 'Sign in')).toBeVisible();
+  });
+});
+
+test.describe('a failing server', () => {
+  test.use({ expectedHttpErrors: [500] });
+
+  const failRequest = (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } });
+
+  test('is not reported as synced', async ({ openHome }) => {
+    const phone = await openHome();
+    await phone.page.route(/\/sync\/pull/, failRequest);
+    await phone.openRoute('Sync');
+    await phone.tap('Sync now');
+    await expect(phone.findText('The server had a problem')).toBeVisible();
+    await expect(phone.findText('Everything is synced')).toBeHidden();
+  });
+
+  test('leaves the preview and its panel running', async ({ openPhone }) => {
+    const phone = await openPhone();
+    await phone.page.route(/\/dev\/(inbox|deletions|apple-credential)/, failRequest);
+    await phone.usePanel(async (panel) => {
+      // The second poll shows that the panel has outlived the first failure.
+      await phone.page.waitForResponse(/\/dev\/inbox/);
+      await phone.page.waitForResponse(/\/dev\/inbox/);
+      await expect(panel).toContainText('No deletion request');
+    });
+    await phone.tap('Sign in with Apple');
+    await expect(phone.page.getByRole('alert')).toHaveText(/Something went wrong/);
+  });
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Screen, ScreenHeader, Text } from '../../ui';
+import { SessionExpiredNotice } from '../sync';
 import { SaveBackupCard } from '../transfer';
 import { DeletionSheet } from './deletion-sheet';
 import { t } from './strings';
@@ -18,6 +19,7 @@ export function DeleteAccountScreen(): ReactNode {
         />
       }
     >
+      <SessionExpiredNotice />
       <SaveBackupCard variant="tint" />
       <Card>
         <Text variant="heading">{t('deletionTitle')}</Text>

@@ -2,6 +2,8 @@ import { ApiError, PendingChangesError, TransportError } from '../../data';
 import { t } from './strings';
 
 const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
+  unknown_recipient: t('unknownRecipient'),
+  invalid_token: t('sessionExpired'),
   wrong_code: t('wrongCode'),
   expired_code: t('expiredCode'),
   rate_limited: t('rateLimited'),

@@ -15,6 +15,8 @@ export const t = createTranslator({
   resendCode: 'Send a new code',
   codeResent: 'A new code is on its way.',
   changeEmail: 'Use another email',
+  unknownRecipient: 'Mail cannot be delivered to that address. Check it for a typo.',
+  sessionExpired: 'Your session has ended. Sign in again first.',
   wrongCode: 'That code is not right. Check the email and try again.',
   expiredCode: 'That code no longer works. Ask for a new one.',
   rateLimited: 'Too many tries. Wait a while, then try again.',

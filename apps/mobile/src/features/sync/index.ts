@@ -8,6 +8,7 @@ import { SyncScreen } from './sync-screen';
 
 export { PendingBadge } from './pending-badge';
 export { usePendingCount } from './queries';
+export { SessionExpiredNotice };
 
 declare module '../../navigation' {
   interface Routes {

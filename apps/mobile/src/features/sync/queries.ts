@@ -1,4 +1,5 @@
-import { countPendingChanges, PENDING_TOPICS, useStoreQuery } from '../../data';
+import { useStore } from 'zustand';
+import { countPendingChanges, PENDING_TOPICS, useServices, useStoreQuery } from '../../data';
 
 export function usePendingCount(): number {
   return useStoreQuery({
@@ -6,4 +7,12 @@ export function usePendingCount(): number {
     topics: PENDING_TOPICS,
     load: countPendingChanges,
   });
+}
+
+/** The error of the last attempt to sync records or photos, or null if both succeeded. */
+export function useSyncError(): unknown {
+  const { recordSync, photoUpload } = useServices();
+  const recordError = useStore(recordSync.status, ({ error }) => error);
+  const photoError = useStore(photoUpload.status, ({ error }) => error);
+  return recordError ?? photoError;
 }

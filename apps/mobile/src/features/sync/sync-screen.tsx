@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import {
+  ApiError,
   isApiError,
   listPendingChanges,
   PENDING_TOPICS,
@@ -19,7 +20,7 @@ import {
 } from '../../data';
 import { Button, EmptyState, formatTimestamp, Notice, Screen, ScreenHeader } from '../../ui';
 import { RefusedList, WaitingList } from './pending-change-lists';
-import { usePendingCount } from './queries';
+import { usePendingCount, useSyncError } from './queries';
 import { SessionExpiredNotice } from './session-expired-notice';
 import { t } from './strings';
 
@@ -28,17 +29,11 @@ async function retrySync({ store, recordSync }: Services): Promise<void> {
   recordSync.trigger();
 }
 
-function FailureNotice(): ReactNode {
-  const { recordSync, photoUpload } = useServices();
-  const recordError = useStore(recordSync.status).error;
-  const photoError = useStore(photoUpload.status).error;
-  const error = recordError ?? photoError;
+function FailureNotice({ error }: { error: unknown }): ReactNode {
   if (!error || isApiError(error, 401)) return null;
+  if (error instanceof TransportError) return <Notice icon={CloudOff} message={t('offline')} />;
   return (
-    <Notice
-      icon={CloudOff}
-      message={t(error instanceof TransportError ? 'offline' : 'serverError')}
-    />
+    <Notice icon={CloudOff} message={t(error instanceof ApiError ? 'serverError' : 'phoneError')} />
   );
 }
 
@@ -46,7 +41,9 @@ export function SyncScreen(): ReactNode {
   const today = useToday();
   const { isRunning } = useStore(useServices().recordSync.status);
   const { completedAtMs } = usePreference(SYNC_STATE);
+  const error = useSyncError();
   const hasPending = usePendingCount() > 0;
+  const isUpToDate = !hasPending && !error;
   const changes = useStoreQuery({
     key: ['pendingChanges'],
     topics: PENDING_TOPICS,
@@ -59,7 +56,7 @@ export function SyncScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('title')} subtitle={hasPending ? lastSynced : undefined} />}
+      header={<ScreenHeader title={t('title')} subtitle={isUpToDate ? undefined : lastSynced} />}
       footer={
         <Button
           grow
@@ -70,10 +67,10 @@ export function SyncScreen(): ReactNode {
       }
     >
       <SessionExpiredNotice />
-      <FailureNotice />
+      <FailureNotice error={error} />
       <WaitingList {...changes} />
       <RefusedList {...changes} />
-      {!hasPending && <EmptyState icon={CloudCheck} title={t('upToDate')} message={lastSynced} />}
+      {isUpToDate && <EmptyState icon={CloudCheck} title={t('upToDate')} message={lastSynced} />}
     </Screen>
   );
 }
