@@ -76,3 +76,18 @@ test('editing a reading in pounds leaves its stored weight unchanged', async ({
     .poll(() => account.listRecords('bodyRecord'))
     .toMatchObject([{ weightKg: 68.5, metrics: { bodyFatPct: 34 } }]);
 });
+
+test('a weight is back-dated by over a year in the calendar', async ({ openHome, account }) => {
+  const phone = await openHome();
+  await phone.page.clock.setSystemTime('2026-05-15T12:00:00Z');
+  await phone.page.reload();
+  await phone.tap('Record now: Weight');
+  await phone.type('Weight', '70');
+  await phone.tap('Date: Today');
+  await phone.tap('Previous year');
+  await phone.tap('Previous month');
+  await phone.tap('Wednesday 30 April 2025', 'radio');
+  await phone.tap('Save');
+
+  await expect.poll(() => account.listRecords('bodyRecord')).toMatchObject([{ day: '2025-04-30' }]);
+});

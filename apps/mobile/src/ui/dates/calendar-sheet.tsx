@@ -1,16 +1,21 @@
-import { getLocalDay, type Day } from '@bht/domain/time';
-import { parseISO } from 'date-fns/parseISO';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import DateTimePicker from 'react-native-ui-datepicker';
+import { getMonthIndex, type Day } from '@bht/domain/time';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../buttons/button';
-import { Icon } from '../display/icon';
-import { Card } from '../layout/card';
+import { IconButton } from '../buttons/icon-button';
+import { Touchable } from '../buttons/touchable';
+import { Text } from '../display/text';
 import { Sheet } from '../layout/sheet';
+import { Column, Row } from '../layout/stack';
 import { t } from '../strings';
 import { useTheme } from '../theme/theme';
-import { RADIUS, TEXT_STYLES } from '../theme/tokens';
+import { HEIGHT, RADIUS } from '../theme/tokens';
+import { formatDay } from './format-dates';
+import { MonthCalendar } from './month-calendar';
+
+const MONTHS_PER_YEAR = 12;
 
 interface CalendarSheetProps {
   title?: string;
@@ -30,52 +35,68 @@ export function CalendarSheet({
   onClose,
 }: CalendarSheetProps): ReactNode {
   const { colors } = useTheme('body');
-  const label = { ...TEXT_STYLES.row, color: colors.ink };
-  const selected = { backgroundColor: colors.ink, borderRadius: RADIUS.tile };
-  const selectedLabel = { color: colors.on };
-  const headerButton = { padding: 12 };
+  const [monthIndex, setMonthIndex] = useState(getMonthIndex(value));
+  const lastMonthIndex = getMonthIndex(today);
 
   function selectDay(day: Day): void {
     onSelect(day);
     onClose();
   }
 
+  const renderDay = (day: Day): ReactNode => (
+    <Touchable
+      role="radio"
+      aria-label={formatDay(day, 'EEEE d MMMM yyyy')}
+      aria-checked={day === value}
+      disabled={day > today}
+      onPress={() => selectDay(day)}
+      style={[
+        styles.day,
+        day === today && { backgroundColor: colors.tint },
+        day === value && { backgroundColor: colors.ink },
+      ]}
+    >
+      <Text variant="row" color={day === value ? 'on' : 'ink'} maxFontSizeMultiplier={1.5}>
+        {formatDay(day, 'd')}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <Sheet title={title} onClose={onClose}>
-      <Card style={{ padding: 8 }}>
-        <DateTimePicker
-          mode="single"
-          firstDayOfWeek={1}
-          date={parseISO(value)}
-          maxDate={parseISO(today)}
-          onChange={({ date }) => selectDay(getLocalDay(Number(date)))}
-          components={{
-            IconPrev: <Icon icon={ChevronLeft} />,
-            IconNext: <Icon icon={ChevronRight} />,
-          }}
-          styles={{
-            day_label: label,
-            month_label: label,
-            year_label: label,
-            month_selector_label: label,
-            year_selector_label: label,
-            weekday_label: { ...TEXT_STYLES.caption, color: colors.muted },
-            button_prev: headerButton,
-            button_next: headerButton,
-            month_selector: headerButton,
-            year_selector: headerButton,
-            today_label: { color: colors.strong },
-            disabled: { opacity: 0.35 },
-            selected,
-            selected_month: selected,
-            selected_year: selected,
-            selected_label: selectedLabel,
-            selected_month_label: selectedLabel,
-            selected_year_label: selectedLabel,
-          }}
+      <Column style={styles.calendar}>
+        <MonthCalendar
+          monthIndex={monthIndex}
+          today={today}
+          onChangeMonth={setMonthIndex}
+          renderDay={renderDay}
         />
-      </Card>
-      <Button variant="tint" label={t('goToToday')} onPress={() => selectDay(today)} />
+      </Column>
+      <Row gap={8}>
+        <IconButton
+          icon={ChevronsLeft}
+          label={t('previousYear')}
+          onPress={() => setMonthIndex(monthIndex - MONTHS_PER_YEAR)}
+        />
+        <Button grow variant="tint" label={t('goToToday')} onPress={() => selectDay(today)} />
+        <IconButton
+          icon={ChevronsRight}
+          label={t('nextYear')}
+          disabled={monthIndex >= lastMonthIndex}
+          onPress={() => setMonthIndex(Math.min(monthIndex + MONTHS_PER_YEAR, lastMonthIndex))}
+        />
+      </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits six weeks, so that the month buttons stay under the finger.
+  calendar: { minHeight: 354 },
+  day: {
+    minHeight: HEIGHT.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+  },
+});

@@ -16,10 +16,8 @@ import { Text } from '../display/text';
 import { Card } from '../layout/card';
 import { Column, Row } from '../layout/stack';
 import { useWindowLayout } from '../layout/window-layout';
-import { createTranslator } from '../translator';
+import { t } from '../strings';
 import { formatDay } from './format-dates';
-
-const t = createTranslator({ previousMonth: 'Previous month', nextMonth: 'Next month' });
 
 interface MonthCalendarProps {
   /** As returned by `getMonthIndex`. */
@@ -30,7 +28,7 @@ interface MonthCalendarProps {
   renderDay: (day: Day) => ReactNode;
 }
 
-/** A month of history, from Monday. To pick a date, use `CalendarSheet`. */
+/** The grid of one month, with weeks from Monday. */
 export function MonthCalendar({
   monthIndex,
   today,
