@@ -3,7 +3,17 @@ import type { Profile } from '@bht/domain/profiles';
 import { splitQuantity } from '@bht/domain/units';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, HERO_COLORS, HeroCard, RADIUS, Row, Stat, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  HERO_COLORS,
+  HeroCard,
+  RADIUS,
+  Row,
+  Stat,
+  Text,
+  useHasLargeText,
+} from '../../ui';
 import { ProfileAvatar, useUnits } from '../profiles';
 import { MoveSheet } from '../records';
 import { usePreviousReading } from './queries';
@@ -18,6 +28,7 @@ export function ReadingHero({
   profile: Profile;
 }): ReactNode {
   const units = useUnits(profile);
+  const hasLargeText = useHasLargeText();
   const previous = usePreviousReading(record.id);
   const [isMoving, setIsMoving] = useState(false);
   return (
@@ -26,9 +37,9 @@ export function ReadingHero({
         <Stat variant="display" parts={splitQuantity(record.weightKg, units.weight)} />
         {previous && <WeightChange from={previous} to={record} unit={units.mass} />}
       </Column>
-      <Row gap={8} style={[styles.half, styles.owner]}>
+      <Row wrap gap={8} justify="flex-end" style={[styles.half, styles.owner]}>
         <ProfileAvatar profile={profile} size={32} />
-        <Column grow>
+        <Column style={{ flexGrow: 1, flexBasis: hasLargeText ? '80%' : 0 }}>
           <Text variant="label">{t('savedFor', { name: profile.name })}</Text>
           <Text variant="caption" color="muted">
             {record.syncedToHealth ? t('sentToHealth') : t(`source.${record.source}`)}

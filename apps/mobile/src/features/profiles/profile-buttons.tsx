@@ -1,7 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Column, HEIGHT, Icon, RADIUS, Row, Text, Touchable, useTheme } from '../../ui';
+import {
+  Column,
+  HEIGHT,
+  Icon,
+  RADIUS,
+  Row,
+  Text,
+  Touchable,
+  useHasLargeText,
+  useTheme,
+} from '../../ui';
 import { ProfileAvatar } from './profile-avatar';
 import { ProfileSwitcherSheet } from './profile-switcher-sheet';
 import { useSelection } from './selection';
@@ -43,7 +53,7 @@ export function ProfileHeaderButton({ caption }: { caption: string }): ReactNode
           </Text>
           <Icon icon={ChevronDown} size={18} color="muted" />
         </Row>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="caption" color="muted">
           {caption}
         </Text>
       </Column>
@@ -55,12 +65,15 @@ export function ProfileHeaderButton({ caption }: { caption: string }): ReactNode
 export function ProfilePill(): ReactNode {
   const { profile } = useSelection();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <SwitcherButton style={[styles.pill, { backgroundColor: colors.card }]}>
       <ProfileAvatar profile={profile} size={32} />
-      <Text variant="label" numberOfLines={1}>
-        {profile.name}
-      </Text>
+      {!hasLargeText && (
+        <Text variant="label" numberOfLines={1}>
+          {profile.name}
+        </Text>
+      )}
       <Icon icon={ChevronDown} size={16} color="muted" />
     </SwitcherButton>
   );

@@ -23,8 +23,8 @@ export function TrendHeadline({
   const time = point ? formatPointTime(point, today) : t('noRecordsInRange');
   return (
     <Column>
-      <Row gap={8} style={{ minHeight: 24 }}>
-        <Text grow variant="caption" color="muted">
+      <Row wrap gap={8} justify="space-between" style={{ minHeight: 24 }}>
+        <Text variant="caption" color="muted">
           {point && view.period ? t('averageOver', { range: time }) : time}
         </Text>
         {smoothed && (

@@ -7,6 +7,9 @@ import { useTheme } from '../theme/theme';
 import { HEIGHT, RADIUS, type Tone } from '../theme/tokens';
 import { Touchable } from './touchable';
 
+// Two full-size buttons must fit side by side in a footer.
+const MAX_FONT_SCALE = 1.5;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -61,7 +64,13 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} size={compact ? 16 : 20} color={color} tone={tone} />
       )}
-      <Text variant={compact ? 'label' : 'row'} color={color} tone={tone} align="center">
+      <Text
+        variant={compact ? 'label' : 'row'}
+        color={color}
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={compact ? undefined : MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>
@@ -74,11 +83,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
+    flexShrink: 1,
     minHeight: HEIGHT.button,
     paddingHorizontal: 20,
     paddingVertical: 6,
     borderRadius: RADIUS.full,
   },
   compact: { gap: 6, minHeight: HEIGHT.touchTarget, paddingHorizontal: 14 },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, flexBasis: 0, minWidth: 104 },
 });

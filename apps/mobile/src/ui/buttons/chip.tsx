@@ -64,7 +64,13 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  target: { minWidth: HEIGHT.touchTarget, minHeight: HEIGHT.touchTarget, justifyContent: 'center' },
+  target: {
+    minWidth: HEIGHT.touchTarget,
+    maxWidth: '100%',
+    minHeight: HEIGHT.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -52,16 +52,17 @@ export function ListRow({
       {isNil(value) && onPress && !action && <Icon icon={ChevronRight} color="muted" />}
     </>
   );
+  const contentStyle = [styles.content, hasLargeText && styles.fullWidth];
   return (
-    <Row gap={8}>
+    <Row wrap={hasLargeText} style={styles.row}>
       {onPress ? (
-        <Touchable style={styles.content} onPress={onPress}>
+        <Touchable style={contentStyle} onPress={onPress}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {action}
+      {action ? <View style={hasLargeText && styles.actionBelow}>{action}</View> : null}
     </Row>
   );
 }
@@ -91,8 +92,12 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
 }
 
 const styles = StyleSheet.create({
+  row: { columnGap: 8 },
+  fullWidth: { flexBasis: '100%' },
+  actionBelow: { paddingBottom: 12 },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -16,7 +16,12 @@ interface TextProps extends NativeTextProps {
 }
 
 // These are already large; at 200 % they would not fit a phone's width.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { live: 1, display: 1.2, title: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  live: 1,
+  display: 1.2,
+  title: 1.5,
+  heading: 1.6,
+};
 
 export function Text({
   variant = 'text',

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Column, Row } from '../layout/stack';
+import { useHasLargeText } from '../layout/use-large-text';
 import { t } from '../strings';
 import { Field, type FieldProps } from './field';
 import { Input, type InputProps } from './text-field';
@@ -26,6 +27,7 @@ function splitDate(value: string | null): DateParts {
 
 /** A typed date, for dates too distant for a calendar. Three boxes leave no doubt about the order. */
 export function DateField({ value, onChange, ref, ...field }: DateFieldProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const [parts, setParts] = useState(() => splitDate(value));
 
   function changeParts(nextParts: DateParts): void {
@@ -38,9 +40,9 @@ export function DateField({ value, onChange, ref, ...field }: DateFieldProps): R
 
   return (
     <Field {...field}>
-      <Row gap={8}>
+      <Row wrap gap={8}>
         {PARTS.map(({ name, maxLength }, index) => (
-          <Column key={name} grow>
+          <Column key={name} style={{ flexGrow: 1, flexBasis: hasLargeText ? '40%' : 0 }}>
             <Input
               ref={index === 0 ? ref : undefined}
               inputMode="numeric"

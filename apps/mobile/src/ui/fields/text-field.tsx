@@ -8,6 +8,9 @@ import { useTheme } from '../theme/theme';
 import { FONTS, HEIGHT, RADIUS, TEXT_STYLES } from '../theme/tokens';
 import { Field, type FieldProps } from './field';
 
+// A box does not wrap, so larger text would hide part of a number.
+const MAX_FONT_SCALE = 1.6;
+
 export interface InputProps extends Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
   /** The accessible name. */
   label: string;
@@ -49,6 +52,7 @@ export function Input({
       <TextInput
         aria-label={label}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         {...props}
         onChangeText={onChange}
@@ -97,6 +101,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   large: { minHeight: 64, fontFamily: FONTS.bold, fontSize: TEXT_STYLES.title.fontSize },
-  multiline: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
+  // A box that grew with its text would extend under the keyboard on iOS.
+  multiline: { height: 132, paddingVertical: 12, textAlignVertical: 'top' },
   suffix: { flexShrink: 0 },
 });

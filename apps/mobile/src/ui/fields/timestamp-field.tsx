@@ -14,9 +14,12 @@ import { Button } from '../buttons/button';
 import { CalendarSheet } from '../dates/calendar-sheet';
 import { formatRelativeDay, formatTime } from '../dates/format-dates';
 import { Column, Row } from '../layout/stack';
+import { useHasLargeText } from '../layout/use-large-text';
 import { t } from '../strings';
 import { Field } from './field';
 import { Input } from './text-field';
+
+const MIN_TIME_WIDTH = 130;
 
 interface TimestampFieldProps {
   label: string;
@@ -39,6 +42,7 @@ export function TimestampField({
   onChange,
   clock,
 }: TimestampFieldProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const [draft, setDraft] = useState<Draft>({
     day: getDay(initialValue),
     timeText: formatTime(initialValue),
@@ -58,7 +62,7 @@ export function TimestampField({
 
   return (
     <Field label={label} error={draft.error}>
-      <Row gap={8}>
+      <Row wrap gap={8}>
         <Button
           variant="tint"
           tone="neutral"
@@ -67,7 +71,7 @@ export function TimestampField({
           accessibleName={`${t('date')}: ${dayText}`}
           onPress={() => setIsCalendarOpen(true)}
         />
-        <Column grow>
+        <Column style={{ flexGrow: 1, flexBasis: hasLargeText ? '100%' : MIN_TIME_WIDTH }}>
           <Input
             selectTextOnFocus
             autoCapitalize="none"

@@ -10,6 +10,7 @@ import {
   SectionHeading,
   Stat,
   Text,
+  useHasLargeText,
   useWindowLayout,
 } from '../../../ui';
 import type { HomeCardProps } from '../../feature';
@@ -22,6 +23,7 @@ export function ChangesSection({ profile, day }: HomeCardProps): ReactNode {
   const today = useToday();
   const units = useUnits(profile);
   const { shouldStackCards } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
   const records = useDailyRecords(profile.id, day, 2 * DAYS_PER_WEEK);
   // Today's food is incomplete, and would lower the average.
   const kcal = new Map([...records.kcal].filter(([loggedDay]) => loggedDay !== today));
@@ -41,10 +43,12 @@ export function ChangesSection({ profile, day }: HomeCardProps): ReactNode {
               title={t(series)}
               caption={t(`aggregate.${series}`)}
               value={
-                <Column align="flex-end" style={{ maxWidth: '50%' }}>
+                <Column
+                  style={hasLargeText ? { flex: 1 } : { alignItems: 'flex-end', maxWidth: '50%' }}
+                >
                   <Stat variant="row" parts={splitQuantity(value, unit)} />
                   {difference !== undefined && (
-                    <Text variant="micro" color="muted" align="right">
+                    <Text variant="micro" color="muted" align={hasLargeText ? undefined : 'right'}>
                       {t('weekDifference', { difference: formatDifference(difference, unit) })}
                     </Text>
                   )}
