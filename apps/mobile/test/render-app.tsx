@@ -22,14 +22,17 @@ export async function waitForContent(frame = PHONE_FRAME) {
 }
 
 /** Renders the whole app on `phone`, and returns a function that gets its current navigator. */
-export async function renderApp(phone) {
+export async function renderApp(phone, additionalFeatures = []) {
   const captureNavigator = jest.fn();
   function NavigatorProbe() {
     captureNavigator(useNavigator());
     return null;
   }
 
-  const App = createApp(phone, [{ name: 'probe', NavigationListener: NavigatorProbe }]);
+  const App = createApp(phone, [
+    ...additionalFeatures,
+    { name: 'probe', NavigationListener: NavigatorProbe },
+  ]);
   render(<App />);
   const provider = await waitFor(
     () => screen.UNSAFE_getByType('RNCSafeAreaProvider'),

@@ -14,9 +14,8 @@ const MIN_DOCKED_WIDTHS = { phone: 760, tablet: 1200 };
 function useIsOnlyTab(): boolean | undefined {
   const [isOnlyTab, setIsOnlyTab] = useState<boolean>();
   useEffect(() => {
-    const timer = setTimeout(() => setIsOnlyTab(false), 1000);
+    setTimeout(() => setIsOnlyTab((hasLock) => hasLock ?? false), 1000);
     void navigator.locks.request('preview-tab', () => {
-      clearTimeout(timer);
       setIsOnlyTab(true);
       return new Promise<never>(() => undefined);
     });

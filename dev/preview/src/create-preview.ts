@@ -38,7 +38,8 @@ export function createPreview(): Preview {
     apiUrl: API_URL,
     appleSignIn: simulatedAppleSignIn,
     captureView,
-    clock: Date,
+    // Late-bound, so that a browser test can replace `Date` while the app runs.
+    clock: { now: () => Date.now() },
     database: createSqliteDialect(() => SQLite.openDatabaseAsync('records.db')),
     generateId: createIdGenerator(Crypto),
     loadChartRenderer: async () => (await import('./charts/browser-renderer')).browserRenderer,

@@ -86,6 +86,14 @@ export interface Feature {
   NavigationListener?: ComponentType;
 }
 
+/** Leaves out the contributions that do not apply to `profile`. */
+export function filterForProfile<Contribution extends { appliesToPets: boolean }>(
+  contributions: Contribution[],
+  profile: Profile,
+): Contribution[] {
+  return contributions.filter(({ appliesToPets }) => appliesToPets || profile.type !== 'pet');
+}
+
 export const FeaturesContext = createContext<Feature[]>([]);
 
 export function useFeatures(): Feature[] {

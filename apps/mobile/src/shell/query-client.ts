@@ -1,4 +1,10 @@
-import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryClient,
+  type Query,
+} from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { ApiError, PendingChangesError, TransportError, type Store, type Topic } from '../data';
 import type { Ports } from '../ports';
@@ -30,13 +36,13 @@ export function createQueryClient({ monitoring, network }: Ports): QueryClient {
 
 /** Reloads each query whose `meta.topics` a commit changes. */
 export function reloadQueriesOnChange(client: QueryClient, store: Store): void {
-  const cache = client.getQueryCache();
   store.subscribe((hasChanged) => {
-    for (const query of cache.getAll()) {
-      if (!(query.meta?.topics as Topic[] | undefined)?.some(hasChanged)) continue;
-      // An unobserved result is dropped, so that no form can open on a stale value.
-      if (query.getObserversCount() === 0) cache.remove(query);
-      else void client.invalidateQueries({ predicate: (candidate) => candidate === query });
-    }
+    const isAffected = ({ meta }: Query): boolean =>
+      (meta?.topics as Topic[] | undefined)?.some(hasChanged) ?? false;
+    // An unobserved result is dropped, so that no form can open on a stale value.
+    client.removeQueries({
+      predicate: (query) => isAffected(query) && query.getObserversCount() === 0,
+    });
+    void client.invalidateQueries({ predicate: isAffected });
   });
 }

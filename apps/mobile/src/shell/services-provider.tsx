@@ -1,6 +1,6 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { createServices, ServicesContext } from '../data';
+import { createServices, ServicesContext, TodayProvider } from '../data';
 import type { Ports } from '../ports';
 import { reloadQueriesOnChange } from './query-client';
 
@@ -22,5 +22,9 @@ export function ServicesProvider({
       return services;
     },
   });
-  return <ServicesContext value={data}>{children}</ServicesContext>;
+  return (
+    <ServicesContext value={data}>
+      <TodayProvider>{children}</TodayProvider>
+    </ServicesContext>
+  );
 }

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ParamListBase } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useFeatures, type Tab } from '../features/feature';
+import type { Tab } from '../features/feature';
 import { Boundary, HasTabBarContext, useWindowLayout } from '../ui';
+import { FeatureListeners } from './feature-listeners';
 import { TabBar, useTabs } from './tab-bar';
 
 const Tabs = createBottomTabNavigator<ParamListBase>();
@@ -20,12 +21,9 @@ function TabContent({ tab }: { tab: Tab }): ReactNode {
 export function TabNavigator(): ReactNode {
   const { isTwoPane } = useWindowLayout();
   const tabs = useTabs();
-  const features = useFeatures();
   return (
     <>
-      {features.map(
-        ({ name, NavigationListener }) => NavigationListener && <NavigationListener key={name} />,
-      )}
+      <FeatureListeners slot="NavigationListener" />
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={({ state }) => (isTwoPane ? null : <TabBar activeIndex={state.index} />)}

@@ -26,6 +26,7 @@ export * from './feedback/boundary';
 export * from './feedback/deleted-screen';
 export * from './feedback/discard-guard';
 export * from './feedback/empty-state';
+export * from './feedback/error-guard';
 export * from './feedback/notice';
 export * from './feedback/sheet-discard-guard';
 export * from './feedback/toast';

@@ -4,7 +4,7 @@ import {
   type BodyMeasurement,
   type BodyRecord,
 } from '@bht/domain/body';
-import { addDays, getDay, getLocalDay } from '@bht/domain/time';
+import { addDays, getDay } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../data';
 import { trackHealthExports } from '../../data/database/health-export-table';
 
@@ -59,16 +59,4 @@ export function updateReading(
 
 export function deleteReading({ store }: Services, recordId: string): Promise<void> {
   return store.write((writer) => writer.delete('bodyRecord', [recordId]));
-}
-
-export function saveGoalWeight(
-  { store, clock }: Services,
-  { profileId, goalWeightKg }: { profileId: string; goalWeightKg: number | null },
-): Promise<void> {
-  return store.write(async (writer) => {
-    const profile = await writer.find('profile', profileId);
-    if ((profile?.goalWeightKg ?? null) === goalWeightKg) return;
-    const goalSetOn = goalWeightKg === null ? null : getLocalDay(clock.now());
-    await writer.update('profile', profileId, { goalWeightKg, goalSetOn });
-  });
 }

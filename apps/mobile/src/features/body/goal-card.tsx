@@ -7,22 +7,22 @@ import type { HomeCardProps } from '../feature';
 import { useUnits } from '../profiles';
 import { GoalSheet } from './goal-sheet';
 import { GoalSummary } from './goal-summary';
-import { useLatestReading } from './queries';
+import { useGoalWeights } from './queries';
 import { t } from './strings';
 
 export function GoalCard({ profile, day }: HomeCardProps): ReactNode {
   const { open } = useNavigator();
   const units = useUnits(profile);
-  const record = useLatestReading(profile.id, day);
+  const weights = useGoalWeights(profile.id, day);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
   const goalKg = profile.goalWeightKg;
 
   return (
     <>
-      {record && goalKg ? (
+      {weights ? (
         <Card gap={4} onPress={() => open('Goal')}>
-          <GoalSummary profile={profile} day={day} currentKg={record.weightKg} goalKg={goalKg} />
+          <GoalSummary profile={profile} day={day} {...weights} />
         </Card>
       ) : (
         <ListCard>

@@ -6,8 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCommand } from '../../data';
 import { Button, NumberField, Sheet, useFormField, useSheetDiscardGuard } from '../../ui';
-import { useUnits } from '../profiles';
-import { saveGoalWeight } from './commands';
+import { updateProfile, useUnits } from '../profiles';
 import { t } from './strings';
 
 const formSchema = z.object({ goalWeightKg: weightKgSchema.nullable() });
@@ -25,7 +24,7 @@ export function GoalSheet({
     defaultValues: { goalWeightKg: profile.goalWeightKg ?? null },
   });
   const goalWeight = useFormField(control, 'goalWeightKg');
-  const save = useCommand(saveGoalWeight, { onSuccess: onClose });
+  const save = useCommand(updateProfile, { onSuccess: onClose });
   const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const submitForm = (): void =>
     void handleSubmit((values) => save.run({ ...values, profileId: profile.id }))();

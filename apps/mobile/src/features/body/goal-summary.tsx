@@ -8,17 +8,12 @@ import { useToday } from '../../data';
 import { Column, formatShortDay, Icon, ProgressBar, Row, Stat, Text } from '../../ui';
 import type { HomeCardProps } from '../feature';
 import { useUnits } from '../profiles';
-import { useGoalStartKg } from './queries';
+import type { GoalWeights } from './queries';
 import { t } from './strings';
 
-export function GoalSummary({
-  profile,
-  day,
-  ...weights
-}: HomeCardProps & { currentKg: number; goalKg: number }): ReactNode {
+export function GoalSummary({ profile, day, ...weights }: HomeCardProps & GoalWeights): ReactNode {
   const today = useToday();
   const units = useUnits(profile);
-  const startKg = useGoalStartKg(profile) ?? weights.currentKg;
   const plan = planWeightGoal(weights, getSubject(profile, day));
   const formatPace = (paceKg: number): string =>
     `${toDisplayValue(paceKg, { ...units.mass, decimals: 2 })} ${units.mass.symbol}`;
@@ -52,12 +47,12 @@ export function GoalSummary({
       </Row>
       <Row gap={8}>
         <Text variant="caption" color="muted">
-          {formatQuantity(startKg, units.weight)}
+          {formatQuantity(weights.startKg, units.weight)}
         </Text>
         <Column grow>
           <ProgressBar
             label={t('goalProgress')}
-            fraction={plan.status === 'reached' ? 1 : getGoalProgress({ ...weights, startKg })}
+            fraction={plan.status === 'reached' ? 1 : getGoalProgress(weights)}
           />
         </Column>
         <Icon icon={Flag} size={18} color="strong" />

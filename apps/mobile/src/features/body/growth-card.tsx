@@ -5,7 +5,7 @@ import type { NumberRange } from '@bht/domain/validation';
 import { clamp, range as listIntegers } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { useSettings, useStoreQuery, useToday } from '../../data';
-import { Boundary, Card, formatShortDay, Text, type Tone } from '../../ui';
+import { Boundary, Card, formatShortDay, joinCaption, Text, type Tone } from '../../ui';
 import { Chart } from '../../ui/chart/chart';
 import type { ChartSeries, ChartTick } from '../../ui/chart/chart-data';
 import { loadGrowthPoints } from './growth-points';
@@ -85,7 +85,10 @@ function GrowthChart({
         return (
           point && {
             title: formatPercentile(point.percentile),
-            caption: `${t('summaryBmi', { value: point.bmi.toFixed(1) })} · ${formatShortDay(point.day, today)}`,
+            caption: joinCaption(
+              t('summaryBmi', { value: point.bmi.toFixed(1) }),
+              formatShortDay(point.day, today),
+            ),
           }
         );
       }}

@@ -13,7 +13,7 @@ export { type JumpConfirmation, useJumpConfirmation } from './jump-confirmation'
 export { GoalSheet } from './goal-sheet';
 export { GoalSummary } from './goal-summary';
 export { getMetricLabel, getMetricUnit } from './metric-display';
-export { useLatestReading } from './queries';
+export { useGoalWeights } from './queries';
 export { LatestReadingPane } from './latest-reading-pane';
 export { saveReading } from './commands';
 export { receiveLiveReading, receiveStoredReading, UNASSIGNED_READINGS } from './scale-readings';

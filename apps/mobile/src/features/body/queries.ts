@@ -1,15 +1,29 @@
 import { assessMeasurement, type AssessedMetric, type BodyRecord } from '@bht/domain/body';
 import { getSubject, type Profile } from '@bht/domain/profiles';
-import { addDays, type Day } from '@bht/domain/time';
+import { addDays, getTrailingRange, type Day } from '@bht/domain/time';
 import { useSettings, useStoreQuery } from '../../data';
 
-/** The latest reading on or before `day`. */
-export function useLatestReading(profileId: string, day: Day): BodyRecord | null {
+const RECENT_DAY_COUNT = 14;
+
+/** The readings of the two weeks that end with the latest one on or before `day`, oldest first. */
+export function useRecentReadings(profileId: string, day: Day): BodyRecord[] {
   return useStoreQuery({
-    key: ['latestReading', profileId, day],
+    key: ['recentReadings', profileId, day],
     topics: ['bodyRecord'],
-    load: (store) => store.findLatest('bodyRecord', { profileId, to: day }),
+    load: async (store) => {
+      const latest = await store.findLatest('bodyRecord', { profileId, to: day });
+      if (!latest) return [];
+      return store.list('bodyRecord', {
+        profileId,
+        ...getTrailingRange(latest.day, RECENT_DAY_COUNT),
+      });
+    },
   });
+}
+
+/** The latest reading on or before `day`. */
+export function useLatestReading(profileId: string, day: Day): BodyRecord | undefined {
+  return useRecentReadings(profileId, day).at(-1);
 }
 
 /** Keyed by id alone, so that moving the reading does not suspend its screen. */
@@ -30,15 +44,26 @@ export function usePreviousReading(id: string): BodyRecord | null {
   });
 }
 
-/** The weight when the goal was set, or the first weight after it if there was none. */
-export function useGoalStartKg({ id: profileId, goalSetOn }: Profile): number | null {
+export interface GoalWeights {
+  /** The weight when the goal was set, or the first weight after it if there was none. */
+  startKg: number;
+  currentKg: number;
+  goalKg: number;
+}
+
+/** Null without a goal, or without a reading on or before `day`. */
+export function useGoalWeights(profileId: string, day: Day): GoalWeights | null {
   return useStoreQuery({
-    key: ['goalStartKg', profileId, goalSetOn],
-    topics: ['bodyRecord'],
+    key: ['goalWeights', profileId, day],
+    topics: ['bodyRecord', 'profile'],
     load: async (store) => {
+      const { goalWeightKg: goalKg, goalSetOn } = (await store.find('profile', profileId)) ?? {};
+      const current = await store.findLatest('bodyRecord', { profileId, to: day });
+      if (!goalKg || !current) return null;
       const atStart =
         goalSetOn && (await store.findLatest('bodyRecord', { profileId, to: goalSetOn }));
-      return (atStart ?? (await store.findEarliest('bodyRecord', { profileId })))?.weightKg ?? null;
+      const start = atStart ?? (await store.findEarliest('bodyRecord', { profileId })) ?? current;
+      return { startKg: start.weightKg, currentKg: current.weightKg, goalKg };
     },
   });
 }

@@ -19,7 +19,7 @@ import {
   useWindowLayout,
 } from '../../ui';
 import type { HomeCardProps } from '../feature';
-import { useLatestReading } from './queries';
+import { useRecentReadings } from './queries';
 import { ScaleArtwork } from './scale-artwork';
 import { t } from './strings';
 import { WeightEntrySheet } from './weight-entry-sheet';
@@ -75,7 +75,8 @@ function Welcome({
 export function WeightCard({ profile, day }: HomeCardProps): ReactNode {
   const { open } = useNavigator();
   const today = useToday();
-  const record = useLatestReading(profile.id, day);
+  const recent = useRecentReadings(profile.id, day);
+  const record = recent.at(-1);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openScale = (): void => open('ScaleMeasure');
   const scaleButton = (
@@ -116,7 +117,7 @@ export function WeightCard({ profile, day }: HomeCardProps): ReactNode {
               onPress={() => setIsSheetOpen(true)}
             />
           </Row>
-          <WeightSummary profile={profile} record={record} />
+          <WeightSummary profile={profile} record={record} recent={recent} />
         </>
       ) : (
         <Welcome

@@ -1,31 +1,25 @@
 import type { BodyRecord } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
-import { addDays, DAYS_PER_WEEK, getTrailingRange, toEpochMs } from '@bht/domain/time';
+import { addDays, DAYS_PER_WEEK, toEpochMs } from '@bht/domain/time';
 import { splitQuantity } from '@bht/domain/units';
 import type { ReactNode } from 'react';
-import { useEntities } from '../../data';
 import { useNavigator } from '../../navigation';
-import { Column, Row, Sparkline, Stat, Text, Touchable } from '../../ui';
+import { Column, joinCaption, Row, Sparkline, Stat, Text, Touchable } from '../../ui';
 import { useUnits } from '../profiles';
 import { useAssessment } from './queries';
 import { t } from './strings';
 import { WeightChange } from './weight-change';
 
-const SPARKLINE_DAY_COUNT = 14;
-
-export function WeightSummary({
-  profile,
-  record,
-}: {
+interface WeightSummaryProps {
   profile: Profile;
   record: BodyRecord;
-}): ReactNode {
+  /** Oldest first, ending with `record`. */
+  recent: BodyRecord[];
+}
+
+export function WeightSummary({ profile, record, recent }: WeightSummaryProps): ReactNode {
   const { open } = useNavigator();
   const units = useUnits(profile);
-  const recent = useEntities('bodyRecord', {
-    profileId: profile.id,
-    ...getTrailingRange(record.day, SPARKLINE_DAY_COUNT),
-  });
   const baseline = recent.find(({ day }) => day >= addDays(record.day, -DAYS_PER_WEEK));
   const highlights = useAssessment(record, profile).flatMap(({ key, value }) => {
     if (key === 'bmi') return t('summaryBmi', { value: value.toFixed(1) });
@@ -51,7 +45,7 @@ export function WeightSummary({
           <WeightChange from={baseline} to={record} unit={units.mass} />
         )}
         <Text variant="caption" color="muted">
-          {highlights.join(' · ')}
+          {joinCaption(...highlights)}
         </Text>
       </Row>
     </Touchable>

@@ -5,7 +5,16 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { useToday } from '../../data';
 import { useNavigator } from '../../navigation';
-import { BandTag, EmptyKindCard, formatRelativeDay, KindCard, Row, Stat, Text } from '../../ui';
+import {
+  BandTag,
+  EmptyKindCard,
+  formatRelativeDay,
+  joinCaption,
+  KindCard,
+  Row,
+  Stat,
+  Text,
+} from '../../ui';
 import type { HomeCardProps } from '../feature';
 import { useUnits } from '../profiles';
 import { pickRateGirths } from './latest-girths';
@@ -34,10 +43,9 @@ export function GirthCard({ profile, day }: HomeCardProps): ReactNode {
   return (
     <KindCard {...card} recordLabel={t('add')}>
       <Stat parts={splitQuantity(headline.value, units.girth)} />
-      <Text
-        variant="caption"
-        color="muted"
-      >{`${t(`part.${headline.part}`)} · ${formatRelativeDay(headline.day, today)}`}</Text>
+      <Text variant="caption" color="muted">
+        {joinCaption(t(`part.${headline.part}`), formatRelativeDay(headline.day, today))}
+      </Text>
       {rate && (
         <Row wrap gap={4} justify="space-between" style={{ marginTop: 8 }}>
           <Text variant="smallLabel">{t('shortRate', { rate: rate.text })}</Text>

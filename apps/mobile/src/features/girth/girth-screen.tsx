@@ -8,16 +8,14 @@ import { useNavigator } from '../../navigation';
 import {
   Button,
   EmptyState,
-  formatFullDay,
   formatRelativeDay,
   IconButton,
   ListCard,
   ListRow,
   Screen,
-  ScreenHeader,
   Stat,
 } from '../../ui';
-import { ProfileAvatarButton, useSelection, useUnits } from '../profiles';
+import { SelectionHeader, useSelection, useUnits } from '../profiles';
 import { pickRateGirths } from './latest-girths';
 import { useLatestGirths } from './queries';
 import { RateCard } from './rate-card';
@@ -66,17 +64,11 @@ function LatestGirths(): ReactNode {
 
 export function GirthScreen(): ReactNode {
   const { open } = useNavigator();
-  const { profile, day, today } = useSelection();
+  const { profile, day } = useSelection();
   return (
     <Screen
       tone="girth"
-      header={
-        <ScreenHeader
-          title={t('title')}
-          subtitle={`${profile.name} · ${formatFullDay(day, today)}`}
-          actions={<ProfileAvatarButton />}
-        />
-      }
+      header={<SelectionHeader title={t('title')} />}
       footer={
         <Button
           grow

@@ -8,6 +8,7 @@ import { useServices, useToday } from '../../data';
 import {
   Button,
   formatFullDay,
+  joinCaption,
   NumberField,
   Screen,
   ScreenHeader,
@@ -71,7 +72,7 @@ export function GirthsEditor({
         <ScreenHeader
           dismiss="close"
           title={t(record ? 'edit' : 'tapeMeasure')}
-          subtitle={`${profile.name} · ${formatFullDay(day, today)}`}
+          subtitle={joinCaption(profile.name, formatFullDay(day, today))}
           actions={
             record && (
               <RecordMenuButton

@@ -1,6 +1,5 @@
 import { GIRTH_PARTS, mergeGirths, type GirthPart, type Girths } from '@bht/domain/body';
 import { getTrailingRange, type Day } from '@bht/domain/time';
-import { sql, type NotNull, type RawBuilder } from 'kysely';
 import type { StoreReader } from '../../data';
 
 const LOOKBACK_DAY_COUNT = 365;
@@ -18,10 +17,6 @@ interface GirthQuery {
   exceptRecordId?: string;
 }
 
-function selectGirth(part: GirthPart): RawBuilder<number> {
-  return sql`data ->> ${`$.parts.${part}`}`;
-}
-
 /** The latest value of each part measured in the year up to the latest record, in measuring order. */
 export async function loadLatestGirths(
   store: StoreReader,
@@ -29,24 +24,15 @@ export async function loadLatestGirths(
 ): Promise<DatedGirth[]> {
   const latest = await store.findLatest('measureRecord', query);
   if (!latest) return [];
-  const filter = { ...query, ...getTrailingRange(latest.day, LOOKBACK_DAY_COUNT) };
-  const girths = await Promise.all(
-    GIRTH_PARTS.map(async (part) => {
-      const row = await store
-        .selectRows('measureRecord', filter)
-        .select(['id as recordId', 'day', selectGirth(part).as('value')])
-        .$narrowType<{ day: NotNull }>()
-        .where(selectGirth(part), 'is not', null)
-        .where('id', 'is not', exceptRecordId ?? null)
-        .orderBy('day', 'desc')
-        .orderBy('time_ms', 'desc')
-        .orderBy('id', 'desc')
-        .limit(1)
-        .executeTakeFirst();
-      return row ? [{ ...row, part }] : [];
-    }),
-  );
-  return girths.flat();
+  const records = await store.list('measureRecord', {
+    ...query,
+    ...getTrailingRange(latest.day, LOOKBACK_DAY_COUNT),
+  });
+  return GIRTH_PARTS.flatMap((part) => {
+    const record = records.findLast(({ id, parts }) => id !== exceptRecordId && part in parts);
+    const value = record?.parts[part];
+    return record && value ? { part, recordId: record.id, day: record.day, value } : [];
+  });
 }
 
 export async function loadDayGirths(

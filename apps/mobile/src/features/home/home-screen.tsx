@@ -1,50 +1,61 @@
-import type { ReactNode } from 'react';
+import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Boundary, CARD_GAP, Row, Screen, useWindowLayout } from '../../ui';
-import { useFeatures, type HomeCard } from '../feature';
+import { Boundary, CARD_GAP, Column, ErrorGuard, Row, Screen, useWindowLayout } from '../../ui';
+import { filterForProfile, useFeatures, type HomeCard, type HomeCardProps } from '../feature';
 import { useSelection } from '../profiles';
 import { HomeHeader } from './home-header';
 import { HomeWeekStrip } from './home-week-strip';
 
-function useHomeCards(section: HomeCard['section']): HomeCard[] {
-  const { profile } = useSelection();
-  return useFeatures()
-    .flatMap(({ homeCards = [] }) => homeCards)
-    .filter((card) => card.section === section && (card.appliesToPets || profile.type !== 'pet'));
-}
-
-function FullWidthCards({ section }: { section: 'top' | 'bottom' }): ReactNode {
-  const { profile, day } = useSelection();
-  return useHomeCards(section).map(({ id, Component }) => (
-    <Component key={id} profile={profile} day={day} />
-  ));
-}
-
-function CardGrid(): ReactNode {
-  const { profile, day } = useSelection();
+const HomeCards = memo(function HomeCards({
+  section,
+  ...cardProps
+}: HomeCardProps & Pick<HomeCard, 'section'>): ReactNode {
   const { shouldStackCards } = useWindowLayout();
-  const cards = useHomeCards('grid');
+  const cards = useFeatures()
+    .flatMap(({ homeCards = [] }) => homeCards)
+    .filter((card) => card.section === section);
+
+  return filterForProfile(cards, cardProps.profile).map(({ id, Component }) => {
+    const card = (
+      <ErrorGuard key={id}>
+        <Component {...cardProps} />
+      </ErrorGuard>
+    );
+    if (section !== 'grid') return card;
+    return (
+      <View key={id} style={{ flexGrow: 1, flexBasis: shouldStackCards ? '100%' : '40%' }}>
+        {card}
+      </View>
+    );
+  });
+});
+
+/** These are below the fold and slower to load, so they follow a change of day after the cards above. */
+function BottomCards({ profile, day }: HomeCardProps): ReactNode {
+  const [loadedDay, setLoadedDay] = useState(day);
+  // `useDeferredValue` does not defer within a transition, and the day changes in one.
+  useEffect(() => startTransition(() => setLoadedDay(day)), [day]);
+  const isStale = loadedDay !== day;
   return (
-    <Row wrap gap={CARD_GAP} align="stretch">
-      {cards.map(({ id, Component }) => (
-        <View key={id} style={{ flexGrow: 1, flexBasis: shouldStackCards ? '100%' : '40%' }}>
-          <Component profile={profile} day={day} />
-        </View>
-      ))}
-    </Row>
+    <Column gap={CARD_GAP} aria-busy={isStale} style={isStale && { pointerEvents: 'none' }}>
+      <HomeCards section="bottom" profile={profile} day={loadedDay} />
+    </Column>
   );
 }
 
 export function HomeScreen(): ReactNode {
-  const { profile } = useSelection();
+  const { profile, day } = useSelection();
   return (
     <Screen header={<HomeHeader />}>
-      <HomeWeekStrip />
-      <FullWidthCards section="top" />
-      <CardGrid />
-      {/* These are below the fold and slower to load, so the cards above do not wait for them. */}
+      <ErrorGuard>
+        <HomeWeekStrip />
+      </ErrorGuard>
+      <HomeCards section="top" profile={profile} day={day} />
+      <Row wrap gap={CARD_GAP} align="stretch">
+        <HomeCards section="grid" profile={profile} day={day} />
+      </Row>
       <Boundary key={profile.id}>
-        <FullWidthCards section="bottom" />
+        <BottomCards profile={profile} day={day} />
       </Boundary>
     </Screen>
   );

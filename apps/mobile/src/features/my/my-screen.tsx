@@ -1,7 +1,16 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { ACCOUNT, usePreference } from '../../data';
-import { AppMark, Column, EmptyState, ListCard, ListRow, Screen, TabHeader, Text } from '../../ui';
+import {
+  AppMark,
+  EmptyState,
+  ErrorGuard,
+  ListCard,
+  ListRow,
+  ListSection,
+  Screen,
+  TabHeader,
+} from '../../ui';
 import { useFeatures, type SettingsRow } from '../feature';
 import { t } from './strings';
 
@@ -11,18 +20,14 @@ function SettingsSection({ section }: { section: SettingsRow['section'] }): Reac
   const rows = useFeatures()
     .flatMap(({ settingsRows = [] }) => settingsRows)
     .filter((row) => row.section === section);
-  if (rows.length === 0) return null;
   return (
-    <Column gap={6}>
-      <Text role="heading" variant="label" color="muted" style={{ paddingLeft: 4, paddingTop: 4 }}>
-        {t(section)}
-      </Text>
-      <ListCard>
-        {rows.map(({ id, Component }) => (
-          <Component key={id} />
-        ))}
-      </ListCard>
-    </Column>
+    <ListSection title={t(section)}>
+      {rows.map(({ id, Component }) => (
+        <ErrorGuard key={id}>
+          <Component />
+        </ErrorGuard>
+      ))}
+    </ListSection>
   );
 }
 

@@ -35,18 +35,21 @@ export function addProfile({ store, clock }: Services, values: ProfileFormValues
   });
 }
 
+/** A new goal weight restarts the goal's progress. */
 export function updateProfile(
   { store, clock }: Services,
   { profileId, ...changes }: Partial<ProfileFormValues> & { profileId: string },
 ): Promise<void> {
-  const goalSetOn = changes.goalWeightKg ? getLocalDay(clock.now()) : null;
-  return store.write((writer) =>
-    writer.update(
+  return store.write(async (writer) => {
+    const storedGoalKg = (await writer.find('profile', profileId))?.goalWeightKg ?? null;
+    const { goalWeightKg = storedGoalKg } = changes;
+    const goalSetOn = goalWeightKg === null ? null : getLocalDay(clock.now());
+    await writer.update(
       'profile',
       profileId,
-      'goalWeightKg' in changes ? { ...changes, goalSetOn } : changes,
-    ),
-  );
+      goalWeightKg === storedGoalKg ? changes : { ...changes, goalSetOn },
+    );
+  });
 }
 
 export function archiveProfile({ store }: Services, profileId: string): Promise<void> {

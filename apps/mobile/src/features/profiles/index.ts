@@ -8,7 +8,7 @@ import { ProfilesScreen } from './profiles-screen';
 import { ProfilesRow, UnitsRow } from './settings-rows';
 
 export { ArchivedProfiles } from './archived-profiles';
-export { createProfile } from './commands';
+export { createProfile, updateProfile } from './commands';
 export { ProfileAvatar } from './profile-avatar';
 export { ProfileAvatarButton, ProfileHeaderButton, ProfilePill } from './profile-buttons';
 export { ProfileFields, useProfileForm } from './profile-form';

@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useCommand, useSettings } from '../../data';
 import { useNavigator } from '../../navigation';
-import { ListRow, Sheet } from '../../ui';
+import { joinCaption, ListRow, Sheet } from '../../ui';
 import { useActiveProfiles } from './queries';
 import { t } from './strings';
 import { UnitPicker } from './unit-picker';
@@ -27,9 +27,11 @@ export function UnitsRow(): ReactNode {
   const settings = useSettings();
   const [isOpen, setIsOpen] = useState(false);
   const change = useCommand(changeSettings, { allowsConcurrentRuns: true });
-  const caption = [settings.weightUnit, settings.lengthUnit, settings.foodUnit]
-    .map((unit) => t(`unit.${unit}`))
-    .join(' · ');
+  const caption = joinCaption(
+    t(`unit.${settings.weightUnit}`),
+    t(`unit.${settings.lengthUnit}`),
+    t(`unit.${settings.foodUnit}`),
+  );
   return (
     <>
       <ListRow icon={Ruler} title={t('units')} caption={caption} onPress={() => setIsOpen(true)} />

@@ -7,6 +7,7 @@ import { t } from './strings';
 export { restoreRecords } from './commands';
 export { MoveSheet } from './move-sheet';
 export { RecordMenuButton } from './record-menu';
+export { useTimelineSources } from './timeline-sources';
 export { useDeleteWithUndo } from './use-delete-with-undo';
 export { useRecordActions } from './use-record-actions';
 

@@ -16,6 +16,7 @@ import {
   TabHeader,
   Text,
 } from '../../ui';
+import { filterForProfile } from '../feature';
 import { ProfilePill, useSelection } from '../profiles';
 import { KindFilter } from './kind-filter';
 import { t } from './strings';
@@ -50,9 +51,7 @@ export function RecordsScreen(): ReactNode {
   const { profile, today } = useSelection();
   const [{ kind, lastDay }, setFilter] = useTabState<TimelineFilter>('records.filter', {});
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const sources = useTimelineSources().filter(
-    ({ appliesToPets }) => appliesToPets || profile.type !== 'pet',
-  );
+  const sources = filterForProfile(useTimelineSources(), profile);
   const selectedSource = sources.find((source) => source.kind === kind);
   const changeFilter = (filter: TimelineFilter): void => startTransition(() => setFilter(filter));
   const headerActions = (

@@ -5,7 +5,7 @@ import type { NotNull } from 'kysely';
 import type { StoreReader } from '../../data';
 import type { TimelineEntry, TimelineSource } from '../feature';
 
-const PAGE_DAY_COUNT = 14;
+const PAGE_DAY_COUNT = 7;
 
 export interface TimelineItem extends TimelineEntry {
   kind: TimelineSource['kind'];

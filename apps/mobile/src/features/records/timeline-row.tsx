@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../data';
 import { ListPaneContext, useNavigator } from '../../navigation';
 import {
   Column,
@@ -16,7 +17,6 @@ import {
   useTheme,
   useWindowLayout,
 } from '../../ui';
-import { useSelection } from '../profiles';
 import { t } from './strings';
 import type { TimelineItem } from './timeline-page';
 import { useTimelineSource } from './timeline-sources';
@@ -86,9 +86,12 @@ function EntryButton({ item, isPending, onOpenMenu }: TimelineRowProps): ReactNo
 }
 
 /** One slice of its day's card, so that the list can recycle single rows. */
-export function TimelineRow({ item, ...buttonProps }: TimelineRowProps): ReactNode {
+export const TimelineRow = memo(function TimelineRow({
+  item,
+  ...buttonProps
+}: TimelineRowProps): ReactNode {
   const { colors } = useTheme();
-  const { today } = useSelection();
+  const today = useToday();
   return (
     <>
       {item.isFirstOfDay && (
@@ -108,7 +111,7 @@ export function TimelineRow({ item, ...buttonProps }: TimelineRowProps): ReactNo
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 12, paddingBottom: 8, paddingLeft: 4 },

@@ -4,9 +4,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../data';
-import { ChipGroup, IconButton, Row, Segmented, Text, useWindowLayout } from '../../ui';
+import {
+  ChipGroup,
+  formatDayRange,
+  IconButton,
+  Row,
+  Segmented,
+  Text,
+  useWindowLayout,
+} from '../../ui';
 import { CustomRangeSheet } from './custom-range-sheet';
-import { formatDayRange } from './format-trend';
 import { t } from './strings';
 import type { TrendView } from './use-trend-view';
 

@@ -2,7 +2,7 @@ import type { Profile } from '@bht/domain/profiles';
 import { startTransition, useState, type ReactNode } from 'react';
 import type { Routes } from '../../navigation';
 import { Column, Screen, ScreenHeader, TabHeader } from '../../ui';
-import { useFeatures } from '../feature';
+import { filterForProfile, useFeatures } from '../feature';
 import { ProfileAvatarButton, useSelection } from '../profiles';
 import { MetricPicker } from './metric-picker';
 import { t } from './strings';
@@ -14,9 +14,10 @@ export function TrendExplorer({
   metricId,
 }: Routes['Trend'] & { profile: Profile }): ReactNode {
   const [selectedId, setSelectedId] = useState(metricId);
-  const metrics = useFeatures()
-    .flatMap(({ trendMetrics = [] }) => trendMetrics)
-    .filter(({ appliesToPets }) => appliesToPets || profile.type !== 'pet');
+  const metrics = filterForProfile(
+    useFeatures().flatMap(({ trendMetrics = [] }) => trendMetrics),
+    profile,
+  );
   const selected = metrics.find(({ id }) => id === selectedId) ?? metrics[0];
   if (!selected) return null;
   return (

@@ -1,9 +1,19 @@
 import { splitQuantity, type DisplayUnit } from '@bht/domain/units';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../data';
-import { Button, Column, ListCard, ListRow, Row, Sheet, Stat, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  formatDayRange,
+  ListCard,
+  ListRow,
+  Row,
+  Sheet,
+  Stat,
+  Text,
+} from '../../ui';
 import type { TrendMetric } from '../trend-metric';
-import { formatDayRange, formatPointCaption } from './format-trend';
+import { formatPointCaption } from './format-trend';
 import { t } from './strings';
 import type { FilledPoint } from './trend-series';
 import type { TrendView } from './use-trend-view';

@@ -1,4 +1,11 @@
-import { addDays, getDay, getWallTime, type Day, type Timestamp } from '@bht/domain/time';
+import {
+  addDays,
+  getDay,
+  getWallTime,
+  type Day,
+  type DayRange,
+  type Timestamp,
+} from '@bht/domain/time';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from '../strings';
@@ -25,6 +32,14 @@ export function formatFullDay(day: Day, today: Day): string {
   const relative = formatRelativeDay(day, today);
   const isNamed = day === today || day === addDays(today, -1);
   return isNamed ? `${relative}, ${formatDay(day, 'EEE d MMM')}` : relative;
+}
+
+/** "9 May – 15 May". */
+export function formatDayRange({ from, to }: DayRange, today: Day): string {
+  if (from === to) return formatRelativeDay(from, today);
+  // Each end names its year if the other is in a different one.
+  const isOneYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatShortDay(from, to)} – ${formatShortDay(to, isOneYear ? today : from)}`;
 }
 
 /** Formats `HH:MM` as "7:10 am". */

@@ -1,25 +1,11 @@
-import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {
-  createContext,
-  startTransition,
-  Suspense,
-  use,
-  useLayoutEffect,
-  useState,
-  type ReactNode,
-} from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { startTransition, Suspense, useLayoutEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../buttons/button';
 import { t } from '../strings';
 import { useTheme } from '../theme/theme';
 import { EmptyState } from './empty-state';
-
-/** Receives each error that a boundary catches. */
-export const ErrorListenerContext = createContext<((error: unknown) => void) | undefined>(
-  undefined,
-);
+import { ErrorGuard } from './error-guard';
 
 export function LoadingState(): ReactNode {
   const { colors } = useTheme();
@@ -49,14 +35,11 @@ interface BoundaryProps {
 
 /** Shows the loading state while `children` suspend, and the error state if they throw. */
 export function Boundary({ onGoBack, children }: BoundaryProps): ReactNode {
-  const { reset } = useQueryErrorResetBoundary();
   return (
-    <ErrorBoundary
-      onReset={reset}
-      onError={use(ErrorListenerContext)}
-      fallbackRender={({ resetErrorBoundary }) => (
+    <ErrorGuard
+      renderFallback={(retry) => (
         <EmptyState icon={TriangleAlert} title={t('errorTitle')} message={t('errorBody')}>
-          <Button label={t('tryAgain')} onPress={resetErrorBoundary} />
+          <Button label={t('tryAgain')} onPress={retry} />
           {onGoBack && <Button variant="plain" label={t('goBack')} onPress={onGoBack} />}
         </EmptyState>
       )}
@@ -64,6 +47,6 @@ export function Boundary({ onGoBack, children }: BoundaryProps): ReactNode {
       <Suspense fallback={<LoadingState />}>
         <TransitionMount>{children}</TransitionMount>
       </Suspense>
-    </ErrorBoundary>
+    </ErrorGuard>
   );
 }

@@ -3,7 +3,7 @@ import { getSubject } from '@bht/domain/profiles';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, EmptyState, Screen, Text } from '../../../ui';
-import { GoalSheet, GoalSummary, useLatestReading } from '../../body';
+import { GoalSheet, GoalSummary, useGoalWeights } from '../../body';
 import type { HomeCardProps } from '../../feature';
 import { SelectionHeader, useSelection } from '../../profiles';
 import { t } from '../strings';
@@ -11,17 +11,16 @@ import { EnergyCard } from './energy-card';
 import { OwnPaceCard } from './own-pace-card';
 
 function GoalPlanCards({ profile, day }: HomeCardProps): ReactNode {
-  const currentKg = useLatestReading(profile.id, day)?.weightKg;
-  const goalKg = profile.goalWeightKg;
-  if (!currentKg || !goalKg)
+  const weights = useGoalWeights(profile.id, day);
+  if (!weights)
     return <EmptyState icon={Flag} title={t('noGoalTitle')} message={t('noGoalMessage')} />;
 
   const subject = getSubject(profile, day);
-  const plan = planWeightGoal({ currentKg, goalKg }, subject);
+  const plan = planWeightGoal(weights, subject);
   return (
     <>
       <Card gap={4}>
-        <GoalSummary profile={profile} day={day} currentKg={currentKg} goalKg={goalKg} />
+        <GoalSummary profile={profile} day={day} {...weights} />
         {'days' in plan && (
           <Text variant="caption" color="muted">
             {t('safePaceNote')}

@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { useNavigator } from '../../../navigation';
 import {
   Card,
-  formatShortDay,
+  formatDayRange,
+  joinCaption,
   ListCard,
   ListRow,
   Screen,
@@ -54,8 +55,10 @@ function NextStepsSection({ profile, day }: HomeCardProps): ReactNode {
 
 export function WeeklyReviewScreen(): ReactNode {
   const { profile, day, today } = useSelection();
-  const { from } = getTrailingRange(day, DAYS_PER_WEEK);
-  const subtitle = `${profile.name} · ${formatShortDay(from, today)} – ${formatShortDay(day, today)}`;
+  const subtitle = joinCaption(
+    profile.name,
+    formatDayRange(getTrailingRange(day, DAYS_PER_WEEK), today),
+  );
   return (
     <Screen
       header={
