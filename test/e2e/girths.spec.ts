@@ -28,3 +28,28 @@ test('the tape’s button fills in the part and offers the next', async ({ openH
   await expect(phone.findByRole('radio', 'Waist 78.5 cm')).toBeVisible();
   await expect(phone.findByRole('radio', /^Hip/)).toBeChecked();
 });
+
+test('Save returns to a part whose value is out of range', async ({ openHome }) => {
+  const phone = await openHome();
+  await phone.tap('Record now: Measurements');
+  await phone.type('Waist', '800');
+  await phone.tap(/^Hip/, 'radio');
+  await phone.type('Hip', '92');
+  await phone.tap('Save');
+
+  await expect(phone.findByRole('textbox', 'Waist')).toHaveValue('800.0');
+  await expect(phone.page.getByRole('alert')).toHaveText('Enter a number from 5 cm to 250 cm.');
+});
+
+test('unsaved girths survive a restart', async ({ openHome }) => {
+  const phone = await openHome();
+  await phone.tap('Record now: Measurements');
+  await phone.type('Waist', '80');
+  await phone.tap('Close');
+  await phone.tap('Keep editing');
+  await phone.page.reload();
+  await phone.tap('Record now: Measurements');
+  await phone.tap('Save');
+
+  await expect(phone.findByRole('group', 'Measurements')).toContainText('80.0 cm');
+});

@@ -1,5 +1,5 @@
 import { differenceBy } from 'es-toolkit/array';
-import { pickBy } from 'es-toolkit/object';
+import { omit, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
 /** The patch to save for a form. Saving every value would revert edits that synced in while it was open. */
@@ -17,6 +17,16 @@ export function mergeFields<Fields extends object>(
   stored: Fields,
 ): Fields {
   return { ...stored, ...pickChangedValues(original, edited) };
+}
+
+/** `mergeFields` for a map, from which `edited` removes a key by lacking it. */
+export function mergeMaps<Value>(
+  original: Record<string, Value>,
+  edited: Record<string, Value>,
+  stored: Record<string, Value>,
+): Record<string, Value> {
+  const removedKeys = Object.keys(original).filter((key) => !(key in edited));
+  return omit(mergeFields(original, edited, stored), removedKeys);
 }
 
 /** `mergeFields` for each item, in the edited order. It keeps both sides' additions and removals. */

@@ -1,4 +1,4 @@
-import { mergeFields, mergeItems } from '@bht/domain/edits';
+import { mergeFields, mergeItems, mergeMaps } from '@bht/domain/edits';
 import {
   getEntityDefinition,
   type Entity,
@@ -42,6 +42,10 @@ export async function writeRecordEdit<Kind extends EntityKind>(
       getItems({ ...original, ...edited }),
       getItems(stored),
     );
+  }
+  for (const field of getCollectionFields(kind).maps) {
+    const getMap = (fields: RecordData): RecordData => fields[field] as RecordData;
+    merged[field] = mergeMaps(getMap(original), getMap({ ...original, ...edited }), getMap(stored));
   }
   await writer.upsert<EntityKind>(kind, [merged as Entity<EntityKind>]);
   return { kind, id, previous };

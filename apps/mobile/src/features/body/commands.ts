@@ -1,14 +1,10 @@
-import {
-  isDuplicateReading,
-  mergeMeasurements,
-  type BodyMeasurement,
-  type BodyRecord,
-} from '@bht/domain/body';
+import { isDuplicateReading, mergeMeasurements, type BodyRecord } from '@bht/domain/body';
 import { addDays, getDay } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../data';
 import { trackHealthExports } from '../../data/database/health-export-table';
+import { writeRecordEdit, type RecordChange } from '../../data/store/record-edits';
+import type { InitialReading, TypedReading } from './reading-form';
 
-export type TypedReading = BodyMeasurement & Pick<BodyRecord, 'measuredAt'>;
 type NewReading = Omit<BodyRecord, 'id' | 'day' | 'syncedToHealth'>;
 
 async function findDuplicate(
@@ -44,19 +40,16 @@ export function saveReading({ store, generateId }: Services, reading: NewReading
   return store.write((writer) => writeReading(writer, { ...reading, id: generateId() }));
 }
 
-/** Returns the reading as it was, with which a second call undoes the edit. */
-export function updateReading(
+export function saveTypedReading(
   { store }: Services,
-  { id, measuredAt, weightKg, impedanceOhm, metrics }: TypedReading & { id: string },
-): Promise<BodyRecord> {
+  { original, edited }: { original: InitialReading; edited: TypedReading },
+): Promise<RecordChange> {
   return store.write(async (writer) => {
-    const previous = await writer.find('bodyRecord', id);
-    if (!previous) throw new Error('The edited bodyRecord does not exist');
-    await writer.update('bodyRecord', id, { measuredAt, weightKg, impedanceOhm, metrics });
-    return previous;
+    const change = await writeRecordEdit(writer, 'bodyRecord', {
+      original: { ...original, weightKg: original.weightKg ?? edited.weightKg },
+      edited,
+    });
+    if (!change.previous) await trackHealthExports(writer.db, [change.id]);
+    return change;
   });
-}
-
-export function deleteReading({ store }: Services, recordId: string): Promise<void> {
-  return store.write((writer) => writer.delete('bodyRecord', [recordId]));
 }

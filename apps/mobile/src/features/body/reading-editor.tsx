@@ -1,8 +1,9 @@
 import type { BodyRecord } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
+import { timestampSchema } from '@bht/domain/time';
 import { WEIGHT_RANGE_KG } from '@bht/domain/validation';
 import type { ReactNode } from 'react';
-import { useEntity, useServices } from '../../data';
+import { useServices } from '../../data';
 import type { Routes } from '../../navigation';
 import {
   Button,
@@ -11,34 +12,43 @@ import {
   Screen,
   ScreenHeader,
   TimestampField,
-  useDiscardGuard,
   useFormField,
 } from '../../ui';
-import { useOwnedRecord, useUnits } from '../profiles';
+import { useDraftForm } from '../forms';
+import { useOwnedRecord, useProfile, useUnits } from '../profiles';
 import { MetricFields } from './metric-fields';
-import { useReadingForm, type ReadingDraft } from './reading-form';
+import {
+  createManualReading,
+  readingFormSchema,
+  toFormValues,
+  type InitialReading,
+} from './reading-form';
 import { t } from './strings';
 import { useReadingSubmit } from './use-reading-submit';
 
-function ReadingEditor({
-  profile,
-  draft,
-  record,
-}: {
+interface ReadingEditorProps {
   profile: Profile;
-  draft: ReadingDraft;
+  /** The reading being edited. Without it a new one is added. */
   record?: BodyRecord;
-}): ReactNode {
+  getOriginal: () => InitialReading;
+}
+
+function ReadingEditor({ profile, record, getOriginal }: ReadingEditorProps): ReactNode {
   const { clock } = useServices();
   const units = useUnits(profile);
-  const { control, handleSubmit, formState } = useReadingForm(draft);
-  const weight = useFormField(control, 'weightKg');
-  const measuredAt = useFormField(control, 'measuredAt');
-  const { discardPrompt, closeScreen } = useDiscardGuard(formState.isDirty);
-  const { submit, jumpPrompt } = useReadingSubmit({ profile, record, onSaved: closeScreen });
-  const submitForm = handleSubmit((values) => submit(values));
+  const { form, original, initialValues, draftNotice, discardPrompt, closeScreen } = useDraftForm({
+    ownerId: record?.id ?? profile.id,
+    name: 'reading',
+    getOriginal,
+    toFormValues,
+    schema: readingFormSchema,
+  });
+  const weight = useFormField(form.control, 'weightKg');
+  const measuredAt = useFormField(form.control, 'measuredAt');
+  const { submit, jumpPrompt } = useReadingSubmit({ profile, original, onSaved: closeScreen });
+  const submitForm = form.handleSubmit((values) => submit(values));
   // A reading that was moved to a pet keeps its values, and a hidden invalid one would block Save.
-  const showsMetrics = profile.type !== 'pet' || Object.keys(draft.metrics ?? {}).length > 0;
+  const showsMetrics = profile.type !== 'pet' || Object.keys(original.metrics).length > 0;
   return (
     <Screen
       header={
@@ -50,6 +60,7 @@ function ReadingEditor({
       }
       footer={<Button grow label={t('save')} onPress={() => void submitForm()} />}
     >
+      {draftNotice}
       <NumberField
         {...weight}
         large
@@ -58,12 +69,13 @@ function ReadingEditor({
         range={WEIGHT_RANGE_KG}
       />
       <TimestampField
+        key={initialValues.measuredAt}
         label={t('when')}
-        initialValue={draft.measuredAt}
+        initialValue={timestampSchema.parse(initialValues.measuredAt)}
         clock={clock}
         onChange={measuredAt.onChange}
       />
-      {showsMetrics && <MetricFields control={control} units={units} />}
+      {showsMetrics && <MetricFields control={form.control} units={units} />}
       {discardPrompt}
       {jumpPrompt}
     </Screen>
@@ -71,19 +83,19 @@ function ReadingEditor({
 }
 
 export function AddReadingScreen({ profileId, draft }: Routes['AddReading']): ReactNode {
-  const profile = useEntity('profile', profileId);
-  return profile ? (
-    <ReadingEditor profile={profile} draft={draft} />
-  ) : (
-    <DeletedScreen title={t('addReading')} />
+  const { generateId } = useServices();
+  const profile = useProfile(profileId);
+  if (!profile) return <DeletedScreen title={t('addReading')} />;
+  return (
+    <ReadingEditor
+      profile={profile}
+      getOriginal={() => createManualReading({ ...draft, id: generateId(), profileId })}
+    />
   );
 }
 
 export function EditReadingScreen({ recordId }: Routes['EditReading']): ReactNode {
   const owned = useOwnedRecord('bodyRecord', recordId);
-  return owned ? (
-    <ReadingEditor {...owned} draft={owned.record} />
-  ) : (
-    <DeletedScreen title={t('editReading')} />
-  );
+  if (!owned) return <DeletedScreen title={t('editReading')} />;
+  return <ReadingEditor {...owned} getOriginal={() => owned.record} />;
 }

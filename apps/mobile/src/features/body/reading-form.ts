@@ -13,13 +13,12 @@ import {
   requireValue,
   weightKgSchema,
 } from '@bht/domain/validation';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { mapValues, omitBy } from 'es-toolkit/object';
 import { isNull } from 'es-toolkit/predicate';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-const formSchema = z
+export const readingFormSchema = z
   .object({
     weightKg: requireValue(weightKgSchema),
     measuredAt: requireValue(timestampSchema),
@@ -44,27 +43,35 @@ const formSchema = z
   }));
 
 export type ReadingForm = UseFormReturn<
-  z.input<typeof formSchema>,
+  z.input<typeof readingFormSchema>,
   unknown,
-  z.output<typeof formSchema>
+  z.output<typeof readingFormSchema>
 >;
 
-export type ReadingDraft = Pick<BodyRecord, 'measuredAt'> &
-  Partial<Pick<BodyRecord, 'weightKg' | 'impedanceOhm' | 'metrics'>>;
+export type TypedReading = z.output<typeof readingFormSchema>;
 
-export function useReadingForm({
+/** What the weight sheet hands to the full form. */
+export type ReadingDraft = Pick<BodyRecord, 'measuredAt'> & { weightKg?: number };
+
+/** The reading that a form opens on. A new one may have no weight yet. */
+export type InitialReading = Omit<BodyRecord, 'day' | 'weightKg'> & ReadingDraft;
+
+export function createManualReading(
+  fields: ReadingDraft & Pick<BodyRecord, 'id' | 'profileId'>,
+): InitialReading {
+  return { ...fields, source: 'manual', metrics: {}, syncedToHealth: false };
+}
+
+export function toFormValues({
   measuredAt,
   weightKg,
   impedanceOhm,
   metrics,
-}: ReadingDraft): ReadingForm {
-  return useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {
-      measuredAt,
-      weightKg: weightKg ?? null,
-      impedanceOhm: impedanceOhm ?? null,
-      metrics: mapValues(METRICS, (_definition, key) => metrics?.[key] ?? null),
-    },
-  });
+}: InitialReading): z.input<typeof readingFormSchema> {
+  return {
+    measuredAt,
+    weightKg: weightKg ?? null,
+    impedanceOhm: impedanceOhm ?? null,
+    metrics: mapValues(METRICS, (_definition, key) => metrics[key] ?? null),
+  };
 }

@@ -2,7 +2,8 @@ import { deriveId } from '@bht/domain/validation';
 import { beforeEach, expect, test } from 'vitest';
 import { buildBodyRecord, buildProfile } from '../../../../../test/support/entities';
 import { createTestPhone } from '../../../../../test/support/test-phone';
-import { deleteReading, saveReading, updateReading } from './commands';
+import { undoRecordChange } from '../../data/store/record-edits';
+import { saveReading, saveTypedReading } from './commands';
 import {
   assignReading,
   discardReading,
@@ -56,7 +57,7 @@ test('naming the owner turns the reading into a record', async () => {
 
 test('a deleted stored reading does not return', async () => {
   await receiveStoredReading(phone, stored);
-  await deleteReading(phone, stored.id);
+  await phone.store.write((writer) => writer.delete('bodyRecord', [stored.id]));
   await receiveStoredReading(phone, stored);
   expect(await listWeights()).toEqual([80]);
 });
@@ -75,14 +76,33 @@ test('the scale’s stored copy of a live reading is not added', async () => {
   expect(await listWeights()).toEqual([80, 80.2]);
 });
 
+test('an edit keeps a value that synced in while its form was open', async () => {
+  const [original] = await phone.store.list('bodyRecord');
+  await phone.store.write((writer) =>
+    writer.update('bodyRecord', original.id, { weightKg: 81, metrics: { waterPct: 55 } }),
+  );
+  await saveTypedReading(phone, {
+    original,
+    edited: { weightKg: 80, metrics: { bodyFatPct: 20 } },
+  });
+
+  expect(await phone.store.list('bodyRecord')).toEqual([
+    { ...original, weightKg: 81, metrics: { waterPct: 55, bodyFatPct: 20 } },
+  ]);
+});
+
+test('an edit removes a value that was cleared', async () => {
+  const id = await saveReading(phone, buildBodyRecord(profileId, { metrics: { bodyFatPct: 20 } }));
+  const original = await phone.store.find('bodyRecord', id);
+  await saveTypedReading(phone, { original, edited: { metrics: {} } });
+
+  expect((await phone.store.find('bodyRecord', id)).metrics).toEqual({});
+});
+
 test('undoing an edit removes the values that it added', async () => {
   const [original] = await phone.store.list('bodyRecord');
-  const previous = await updateReading(phone, {
-    ...original,
-    impedanceOhm: 500,
-    metrics: { bodyFatPct: 20 },
-  });
-  await updateReading(phone, previous);
+  const edited = { impedanceOhm: 500, metrics: { bodyFatPct: 20 } };
+  await undoRecordChange(phone, await saveTypedReading(phone, { original, edited }));
   expect(await phone.store.list('bodyRecord')).toEqual([original]);
 });
 

@@ -1,25 +1,26 @@
-import { isLargeJump, type BodyRecord } from '@bht/domain/body';
+import { isLargeJump } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { getDay } from '@bht/domain/time';
 import { formatQuantity } from '@bht/domain/units';
-import { useCommand, useToday, type StoreReader } from '../../data';
-import { formatShortDay, showToast } from '../../ui';
+import { useToday, type StoreReader } from '../../data';
+import { formatShortDay } from '../../ui';
+import { useSaveWithUndo } from '../forms';
 import { useUnits } from '../profiles';
-import { deleteReading, saveReading, updateReading, type TypedReading } from './commands';
+import { saveTypedReading } from './commands';
 import { useJumpConfirmation, type JumpConfirmation } from './jump-confirmation';
+import type { InitialReading, TypedReading } from './reading-form';
 import { t } from './strings';
 
 interface ReadingSubmitOptions {
   profile: Profile;
-  /** The reading being edited. Without it a new one is added. */
-  record?: BodyRecord;
+  original: InitialReading;
   onSaved: () => void;
 }
 
 /** Saves a typed reading with Undo, after asking about a large jump. */
 export function useReadingSubmit({
   profile,
-  record,
+  original,
   onSaved,
 }: ReadingSubmitOptions): JumpConfirmation<TypedReading> {
   const today = useToday();
@@ -27,25 +28,17 @@ export function useReadingSubmit({
   const formatWeight = ({ weightKg }: { weightKg: number }): string =>
     formatQuantity(weightKg, units.weight);
 
-  function announceSave(reading: TypedReading, onUndo: () => void): void {
-    showToast(t('weightSaved', { weight: formatWeight(reading), name: profile.name }), { onUndo });
-    onSaved();
-  }
-
-  const undoAdd = useCommand(deleteReading);
-  const undoEdit = useCommand(updateReading);
-  const add = useCommand(saveReading, {
-    onSuccess: (id, reading) => announceSave(reading, () => undoAdd.run(id)),
-  });
-  const edit = useCommand(updateReading, {
-    onSuccess: (previous, reading) => announceSave(reading, () => undoEdit.run(previous)),
+  const save = useSaveWithUndo(saveTypedReading, {
+    message: ({ edited }) => t('weightSaved', { weight: formatWeight(edited), name: profile.name }),
+    onSaved,
   });
 
   async function describeJump(
     store: StoreReader,
     reading: TypedReading,
   ): Promise<string | undefined> {
-    if (reading.weightKg === record?.weightKg) return undefined;
+    const stored = await store.find('bodyRecord', original.id);
+    if (reading.weightKg === stored?.weightKg) return undefined;
     const day = getDay(reading.measuredAt);
     const earlier = await store.list('bodyRecord', {
       profileId: profile.id,
@@ -53,7 +46,7 @@ export function useReadingSubmit({
       order: 'desc',
       limit: 2,
     });
-    const previous = earlier.find(({ id }) => id !== record?.id);
+    const previous = earlier.find(({ id }) => id !== original.id);
     if (
       !previous ||
       !isLargeJump(
@@ -71,9 +64,5 @@ export function useReadingSubmit({
     });
   }
 
-  return useJumpConfirmation(describeJump, (reading) =>
-    record
-      ? edit.run({ ...reading, id: record.id })
-      : add.run({ ...reading, profileId: profile.id, source: 'manual' }),
-  );
+  return useJumpConfirmation(describeJump, (edited) => save.run({ original, edited }));
 }

@@ -1,8 +1,10 @@
 import { getSubject, type Profile } from '@bht/domain/profiles';
 import { createTimestampOnDay, timestampSchema, type Day } from '@bht/domain/time';
 import { WEIGHT_RANGE_KG } from '@bht/domain/validation';
+import { zodResolver } from '@hookform/resolvers/zod';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { useServices } from '../../data';
 import { useNavigator } from '../../navigation';
 import {
@@ -17,7 +19,7 @@ import {
 import { useUnits } from '../profiles';
 import { InArmsFields } from './in-arms-fields';
 import { useLatestReading } from './queries';
-import { useReadingForm } from './reading-form';
+import { createManualReading, readingFormSchema, toFormValues } from './reading-form';
 import { t } from './strings';
 import { useReadingSubmit } from './use-reading-submit';
 
@@ -38,18 +40,26 @@ export function WeightEntrySheet({
   onSaved,
   onUseScale,
 }: WeightEntrySheetProps): ReactNode {
-  const { clock } = useServices();
+  const { clock, generateId } = useServices();
   const { open } = useNavigator();
   const units = useUnits(profile);
-  const [openedAt] = useState(() => createTimestampOnDay(day, clock.now()));
+  const latest = useLatestReading(profile.id, day);
+  const [original] = useState(() =>
+    createManualReading({
+      id: generateId(),
+      profileId: profile.id,
+      measuredAt: createTimestampOnDay(day, clock.now()),
+      weightKg: latest?.weightKg,
+    }),
+  );
   const [isInArms, setIsInArms] = useState(false);
-  const { control, handleSubmit, formState } = useReadingForm({
-    measuredAt: openedAt,
-    weightKg: useLatestReading(profile.id, day)?.weightKg,
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(readingFormSchema),
+    defaultValues: toFormValues(original),
   });
   const weight = useFormField(control, 'weightKg');
   const measuredAt = useFormField(control, 'measuredAt');
-  const { submit, jumpPrompt } = useReadingSubmit({ profile, onSaved: finishEntry });
+  const { submit, jumpPrompt } = useReadingSubmit({ profile, original, onSaved: finishEntry });
   const { discardPrompt, requestClose } = useSheetDiscardGuard(formState.isDirty, onClose);
   const submitForm = (): void => void handleSubmit((values) => submit(values))();
   const offersInArms = !isInArms && getSubject(profile, day).category !== 'adult';
@@ -63,7 +73,7 @@ export function WeightEntrySheet({
     finishEntry();
     const draft = {
       weightKg: weight.value || undefined,
-      measuredAt: timestampSchema.parse(measuredAt.value ?? openedAt),
+      measuredAt: timestampSchema.parse(measuredAt.value ?? original.measuredAt),
     };
     open('AddReading', { profileId: profile.id, draft });
   }
@@ -98,7 +108,7 @@ export function WeightEntrySheet({
       />
       <TimestampField
         label={t('when')}
-        initialValue={openedAt}
+        initialValue={original.measuredAt}
         clock={clock}
         onChange={measuredAt.onChange}
       />

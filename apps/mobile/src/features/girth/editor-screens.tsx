@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useEntity } from '../../data';
 import type { Routes } from '../../navigation';
 import { DeletedScreen } from '../../ui';
-import { useOwnedRecord } from '../profiles';
+import { useOwnedRecord, useProfile } from '../profiles';
 import { GirthsEditor } from './girths-editor';
 import { t } from './strings';
 
 export function TapeMeasureScreen({ profileId, day }: Routes['TapeMeasure']): ReactNode {
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   return profile ? (
     <GirthsEditor profile={profile} initialDay={day} />
   ) : (

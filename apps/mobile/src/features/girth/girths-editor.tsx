@@ -1,8 +1,7 @@
-import type { GirthPart, MeasureRecord } from '@bht/domain/body';
+import { findNextPart, listGirthParts, type GirthPart, type MeasureRecord } from '@bht/domain/body';
 import { getSubject, type Profile } from '@bht/domain/profiles';
-import { createTimestampOnDay, getDay, type Day, type Timestamp } from '@bht/domain/time';
+import { createTimestampOnDay, getDay, timestampSchema, type Day } from '@bht/domain/time';
 import { LENGTH_RANGE_CM } from '@bht/domain/validation';
-import { isEqual } from 'es-toolkit/predicate';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useServices, useToday } from '../../data';
 import {
@@ -13,16 +12,17 @@ import {
   Screen,
   ScreenHeader,
   TimestampField,
-  useDiscardGuard,
+  useFormField,
 } from '../../ui';
+import { useDraftForm } from '../forms';
 import { useUnits } from '../profiles';
 import { RecordMenuButton } from '../records';
+import { girthsFormSchema, pickValidGirths, toFormValues } from './girths-form';
 import { PartPicker } from './part-picker';
 import { useDayGirths } from './queries';
 import { RateCard } from './rate-card';
 import { t } from './strings';
 import { TapeStatus } from './tape-status';
-import { useGirthsDraft } from './use-girths-draft';
 import { useGirthsSubmit } from './use-girths-submit';
 
 interface GirthsEditorProps {
@@ -36,33 +36,55 @@ interface GirthsEditorProps {
 export function GirthsEditor({
   profile,
   initialDay,
-  initialPart,
+  initialPart = 'waist',
   record,
 }: GirthsEditorProps): ReactNode {
-  const { clock } = useServices();
+  const { clock, generateId } = useServices();
   const today = useToday();
   const { girth: unit } = useUnits(profile);
-  const [initial] = useState(
-    () => record ?? { parts: {}, measuredAt: createTimestampOnDay(initialDay, clock.now()) },
-  );
-  const [measuredAt, setMeasuredAt] = useState<Timestamp | null>(initial.measuredAt);
-  const [showsErrors, setShowsErrors] = useState(false);
-  const draft = useGirthsDraft(profile, initial.parts, initialPart);
-  const { selected, nextPart, girths, invalidParts } = draft;
+  const { form, original, initialValues, draftNotice, discardPrompt, closeScreen } = useDraftForm({
+    ownerId: record?.id ?? profile.id,
+    name: 'girths',
+    getOriginal: () =>
+      record ?? {
+        id: generateId(),
+        profileId: profile.id,
+        measuredAt: createTimestampOnDay(initialDay, clock.now()),
+        parts: {},
+      },
+    toFormValues,
+    schema: girthsFormSchema,
+  });
+  const typedParts = useFormField(form.control, 'parts');
+  const measuredAt = useFormField(form.control, 'measuredAt');
+  const [selected, setSelected] = useState(initialPart);
+  const { submit, jumpPrompt } = useGirthsSubmit({ profile, original, onSaved: closeScreen });
   // Deferred, so that loading another day's girths does not replace the form with a spinner.
-  const day = useDeferredValue(getDay(measuredAt ?? initial.measuredAt));
-  const otherGirths = useDayGirths(profile.id, day, record?.id);
-  const { discardPrompt, closeScreen } = useDiscardGuard(
-    measuredAt !== initial.measuredAt || !isEqual(girths, initial.parts),
+  const day = useDeferredValue(
+    getDay(timestampSchema.parse(measuredAt.value ?? original.measuredAt)),
   );
-  const { submit, jumpPrompt } = useGirthsSubmit({ profile, record, onSaved: closeScreen });
-  const isEmpty = Object.keys(girths).length === 0;
+  const otherGirths = useDayGirths(profile.id, day, record?.id);
 
-  function submitForm(): void {
-    const [invalidPart] = invalidParts;
-    setShowsErrors(true);
-    if (invalidPart) draft.selectPart(invalidPart);
-    else if (measuredAt && !isEmpty) submit({ measuredAt, parts: girths });
+  const parts = listGirthParts(profile, original.parts);
+  const girths = pickValidGirths(typedParts.value);
+  const nextPart = findNextPart(parts, selected, girths);
+  const invalidParts = parts.filter((part) => typedParts.value[part] !== null && !(part in girths));
+  const submitForm = form.handleSubmit(
+    (values) => submit(values),
+    () => setSelected(invalidParts[0] ?? selected),
+  );
+
+  function changeGirth(girthCm: number | null): void {
+    typedParts.onChange({ ...typedParts.value, [selected]: girthCm });
+  }
+
+  function selectNextPart(): void {
+    setSelected(nextPart ?? selected);
+  }
+
+  function captureGirth(girthCm: number): void {
+    changeGirth(girthCm);
+    selectNextPart();
   }
 
   return (
@@ -92,42 +114,41 @@ export function GirthsEditor({
             <Button
               variant="tint"
               label={t('nextPart', { part: t(`part.${nextPart}`) })}
-              onPress={() => draft.selectPart(nextPart)}
+              onPress={selectNextPart}
             />
           )}
-          <Button grow label={t('save')} onPress={submitForm} />
+          <Button grow label={t('save')} onPress={() => void submitForm()} />
         </>
       }
     >
+      {draftNotice}
       <NumberField
         large
         label={t(`part.${selected}`)}
         hint={t(profile.type === 'pet' ? 'petHint' : `hint.${selected}`)}
         unit={unit}
         range={LENGTH_RANGE_CM}
-        value={girths[selected] ?? null}
-        invalid={showsErrors && invalidParts.includes(selected)}
-        error={showsErrors && isEmpty ? t('nothingEntered') : undefined}
-        onChange={draft.typeGirth}
-        onSubmitEditing={() => draft.selectPart(nextPart ?? selected)}
+        value={typedParts.value[selected]}
+        invalid={typedParts.invalid && invalidParts.includes(selected)}
+        error={typedParts.invalid && invalidParts.length === 0 ? t('nothingEntered') : undefined}
+        onChange={changeGirth}
+        onSubmitEditing={selectNextPart}
       />
       <PartPicker
-        parts={draft.parts}
-        girths={girths}
+        parts={parts}
+        girths={typedParts.value}
         unit={unit}
         selected={selected}
-        onSelect={draft.selectPart}
+        onSelect={setSelected}
       />
-      <RateCard
-        girths={{ ...otherGirths, ...draft.validGirths }}
-        subject={getSubject(profile, day)}
-      />
-      {!record && <TapeStatus part={selected} unit={unit} onCapture={draft.captureGirth} />}
+      <RateCard girths={{ ...otherGirths, ...girths }} subject={getSubject(profile, day)} />
+      {!record && <TapeStatus part={selected} unit={unit} onCapture={captureGirth} />}
       <TimestampField
+        key={initialValues.measuredAt}
         label={t('when')}
-        initialValue={initial.measuredAt}
+        initialValue={timestampSchema.parse(initialValues.measuredAt)}
         clock={clock}
-        onChange={setMeasuredAt}
+        onChange={measuredAt.onChange}
       />
       {discardPrompt}
       {jumpPrompt}

@@ -1,4 +1,4 @@
-import { PET_GIRTH_PARTS, type GirthPart, type Girths } from '@bht/domain/body';
+import { PET_GIRTH_PARTS, type GirthPart } from '@bht/domain/body';
 import { formatQuantity, type DisplayUnit } from '@bht/domain/units';
 import { range as listIntegers } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
@@ -6,11 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Column, RADIUS, Text, Touchable, useTheme } from '../../ui';
 import { FigureDrawing } from './figure-drawing';
 import { PERSON_FIGURE, PET_FIGURE, ROW_HEIGHT, type PartMarker } from './figures';
+import type { TypedParts } from './girths-form';
 import { t } from './strings';
 
 interface PartPickerProps {
   parts: GirthPart[];
-  girths: Girths;
+  girths: TypedParts;
   unit: DisplayUnit;
   selected: GirthPart;
   onSelect: (part: GirthPart) => void;

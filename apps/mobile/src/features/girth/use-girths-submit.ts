@@ -1,41 +1,36 @@
-import { isLargeJump, type MeasureRecord } from '@bht/domain/body';
+import { isLargeJump } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { getDay } from '@bht/domain/time';
 import { formatQuantity } from '@bht/domain/units';
-import { useCommand, useToday, type StoreReader } from '../../data';
-import { formatShortDay, showToast } from '../../ui';
+import { useToday, type StoreReader } from '../../data';
+import type { RecordEdit } from '../../data/store/record-edits';
+import { formatShortDay } from '../../ui';
 import { useJumpConfirmation, type JumpConfirmation } from '../body';
+import { useSaveWithUndo } from '../forms';
 import { useUnits } from '../profiles';
-import { addGirths, deleteGirths, updateGirths, type TypedGirths } from './commands';
+import { saveGirths } from './commands';
+import type { TypedGirths } from './girths-form';
 import { loadLatestGirths } from './latest-girths';
 import { t } from './strings';
 
 interface GirthsSubmitOptions {
   profile: Profile;
-  /** The record being edited. Without it a new one is added. */
-  record?: MeasureRecord;
+  original: RecordEdit<'measureRecord'>['original'];
   onSaved: () => void;
 }
 
 /** Saves the girths with Undo, after asking about any large jump. */
 export function useGirthsSubmit({
   profile,
-  record,
+  original,
   onSaved,
 }: GirthsSubmitOptions): JumpConfirmation<TypedGirths> {
   const today = useToday();
   const { girth: unit } = useUnits(profile);
 
-  function announceSave(onUndo: () => void): void {
-    showToast(t('saved', { name: profile.name }), { onUndo });
-    onSaved();
-  }
-
-  const undoAdd = useCommand(deleteGirths);
-  const undoEdit = useCommand(updateGirths);
-  const add = useCommand(addGirths, { onSuccess: (id) => announceSave(() => undoAdd.run(id)) });
-  const edit = useCommand(updateGirths, {
-    onSuccess: (previous) => announceSave(() => undoEdit.run(previous)),
+  const save = useSaveWithUndo(saveGirths, {
+    message: t('saved', { name: profile.name }),
+    onSaved,
   });
 
   async function describeJumps(
@@ -46,11 +41,11 @@ export function useGirthsSubmit({
     const latest = await loadLatestGirths(store, {
       profileId: profile.id,
       to: day,
-      exceptRecordId: record?.id,
+      exceptRecordId: original.id,
     });
     const sentences = latest.flatMap((previous) => {
       const value = parts[previous.part];
-      if (value === undefined || value === record?.parts[previous.part]) return [];
+      if (value === undefined || value === original.parts[previous.part]) return [];
       if (!isLargeJump('girthCm', previous, { day, value })) return [];
       return t('jump', {
         part: t(`part.${previous.part}`),
@@ -62,7 +57,5 @@ export function useGirthsSubmit({
     return sentences.length > 0 ? sentences.join(' ') : undefined;
   }
 
-  return useJumpConfirmation(describeJumps, (girths) =>
-    record ? edit.run({ ...girths, id: record.id }) : add.run({ ...girths, profileId: profile.id }),
-  );
+  return useJumpConfirmation(describeJumps, (edited) => save.run({ original, edited }));
 }

@@ -3,7 +3,7 @@ import { deriveId } from '@bht/domain/validation';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildBodyRecord } from '../../../../../test/support/entities';
 import { createHealthPhone, HEALTH_PLATFORM_NAMES } from '../../../../../test/support/health-phone';
-import { deleteReading, saveReading } from '../body/commands';
+import { saveReading } from '../body/commands';
 import { exportToHealth, queueEarlierReadings } from './health-export';
 import { chooseHealthProfile, setHealthWrite } from './health-link';
 
@@ -116,7 +116,7 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
   test('deleting a half-written reading removes its samples', async () => {
     const id = await takeReading();
     await interruptExport();
-    await deleteReading(phone, id);
+    await phone.store.write((writer) => writer.delete('bodyRecord', [id]));
     expect(await runExport()).toEqual([]);
   });
 
@@ -135,7 +135,7 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
     const id = await takeReading();
     await runExport();
     phone.platform.deleteOwnSamples('weight');
-    await deleteReading(phone, id);
+    await phone.store.write((writer) => writer.delete('bodyRecord', [id]));
     expect(await runExport()).toEqual([]);
   });
 
@@ -145,7 +145,8 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
     const { deleteValues } = phone.health;
     phone.health.deleteValues = (id, keys) =>
       id === refusedId ? Promise.reject(new Error('Refused')) : deleteValues(id, keys);
-    for (const id of [refusedId, nextId]) await deleteReading(phone, id);
+    for (const id of [refusedId, nextId])
+      await phone.store.write((writer) => writer.delete('bodyRecord', [id]));
 
     await expect(runExport()).rejects.toThrow('Refused');
     expect(phone.platform.listOwnValues('weight')).toEqual([71]);

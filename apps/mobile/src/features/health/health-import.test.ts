@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '@bht/domain/time';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildBodyRecord } from '../../../../../test/support/entities';
 import { createHealthPhone, HEALTH_PLATFORM_NAMES } from '../../../../../test/support/health-phone';
-import { deleteReading, saveReading } from '../body/commands';
+import { saveReading } from '../body/commands';
 import { exportToHealth } from './health-export';
 import { importFromHealth } from './health-import';
 import { IMPORT_STATE, setHealthImport } from './health-link';
@@ -69,7 +69,7 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
 
   test('a deleted import stays deleted', async () => {
     const [{ id }] = await runImport();
-    await deleteReading(phone, id);
+    await phone.store.write((writer) => writer.delete('bodyRecord', [id]));
     await setHealthImport(phone, true);
     expect(await runImport()).toEqual([]);
   });

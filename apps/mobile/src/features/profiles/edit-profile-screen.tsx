@@ -1,13 +1,14 @@
 import type { Profile } from '@bht/domain/profiles';
 import { pickBy } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
-import { useCommand, useEntity } from '../../data';
+import { useCommand } from '../../data';
 import type { Routes } from '../../navigation';
 import { Button, DeletedScreen, Screen, ScreenHeader, useDiscardGuard } from '../../ui';
 import { updateProfile } from './commands';
 import { HeightsLink } from './heights-screen';
 import { ProfileFields, useProfileForm } from './profile-form';
 import { ProfileRemovalRows } from './profile-removal';
+import { useProfile } from './queries';
 import { t } from './strings';
 
 function ProfileEditor({ profile }: { profile: Profile }): ReactNode {
@@ -35,6 +36,6 @@ function ProfileEditor({ profile }: { profile: Profile }): ReactNode {
 }
 
 export function EditProfileScreen({ profileId }: Routes['EditProfile']): ReactNode {
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   return profile ? <ProfileEditor profile={profile} /> : <DeletedScreen title={t('editProfile')} />;
 }

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useCommand, useEntity, useToday } from '../../data';
+import { useCommand, useToday } from '../../data';
 import { useNavigator, type Routes } from '../../navigation';
 import {
   Button,
@@ -22,7 +22,7 @@ import {
 } from '../../ui';
 import { saveHeight } from './commands';
 import { HeightSheet } from './height-sheet';
-import { useUnits } from './queries';
+import { useProfile, useUnits } from './queries';
 import { t } from './strings';
 
 function HeightRow({
@@ -64,7 +64,7 @@ function HeightRow({
 }
 
 export function HeightsScreen({ profileId }: Routes['Heights']): ReactNode {
-  const profile = useEntity('profile', profileId);
+  const profile = useProfile(profileId);
   const [isAdding, setIsAdding] = useState(false);
   if (!profile) return <DeletedScreen title={t('heights')} />;
 

@@ -14,7 +14,7 @@ export { ProfileAvatarButton, ProfileHeaderButton, ProfilePill } from './profile
 export { ProfileFields, useProfileForm } from './profile-form';
 export type { ProfileFormValues } from './profile-form-schema';
 export { ProfileRow } from './profile-row';
-export { useActiveProfiles, useOwnedRecord, useUnits } from './queries';
+export { useActiveProfiles, useOwnedRecord, useProfile, useUnits } from './queries';
 export { SelectionProvider, useSelection } from './selection';
 export { SelectionHeader } from './selection-header';
 export { UnitPicker } from './unit-picker';

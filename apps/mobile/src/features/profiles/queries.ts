@@ -7,6 +7,11 @@ export function useActiveProfiles(): Profile[] {
   return useEntities('profile').filter(({ archived }) => !archived);
 }
 
+/** Undefined if it is deleted. It reads the list that is always loaded, so it costs no query. */
+export function useProfile(profileId: string | undefined): Profile | undefined {
+  return useEntities('profile').find(({ id }) => id === profileId);
+}
+
 export function useUnits(profile: Profile): DisplayUnits {
   const today = useToday();
   return getDisplayUnits(useSettings(), getSubject(profile, today));
@@ -18,8 +23,6 @@ export function useOwnedRecord<Kind extends EntityKind>(
   id: string,
 ): { record: Entity<Kind>; profile: Profile } | null {
   const record = useEntity(kind, id);
-  const profiles = useEntities('profile');
-  if (!record || !('profileId' in record)) return null;
-  const profile = profiles.find((candidate) => candidate.id === record.profileId);
-  return profile ? { record, profile } : null;
+  const profile = useProfile(record && 'profileId' in record ? record.profileId : undefined);
+  return record && profile ? { record, profile } : null;
 }

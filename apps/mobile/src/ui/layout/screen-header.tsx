@@ -6,10 +6,8 @@ import { IconButton } from '../buttons/icon-button';
 import { Text } from '../display/text';
 import { t } from '../strings';
 import { HEIGHT } from '../theme/tokens';
+import { MAX_HEADER_FONT_SCALE } from './pinned-header';
 import { Column, Row } from './stack';
-
-// The header is pinned, and must leave room for a field above the keyboard.
-const MAX_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
@@ -41,7 +39,7 @@ export function ScreenHeader({
           variant="row"
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {title}
         </Text>
@@ -50,7 +48,7 @@ export function ScreenHeader({
             variant="caption"
             color="muted"
             align="center"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {subtitle}
           </Text>
