@@ -2,20 +2,24 @@ import { getLocalDay } from '@bht/domain/time';
 import { omit } from 'es-toolkit';
 import { loadSampleFamily } from '../../dev/sample-family';
 import { addTourRecords, loadScreenParams } from '../support/screen-tour';
+import { findAxeViolations } from './support/axe-violations';
 import { expect, test } from './support/fixtures';
-import { auditScreen } from './support/screen-audit';
+import { findLayoutFaults } from './support/layout-faults';
 
 const TAB_NAMES = ['Records', 'Habits', 'Discover', 'My', 'Home'];
+const HOME_SHEET_BUTTONS = ['Maya: switch profile', 'Pick a day', 'Add weight'];
 const DISPLAYS = [
-  { width: 320, height: 640, colorScheme: 'dark' },
-  { width: 390, height: 844, colorScheme: 'light' },
-  { width: 1180, height: 820, colorScheme: 'light' },
+  { width: 320, height: 640, colorScheme: 'dark', textPercent: 100 },
+  { width: 390, height: 844, colorScheme: 'light', textPercent: 100 },
+  { width: 1180, height: 820, colorScheme: 'light', textPercent: 100 },
+  { width: 320, height: 640, colorScheme: 'light', textPercent: 200 },
+  { width: 1180, height: 820, colorScheme: 'dark', textPercent: 200 },
 ];
 
 test.use({ seedsProfile: false });
 
-for (const { colorScheme, ...viewport } of DISPLAYS) {
-  test(`every screen is accessible at ${viewport.width} px, ${colorScheme}`, async ({
+for (const { colorScheme, textPercent, ...viewport } of DISPLAYS) {
+  test(`every screen is accessible at ${viewport.width} px, ${colorScheme}, with ${textPercent} % text`, async ({
     openHome,
     account,
   }) => {
@@ -32,6 +36,7 @@ for (const { colorScheme, ...viewport } of DISPLAYS) {
       day: getLocalDay(Date.now()),
     });
     const phone = await openHome({ colorScheme });
+    if (textPercent === 200) await phone.setPanelSwitch('Text at 200 %', true);
     if (viewport.width > 1000) await phone.switchToTablet();
     await phone.page.setViewportSize(viewport);
     const faults = [];
@@ -41,14 +46,25 @@ for (const { colorScheme, ...viewport } of DISPLAYS) {
       const { SCREENSHOT_DIRECTORY } = process.env;
       if (SCREENSHOT_DIRECTORY)
         await phone.page.screenshot({
-          path: `${SCREENSHOT_DIRECTORY}/${viewport.width}/${name}.png`,
+          path: `${SCREENSHOT_DIRECTORY}/${viewport.width}-${textPercent}/${name}.png`,
         });
-      faults.push(...(await auditScreen(phone.page)).map((fault) => `${name}: ${fault}`));
+      const screenFaults = [
+        ...(await phone.page.evaluate(findLayoutFaults)),
+        // axe is slow, and none of its rules gets stricter with larger text.
+        ...(textPercent === 100 ? await findAxeViolations(phone.page) : []),
+      ];
+      faults.push(...screenFaults.map((fault) => `${name}: ${fault}`));
     }
 
     for (const name of TAB_NAMES) {
       await phone.tap(name, 'tab');
       await auditCurrentScreen(name);
+    }
+    for (const name of HOME_SHEET_BUTTONS) {
+      await phone.tap(name);
+      await expect(phone.page.getByRole('dialog')).toBeVisible();
+      await auditCurrentScreen(name);
+      await phone.closeRoute();
     }
     // SignInAgain closes itself while the session is valid.
     for (const [name, params] of Object.entries(omit(paramsByRoute, ['SignInAgain']))) {
