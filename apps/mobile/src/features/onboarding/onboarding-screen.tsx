@@ -2,15 +2,23 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { SYNC_STATE, useServices, useStoreQuery } from '../../data';
+import {
+  IS_SESSION_EXPIRED,
+  SYNC_STATE,
+  usePreference,
+  useServices,
+  useStoreQuery,
+} from '../../data';
 import { Button, EmptyState, ListCard, Screen } from '../../ui';
-import { SignOutRow } from '../account';
+import { SignInScreen, SignOutRow } from '../account';
 import { FirstProfileScreen } from './first-profile-screen';
 import { t } from './strings';
 
 function FirstPullScreen(): ReactNode {
   const { recordSync } = useServices();
   const { error, isRunning } = useStore(recordSync.status);
+  const isSessionExpired = usePreference(IS_SESSION_EXPIRED);
+  if (isSessionExpired) return <SignInScreen />;
   return (
     <Screen narrow>
       {error ? (

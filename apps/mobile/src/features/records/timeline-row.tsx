@@ -46,8 +46,10 @@ function EntryButton({ item, isPending, onOpenMenu }: TimelineRowProps): ReactNo
       style={[styles.button, isShown && { backgroundColor: colors.tint }]}
     >
       <Column align="flex-end" style={styles.time}>
-        <Text variant="smallLabel">{clockText}</Text>
-        <Text variant="micro" color="muted">
+        <Text variant="smallLabel" maxFontSizeMultiplier={1.2}>
+          {clockText}
+        </Text>
+        <Text variant="micro" color="muted" maxFontSizeMultiplier={1.2}>
           {meridiem}
         </Text>
       </Column>

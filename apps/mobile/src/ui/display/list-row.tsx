@@ -1,8 +1,9 @@
 import { isNil } from 'es-toolkit/predicate';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { Button } from '../buttons/button';
 import { Touchable } from '../buttons/touchable';
 import { Column, Row } from '../layout/stack';
 import { useHasLargeText } from '../layout/use-large-text';
@@ -23,6 +24,10 @@ interface ListRowProps {
   /** A control of its own, outside the row's press target. */
   action?: ReactNode;
   onPress?: () => void;
+}
+
+function isWideControl(control: ReactNode): boolean {
+  return isValidElement(control) && (control.type === Button || control.type === Switch);
 }
 
 export function ListRow({
@@ -52,9 +57,10 @@ export function ListRow({
       {isNil(value) && onPress && !action && <Icon icon={ChevronRight} color="muted" />}
     </>
   );
-  const contentStyle = [styles.content, hasLargeText && styles.fullWidth];
+  const isActionBelow = hasLargeText && isWideControl(action);
+  const contentStyle = [styles.content, isActionBelow && styles.fullWidth];
   return (
-    <Row wrap={hasLargeText} style={styles.row}>
+    <Row wrap={isActionBelow} style={styles.row}>
       {onPress ? (
         <Touchable style={contentStyle} onPress={onPress}>
           {content}
@@ -62,7 +68,7 @@ export function ListRow({
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
-      {action ? <View style={hasLargeText && styles.actionBelow}>{action}</View> : null}
+      {isActionBelow ? <View style={styles.actionBelow}>{action}</View> : action}
     </Row>
   );
 }
