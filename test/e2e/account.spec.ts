@@ -87,6 +87,19 @@ test.describe('an expired session', () => {
     await expect.poll(() => account.listRecords('bodyRecord')).toHaveLength(1);
   });
 
+  test('asks for sign-in again before the first sync', async ({ openPhone, account }) => {
+    const phone = await openPhone();
+    await phone.page.route(/\/(sync|auth\/refresh)/, (route) =>
+      route.fulfill({ status: 401, json: {} }),
+    );
+    await phone.signIn(account.email);
+    await expect(phone.findByRole('button', 'Email me a code')).toBeVisible();
+    await phone.page.unrouteAll();
+    await phone.signIn(account.email);
+
+    await expect(phone.findByRole('button', 'Maya: switch profile')).toBeVisible();
+  });
+
   test('is explained when it prevents deleting the account', async ({ openHome }) => {
     const phone = await openHome();
     await phone.page.route(/\/(account|auth\/refresh)$/, (route) =>

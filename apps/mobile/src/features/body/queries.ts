@@ -4,6 +4,7 @@ import { addDays, getTrailingRange, type Day } from '@bht/domain/time';
 import { useSettings, useStoreQuery } from '../../data';
 
 const RECENT_DAY_COUNT = 14;
+const MAX_RECENT_READINGS = 3 * RECENT_DAY_COUNT;
 
 /** The readings of the two weeks that end with the latest one on or before `day`, oldest first. */
 export function useRecentReadings(profileId: string, day: Day): BodyRecord[] {
@@ -11,12 +12,15 @@ export function useRecentReadings(profileId: string, day: Day): BodyRecord[] {
     key: ['recentReadings', profileId, day],
     topics: ['bodyRecord'],
     load: async (store) => {
-      const latest = await store.findLatest('bodyRecord', { profileId, to: day });
-      if (!latest) return [];
-      return store.list('bodyRecord', {
+      // One statement, because a second would queue behind every other query that a save reloads.
+      const readings = await store.list('bodyRecord', {
         profileId,
-        ...getTrailingRange(latest.day, RECENT_DAY_COUNT),
+        to: day,
+        order: 'desc',
+        limit: MAX_RECENT_READINGS,
       });
+      const { from } = getTrailingRange(readings[0]?.day ?? day, RECENT_DAY_COUNT);
+      return readings.filter((reading) => reading.day >= from).reverse();
     },
   });
 }

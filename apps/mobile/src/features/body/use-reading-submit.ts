@@ -37,8 +37,6 @@ export function useReadingSubmit({
     store: StoreReader,
     reading: TypedReading,
   ): Promise<string | undefined> {
-    const stored = await store.find('bodyRecord', original.id);
-    if (reading.weightKg === stored?.weightKg) return undefined;
     const day = getDay(reading.measuredAt);
     const earlier = await store.list('bodyRecord', {
       profileId: profile.id,
@@ -56,6 +54,8 @@ export function useReadingSubmit({
       )
     )
       return undefined;
+    const stored = await store.find('bodyRecord', original.id);
+    if (reading.weightKg === stored?.weightKg) return undefined;
     return t('weightJump', {
       name: profile.name,
       previous: formatWeight(previous),
