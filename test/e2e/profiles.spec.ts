@@ -80,3 +80,36 @@ test('an archived profile can be restored after the last active one is deleted',
 
   await expect(phone.findByRole('button', 'Sam: switch profile')).toBeVisible();
 });
+
+test('a unit chosen under My changes the weight on Home', async ({ openHome, account }) => {
+  await account.seedRecords((writer) =>
+    writer.create('bodyRecord', buildBodyRecord(account.profileId)),
+  );
+  const phone = await openHome();
+  await phone.tap('My', 'tab');
+  await phone.tap(/^Units/);
+  await phone.tap('st + lb', 'radio');
+  await phone.tap('Close');
+  await phone.tap('Home', 'tab');
+
+  await expect(phone.findByRole('group', 'Weight')).toContainText('11 st 0.3 lb');
+});
+
+test('a reading without a height asks for one, and then has a BMI', async ({
+  openHome,
+  account,
+}) => {
+  await account.seedRecords(async (writer) => {
+    await writer.update('profile', account.profileId, { heightsCm: {} });
+    await writer.create('bodyRecord', buildBodyRecord(account.profileId));
+  });
+  const phone = await openHome();
+  await phone.tap(/^70.0 kg/);
+  await phone.tap('Add');
+  await phone.tap('Add height');
+  await phone.type('Height', '175');
+  await phone.tap('Save');
+  await phone.tap('Back');
+
+  await expect(phone.findByRole('group', 'BMI')).toContainText('22.9● Normal');
+});

@@ -54,3 +54,14 @@ test('dragging reaches the earliest record, and holding reads it', async ({
   await page.mouse.down();
   await expect(page.getByRole('tooltip')).toContainText('74.4 kg');
 });
+
+test('a custom range shows only its own records', async ({ openHome, account }) => {
+  const phone = await openTrend({ openHome, account }, 14);
+  await phone.tap('Custom', 'radio');
+  await phone.type('From: Day', '10');
+  await phone.type('From: Month', '5');
+  await phone.type('To: Day', '12');
+  await phone.tap('Show range');
+
+  await expect(phone.graph).toHaveAccessibleName(/10 May – 12 May 2025: 3 points$/);
+});

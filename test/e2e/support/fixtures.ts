@@ -64,6 +64,7 @@ export const test = base.extend({
       email: api.email,
       profileId,
       store: headlessPhone.store,
+      sync: headlessPhone.sync,
       seedRecords,
       listRecords,
     });
