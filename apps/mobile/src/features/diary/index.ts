@@ -4,4 +4,3 @@ export { DiaryScreen, type DiaryViewProps } from './diary-screen';
 export { PetEmptyState } from './pet-empty-state';
 export { useDaySubtitle } from './use-day-subtitle';
 export { useOtherPeople } from './use-other-people';
-export { useProfile } from './use-profile';

@@ -1,7 +1,7 @@
 import type { Day } from '@bht/domain/time';
 import { useToday } from '../../data';
 import { formatFullDay, joinCaption } from '../../ui';
-import { useProfile } from './use-profile';
+import { useProfile } from '../profiles';
 
 /** "Maya · Today, Fri 15 May". */
 export function useDaySubtitle(profileId: string, day: Day): string {

@@ -13,7 +13,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../ui';
-import { useProfile } from '../diary';
+import { useProfile } from '../profiles';
 import { RecordMenuButton } from '../records';
 import { getHabitGlyph } from './habit-glyphs';
 import { useHabitProgress } from './queries';

@@ -16,7 +16,6 @@ async function createHabitPhone(overrides) {
   let localTime = `${TODAY}T08:00`;
   const phone = await createTestPhone({
     clock: { now: () => Date.parse(localTime) },
-    monitoring: { reportError: vi.fn() },
   });
   const profileId = await phone.store.write((writer) => writer.create('profile', buildProfile()));
   const habitId = await phone.store.write((writer) =>

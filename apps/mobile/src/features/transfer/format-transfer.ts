@@ -1,15 +1,9 @@
-import type { Day, DayRange } from '@bht/domain/time';
+import type { Day } from '@bht/domain/time';
 import { formatDay } from '../../ui';
 import { t } from './strings';
 
 export function formatDate(day: Day): string {
   return formatDay(day, 'd MMM yyyy');
-}
-
-export function formatDayRange({ from, to }: DayRange): string {
-  return from === to
-    ? formatDate(from)
-    : t('dateRange', { from: formatDate(from), to: formatDate(to) });
 }
 
 /** Joins the first `maxCount` of `names`, and counts the rest. */

@@ -118,7 +118,6 @@ export const t = createTranslator({
   'level.bad': 'Bad',
   'level.awful': 'Very bad',
   reading: 'Reading the file…',
-  dateRange: '{{from}} to {{to}}',
   alreadyHere: 'Already in the app',
   skippedRows_one: '{{count}} row skipped',
   skippedRows_other: '{{count, number}} rows skipped',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { DeletedScreen, Screen, ScreenHeader } from '../../../ui';
-import { useDaySubtitle, useProfile } from '../../diary';
+import { useDaySubtitle } from '../../diary';
+import { useProfile } from '../../profiles';
 import { useDayEntries, type ProfileDay } from '../entries/queries';
 import { t } from '../strings';
 import { DayFooter } from './day-footer';

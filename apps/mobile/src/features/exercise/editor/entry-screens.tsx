@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
-import { useProfile } from '../../diary';
-import { useOwnedRecord } from '../../profiles';
+import { useOwnedRecord, useProfile } from '../../profiles';
 import { useExerciseDefs } from '../picker/queries';
 import { t } from '../strings';
 import { EditEntry } from './edit-entry';

@@ -17,8 +17,7 @@ import {
   ScreenHeader,
   SectionHeading,
 } from '../../../ui';
-import { useProfile } from '../../diary';
-import { useUnits } from '../../profiles';
+import { useProfile, useUnits } from '../../profiles';
 import { TrendPanel } from '../../trends';
 import { useBestSet, useHistory } from '../entries/queries';
 import { ChipScroller } from '../fields/chip-scroller';

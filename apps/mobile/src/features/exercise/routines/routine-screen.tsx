@@ -3,8 +3,7 @@ import { type ReactNode } from 'react';
 import { useServices } from '../../../data';
 import type { Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
-import { useProfile } from '../../diary';
-import { useOwnedRecord } from '../../profiles';
+import { useOwnedRecord, useProfile } from '../../profiles';
 import { t } from '../strings';
 import { RoutineEditor } from './routine-editor';
 

@@ -4,8 +4,7 @@ import { useServices } from '../../../data';
 import { useNavigator, type Routes } from '../../../navigation';
 import { DeletedScreen } from '../../../ui';
 import { useCatalog } from '../../catalog';
-import { useProfile } from '../../diary';
-import { useOwnedRecord } from '../../profiles';
+import { useOwnedRecord, useProfile } from '../../profiles';
 import { t } from '../strings';
 import { HabitEditor } from './habit-editor';
 

@@ -48,13 +48,12 @@ async function saveFailureFlag({ store }: Services, hasFailed: boolean): Promise
 
 /** Makes the phone's pending notifications match the plan. It rethrows, so that its loop retries. */
 export async function scheduleReminders(services: Services): Promise<void> {
-  const { store, clock, reminders, monitoring } = services;
+  const { store, clock, reminders } = services;
   try {
     const isGranted = (await reminders.getPermission()) === 'granted';
     const planned = isGranted ? (await loadReminderPlan(store, clock.now())).reminders : [];
     await reminders.replaceAll(planned.map(createRequest));
   } catch (error) {
-    monitoring.reportError(error);
     await saveFailureFlag(services, true);
     throw error;
   }

@@ -3,9 +3,17 @@ import { CSV_KINDS } from '@bht/domain/transfer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { startTransition, useState, type ReactNode } from 'react';
 import { useCommand, useEntities, useStoreQuery } from '../../../data';
-import { Button, ChoiceRow, ListCard, ListRow, Screen, ScreenHeader, Text } from '../../../ui';
+import {
+  Button,
+  ChoiceRow,
+  formatDayRange,
+  ListCard,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../ui';
 import { useSelection } from '../../profiles';
-import { formatDayRange } from '../format-transfer';
 import { getKindDisplay } from '../kind-display';
 import { t } from '../strings';
 import { exportCsv } from './export-csv';
@@ -46,7 +54,7 @@ export function ExportScreen(): ReactNode {
           <ListRow
             key={kind}
             {...getKindDisplay(kind)}
-            caption={fileRange ? formatDayRange(fileRange) : t('noRecords')}
+            caption={fileRange ? formatDayRange(fileRange, selection.today) : t('noRecords')}
             action={
               fileRange && (
                 <Button

@@ -1,8 +1,18 @@
 import { CSV_KINDS, type ImportSource, type RowNotice } from '@bht/domain/transfer';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
-import { Button, Column, joinCaption, ListRow, ListSection, Notice, Text } from '../../../ui';
-import { formatDayRange, listNames } from '../format-transfer';
+import { useToday } from '../../../data';
+import {
+  Button,
+  Column,
+  formatDayRange,
+  joinCaption,
+  ListRow,
+  ListSection,
+  Notice,
+  Text,
+} from '../../../ui';
+import { listNames } from '../format-transfer';
 import { getKindDisplay } from '../kind-display';
 import { t } from '../strings';
 import { describeNotice, getMessage } from './messages';
@@ -71,11 +81,12 @@ export function OutcomeSummary({
   unreadHeadings: string[];
   source: ImportSource;
 }): ReactNode {
+  const today = useToday();
   const namesFiles = source.tables.length > 1;
   return (
     <>
       {range ? (
-        <ListSection title={formatDayRange(range)}>
+        <ListSection title={formatDayRange(range, today)}>
           {CSV_KINDS.filter((kind) => newCounts.has(kind)).map((kind) => (
             <ListRow
               key={kind}

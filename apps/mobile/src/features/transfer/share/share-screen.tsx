@@ -23,8 +23,7 @@ import {
   SwitchRow,
   Text,
 } from '../../../ui';
-import { useProfile } from '../../diary';
-import { useUnits } from '../../profiles';
+import { useProfile, useUnits } from '../../profiles';
 import { getKindDisplay } from '../kind-display';
 import { t } from '../strings';
 import { DayCard } from './day-card';
