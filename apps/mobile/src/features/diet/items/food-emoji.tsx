@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { RADIUS, useTheme } from '../../../ui';
+import { RADIUS, useHasLargeText, useTheme } from '../../../ui';
 
 export function FoodEmoji({ emoji = '🍽️' }: { emoji?: string }): ReactNode {
   const { colors } = useTheme();
+  // It is decoration, and its width would break a long name mid-word.
+  if (useHasLargeText()) return null;
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: colors.tint }]}>
       <Text allowFontScaling={false} style={styles.emoji}>

@@ -28,7 +28,7 @@ interface EntryEdit {
   startedAt?: Timestamp;
 }
 
-/** `planned` applies to each set, or to the entry if it has none.  */
+/** `planned` applies to each set, or to the entry if it has none. */
 export async function insertEntry(
   writer: StoreWriter,
   { def, startedAt, planned, ...fields }: NewEntry,
