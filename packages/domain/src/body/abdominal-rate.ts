@@ -1,15 +1,19 @@
 import type { Subject } from '../profiles';
+import { joinParts } from '../units';
+import { splitBandedValue } from './banded-value';
+import { classifyValue, type Band } from './bands';
 import { mergeGirths, type Girths, type MeasureRecord } from './measure-record';
 
-// WHO 2008, in hundredths.
-const HIGH_FROM_PCT = { male: 90, female: 85 };
+// WHO 2008.
+const RATE_LIMITS = { male: { high: 0.9 }, female: { high: 0.85 } };
+const RATE_UNIT = { symbol: '', decimals: 2 };
 
 export interface AbdominalRate {
   value: number;
   /** Two decimals, or three where two would round an unflagged rate up to the limit. */
   text: string;
   /** Absent for a child, and when sex is unknown. */
-  band?: { level: 'normal' | 'high'; high: number };
+  band?: Band & { high: number };
 }
 
 /** The waist or hip of `record`, completed from those `records` that share its profile and day. */
@@ -26,20 +30,12 @@ export function computeAbdominalRate({ waist, hip }: Girths): number | undefined
 }
 
 export function assessAbdominalRate(
-  { waist, hip }: Girths,
+  girths: Girths,
   { category, sex }: Subject,
 ): AbdominalRate | undefined {
-  if (!waist || !hip || category === 'pet') return undefined;
-  const value = waist / hip;
-  if (category === 'child' || !sex) return { value, text: value.toFixed(2) };
-
-  const high = HIGH_FROM_PCT[sex] / 100;
-  // Whole millimetres, because 84.6 / 94 is below 0.9 in floating point.
-  const isHigh = Math.round(waist * 10) * 100 >= Math.round(hip * 10) * HIGH_FROM_PCT[sex];
-  const roundsUpToLimit = !isHigh && value.toFixed(2) === high.toFixed(2);
-  return {
-    value,
-    text: roundsUpToLimit ? Math.min(value, high - 0.001).toFixed(3) : value.toFixed(2),
-    band: { level: isHigh ? 'high' : 'normal', high },
-  };
+  const value = computeAbdominalRate(girths);
+  if (!value || category === 'pet') return undefined;
+  const limits = category === 'adult' && sex ? RATE_LIMITS[sex] : undefined;
+  const band = limits && { ...limits, level: classifyValue(value, limits) };
+  return { value, band, text: joinParts(splitBandedValue({ value, band }, RATE_UNIT)) };
 }

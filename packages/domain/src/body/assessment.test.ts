@@ -109,3 +109,16 @@ test('a child gets no estimated composition', () => {
 test('a pet gets no values', () => {
   expect(assessByKey(sample, { category: 'pet', heightCm: 25 })).toEqual({});
 });
+
+test('a typed muscle share of 32 % counts as skeletal muscle, and leaves 3 kg of bone', () => {
+  const measurement = { weightKg: 64, metrics: { bodyFatPct: 25, musclePct: 32 } };
+  expect(assessByKey(measurement, woman)).toMatchObject({
+    skeletalMusclePct: { value: 32, origin: 'reported' },
+    boneKg: { value: expect.closeTo(3.26, 2) },
+  });
+});
+
+test('an estimate of more skeletal muscle than soft lean mass is dropped', () => {
+  const { muscleKg, skeletalMuscleKg } = assessByKey({ weightKg: 55, impedanceOhm: 200 }, woman);
+  expect([muscleKg.origin, skeletalMuscleKg]).toEqual(['estimated', undefined]);
+});

@@ -52,7 +52,7 @@ function findBand(
   const source = composition[sourceKey];
   const sourceLimits = limits[sourceKey];
   if (!metric || !source || !sourceLimits) return undefined;
-  const { level } = classifyValue(source.value, sourceLimits);
+  const level = classifyValue(source.value, sourceLimits);
   return { level, ...scaleLimits(sourceLimits, metric.value / source.value) };
 }
 

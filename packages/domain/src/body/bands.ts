@@ -44,12 +44,11 @@ const LIMITS_BY_SEX = {
   },
 };
 
-export function classifyValue(value: number, limits: BandLimits): Band {
+export function classifyValue(value: number, { low, high }: BandLimits): BandLevel {
   // Six decimals remove floating-point error: 64 kg at 160 cm is BMI 25, not 24.999999999999996.
   const isBelow = (limit: number): boolean => round(value, 6) < round(limit, 6);
-  if (limits.low !== undefined && isBelow(limits.low)) return { ...limits, level: 'low' };
-  if (limits.high !== undefined && !isBelow(limits.high)) return { ...limits, level: 'high' };
-  return { ...limits, level: 'normal' };
+  if (low !== undefined && isBelow(low)) return 'low';
+  return high === undefined || isBelow(high) ? 'normal' : 'high';
 }
 
 export function scaleLimits({ low, high }: BandLimits, factor: number): BandLimits {

@@ -1,9 +1,7 @@
 import { zipWith } from 'es-toolkit/array';
 import { errorFunction } from 'simple-statistics';
-import type { Sex, Subject } from '../profiles';
+import { MAX_CHILD_HEIGHT_AGE_DAYS, type Sex, type Subject } from '../profiles';
 import { CDC_BMI_TABLE, type LmsParameters } from './cdc-bmi-table';
-
-const MAX_HEIGHT_AGE_DAYS = 90;
 
 const CENTILE_Z_SCORES = { 5: -1.644854, 50: 0, 85: 1.036433, 95: 1.644854 };
 
@@ -42,7 +40,7 @@ function computeTailSigma(sex: Sex, ageYears: number): number {
 
 /** A growing child's BMI is overstated by an old height, so it gets no band or percentile. */
 export function hasStaleHeight({ category, heightAgeDays = 0 }: Subject): boolean {
-  return category === 'child' && heightAgeDays > MAX_HEIGHT_AGE_DAYS;
+  return category === 'child' && heightAgeDays > MAX_CHILD_HEIGHT_AGE_DAYS;
 }
 
 /** Undefined without sex, or outside 2 to 18 years. */

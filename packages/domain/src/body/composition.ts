@@ -18,6 +18,9 @@ const ESTIMATE_LIMITS = {
   bodyFatPct: { min: 3, max: 65 },
 };
 
+// Soft lean mass is about 93 % of fat-free mass, and skeletal muscle about half.
+const MIN_SOFT_LEAN_SHARE = 0.75;
+
 export interface MetricValue {
   value: number;
   /** `derived` follows by definition from reported values; anything else computed is `estimated`. */
@@ -43,8 +46,7 @@ function estimateFromImpedance(measurement: BodyMeasurement, subject: Subject): 
     : {};
 }
 
-/** Every value that `measurement` supports. A reported value takes precedence over a computed one. */
-export function computeComposition(measurement: BodyMeasurement, subject: Subject): Composition {
+function deriveComposition(measurement: BodyMeasurement, subject: Subject): Composition {
   if (subject.category === 'pet') return {};
   const { weightKg, metrics } = measurement;
   const composition: Composition = {};
@@ -87,7 +89,6 @@ export function computeComposition(measurement: BodyMeasurement, subject: Subjec
   deriveValue('waterKg', ['waterPct'], toKg);
 
   setIfAbsent('bodyFatPct', estimates.bodyFatPct, 'estimated');
-  setIfAbsent('skeletalMuscleKg', estimates.skeletalMuscleKg, 'estimated');
   setIfAbsent('bmrKcal', estimateBmrKcal({ ...subject, weightKg }), 'estimated');
   deriveValue('fatKg', ['bodyFatPct'], toKg);
   deriveValue('fatFreeKg', ['fatKg'], (fatKg) => weightKg - fatKg);
@@ -101,6 +102,9 @@ export function computeComposition(measurement: BodyMeasurement, subject: Subjec
     );
     deriveValue('waterKg', ['fatFreeKg'], (massKg) => massKg * FAT_FREE_SHARES.water, 'estimated');
   }
+  // At a very low impedance the equation gives more skeletal muscle than there is soft lean mass.
+  if ((estimates.skeletalMuscleKg ?? 0) < (composition.muscleKg?.value ?? 0))
+    setIfAbsent('skeletalMuscleKg', estimates.skeletalMuscleKg, 'estimated');
   deriveValue('proteinKg', ['muscleKg', 'waterKg'], (muscleKg, waterKg) => muscleKg - waterKg);
   deriveValue('boneKg', ['fatFreeKg', 'muscleKg'], (fatFreeKg, muscleKg) => fatFreeKg - muscleKg);
   deriveValue('musclePct', ['muscleKg'], toPercent);
@@ -120,4 +124,29 @@ export function computeComposition(measurement: BodyMeasurement, subject: Subjec
     );
   }
   return composition;
+}
+
+function isMuscleSkeletal({ muscleKg, fatFreeKg }: Composition): boolean {
+  return !!muscleKg && !!fatFreeKg && muscleKg.value < fatFreeKg.value * MIN_SOFT_LEAN_SHARE;
+}
+
+function moveMuscleToSkeletal({ muscleKg, musclePct, ...otherMetrics }: Metrics): Metrics {
+  return { skeletalMuscleKg: muscleKg, skeletalMusclePct: musclePct, ...otherMetrics };
+}
+
+/** Makers call both quantities "muscle". Moves a value that must be skeletal muscle to those keys. */
+export function relabelSkeletalMuscle(measurement: BodyMeasurement): Metrics {
+  const isSkeletal = isMuscleSkeletal(deriveComposition(measurement, { category: 'adult' }));
+  return isSkeletal ? moveMuscleToSkeletal(measurement.metrics) : measurement.metrics;
+}
+
+/** Every value that `measurement` supports. A reported value takes precedence over a computed one. */
+export function computeComposition(measurement: BodyMeasurement, subject: Subject): Composition {
+  const composition = deriveComposition(measurement, subject);
+  if (!isMuscleSkeletal(composition)) return composition;
+  // Typed values, and those whose fat-free mass is only estimated, are stored without relabelling.
+  return deriveComposition(
+    { ...measurement, metrics: moveMuscleToSkeletal(measurement.metrics) },
+    subject,
+  );
 }

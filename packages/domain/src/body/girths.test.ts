@@ -5,6 +5,8 @@ test.each([
   { sex: 'female', waist: 80, hip: 92, text: '0.87', level: 'high' },
   { sex: 'male', waist: 80, hip: 92, text: '0.87', level: 'normal' },
   { sex: 'male', waist: 84.6, hip: 94, text: '0.90', level: 'high' },
+  // 36 and 40 inches.
+  { sex: 'male', waist: 91.44, hip: 101.6, text: '0.90', level: 'high' },
   { sex: 'female', waist: 78, hip: 92, text: '0.848', level: 'normal' },
   { sex: 'female', waist: 85.5, hip: 100.6, text: '0.849', level: 'normal' },
 ])('$sex, waist $waist and hip $hip is $text, $level', ({ sex, text, level, ...girths }) => {

@@ -1,5 +1,6 @@
 export * from './abdominal-rate';
 export * from './assessment';
+export * from './banded-value';
 export * from './bands';
 export * from './bmi-for-age';
 export * from './body-record';
@@ -10,6 +11,5 @@ export * from './import-matching';
 export * from './large-jump';
 export * from './measure-record';
 export * from './metrics';
-export * from './muscle-label';
 export * from './reading-owner';
 export * from './weight-goal';

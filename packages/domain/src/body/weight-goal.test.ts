@@ -36,3 +36,8 @@ test.each([
 ])('progress from 74 kg to 66 kg at $currentKg kg is $progress', ({ currentKg, progress }) => {
   expect(getGoalProgress({ startKg: 74, currentKg, goalKg: 66 })).toBe(progress);
 });
+
+test('a pet of 10.2 lb is within 2 % of a 10 lb goal', () => {
+  const weights = { currentKg: 4.6266, goalKg: 4.5359 };
+  expect(planWeightGoal(weights, { category: 'pet' }).status).toBe('reached');
+});

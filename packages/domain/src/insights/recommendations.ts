@@ -1,5 +1,11 @@
 import { uniqBy } from 'es-toolkit/array';
-import { assessMeasurement, type AssessedMetric, type BodyRecord, type MetricKey } from '../body';
+import {
+  assessMeasurement,
+  type AssessedMetric,
+  type BandLevel,
+  type BodyRecord,
+  type MetricKey,
+} from '../body';
 import { getSubject, type Profile, type Settings } from '../profiles';
 import { DAYS_PER_WEEK, getTrailingRange, type Day } from '../time';
 import { sliceSeries, type DailySeries } from './daily-records';
@@ -36,7 +42,7 @@ export function listActiveRules(
   evidence: { metrics: AssessedMetric[]; negativeDayCount: number },
 ): RuleKey[] {
   const { category } = getSubject(profile, day);
-  const getLevel = (key: MetricKey): string | undefined =>
+  const getLevel = (key: MetricKey): BandLevel | undefined =>
     evidence.metrics.find((metric) => metric.key === key)?.band?.level;
   const isActive = {
     bodyFatHigh: category === 'adult' && getLevel('bodyFatPct') === 'high',

@@ -18,3 +18,16 @@ test.each([
 ])('a record on $day uses the height $heightCm', ({ day, heightCm }) => {
   expect(getHeightCm({ heightsCm: { '2026-01-01': 117, '2025-01-01': 110 } }, day)).toBe(heightCm);
 });
+
+test.each([
+  { name: 'a height from age 12', heightsCm: { '2020-05-02': 150 }, expected: undefined },
+  { name: 'a height from last month', heightsCm: { '2026-04-02': 178 }, expected: 178 },
+  {
+    name: 'a later adult height',
+    heightsCm: { '2020-05-02': 150, '2027-05-02': 180 },
+    expected: 180,
+  },
+])('on the 18th birthday, $name gives $expected', ({ heightsCm, expected }) => {
+  const profile = { type: 'child', birthDate: '2008-05-02', heightsCm };
+  expect(getSubject(profile, '2026-05-02').heightCm).toBe(expected);
+});

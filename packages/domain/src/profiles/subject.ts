@@ -3,6 +3,9 @@ import type { Profile, Sex } from './profile';
 
 const ADULT_AGE_YEARS = 18;
 
+/** For how long a height measured in childhood can be trusted. */
+export const MAX_CHILD_HEIGHT_AGE_DAYS = 90;
+
 export type SubjectCategory = 'adult' | 'child' | 'pet';
 
 /** A profile as it was on one day. Every body rule takes this, never the current age or height. */
@@ -17,8 +20,11 @@ export interface Subject {
   heightAgeDays?: number;
 }
 
-function findHeightDay(heightsCm: Profile['heightsCm'], day: Day): Day | undefined {
-  const measuredDays = (Object.keys(heightsCm) as Day[]).sort();
+function listHeightDays(heightsCm: Profile['heightsCm']): Day[] {
+  return (Object.keys(heightsCm) as Day[]).sort();
+}
+
+function findHeightDay(measuredDays: Day[], day: Day): Day | undefined {
   return measuredDays.findLast((measuredDay) => measuredDay <= day) ?? measuredDays[0];
 }
 
@@ -27,25 +33,32 @@ export function getHeightCm(
   { heightsCm }: Pick<Profile, 'heightsCm'>,
   day: Day,
 ): number | undefined {
-  const measuredOn = findHeightDay(heightsCm, day);
+  const measuredOn = findHeightDay(listHeightDays(heightsCm), day);
   return measuredOn === undefined ? undefined : heightsCm[measuredOn];
 }
 
-function getCategory(type: Profile['type'], ageYears: number | undefined): SubjectCategory {
+function getCategory({ type, birthDate }: Profile, day: Day): SubjectCategory {
   if (type === 'pet') return 'pet';
-  const isChild = ageYears === undefined ? type === 'child' : ageYears < ADULT_AGE_YEARS;
+  const isChild = birthDate ? getAgeYears(birthDate, day) < ADULT_AGE_YEARS : type === 'child';
   return isChild ? 'child' : 'adult';
 }
 
 export function getSubject(profile: Profile, day: Day): Subject {
-  const ageYears = profile.birthDate && getAgeYears(profile.birthDate, day);
-  const heightDay = findHeightDay(profile.heightsCm, day);
+  const { sex, birthDate, heightsCm } = profile;
+  const category = getCategory(profile, day);
+  // Adult rules trust a height of any age, so they must not receive an old one from childhood.
+  const isOutgrown = (measuredOn: Day): boolean =>
+    category === 'adult' &&
+    getCategory(profile, measuredOn) === 'child' &&
+    countDaysBetween(measuredOn, day) > MAX_CHILD_HEIGHT_AGE_DAYS;
+  const usableDays = listHeightDays(heightsCm).filter((measuredOn) => !isOutgrown(measuredOn));
+  const heightDay = findHeightDay(usableDays, day);
   return {
-    category: getCategory(profile.type, ageYears),
-    sex: profile.sex,
-    ageYears,
-    ageMonths: profile.birthDate && countDaysBetween(profile.birthDate, day) / MEAN_DAYS_PER_MONTH,
-    heightCm: heightDay && profile.heightsCm[heightDay],
+    category,
+    sex,
+    ageYears: birthDate && getAgeYears(birthDate, day),
+    ageMonths: birthDate && countDaysBetween(birthDate, day) / MEAN_DAYS_PER_MONTH,
+    heightCm: heightDay && heightsCm[heightDay],
     heightAgeDays: heightDay && Math.abs(countDaysBetween(heightDay, day)),
   };
 }

@@ -25,7 +25,9 @@ export function createValueAxis(values: number[], maxDecimals: number): ValueAxi
   const lowIndex = Math.floor(round(lowest / step, 6));
   const highIndex = Math.ceil(round(highest / step, 6));
   const padding = lowIndex === highIndex ? 1 : 0;
-  const ticks = listIntegers(lowIndex - padding, highIndex + padding + 1).map((index) =>
+  // Values that are all zero get no negative tick, because bars start at zero.
+  const firstIndex = lowIndex === 0 ? 0 : lowIndex - padding;
+  const ticks = listIntegers(firstIndex, highIndex + padding + 1).map((index) =>
     round(index * step, maxDecimals),
   );
   const [min, max] = extent(ticks);

@@ -53,7 +53,8 @@ export function toSimpleUnit({ major: _major, ...unit }: DisplayUnit): DisplayUn
 export function toDisplayValue(value: number, unit: DisplayUnit): number {
   // toPrecision removes binary error, so 70.85 rounds up and not down.
   const scale = 10 ** unit.decimals;
-  return Math.round(Number(((value / (unit.factor ?? 1)) * scale).toPrecision(12))) / scale;
+  const stepCount = Number(((Math.abs(value) / (unit.factor ?? 1)) * scale).toPrecision(12));
+  return (Math.sign(value) * Math.round(stepCount)) / scale;
 }
 
 /** Returns one part, or two for a compound unit. */
@@ -76,7 +77,7 @@ export function splitDifference(difference: number, unit: DisplayUnit): Quantity
   ];
 }
 
-function joinParts(parts: QuantityPart[]): string {
+export function joinParts(parts: QuantityPart[]): string {
   return parts.map(({ text, symbol }) => `${text} ${symbol}`.trim()).join(' ');
 }
 
