@@ -32,7 +32,7 @@ export function ValueAxis({ layout }: { layout: ChartLayout }): ReactNode {
       <View
         style={[styles.valueLine, { backgroundColor: tick === 0 ? colors.muted : colors.line }]}
       />
-      <Text {...LABEL_PROPS} align="right" style={styles.valueLabel}>
+      <Text {...LABEL_PROPS} adjustsFontSizeToFit align="right" style={styles.valueLabel}>
         {tick.toFixed(decimals)}
       </Text>
     </View>

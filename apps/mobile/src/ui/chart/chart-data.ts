@@ -8,6 +8,10 @@ export interface ChartPoint {
   y: number | null;
 }
 
+export interface PlottedPoint extends ChartPoint {
+  y: number;
+}
+
 export interface ChartSeries {
   label: string;
   shape: 'line' | 'bar' | 'dots';

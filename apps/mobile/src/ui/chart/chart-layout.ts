@@ -1,6 +1,6 @@
 import { createValueAxis, type ValueAxis } from '@bht/domain/trends';
 import { isInRange, type NumberRange } from '@bht/domain/validation';
-import type { ChartData, ChartPoint, ChartSeries } from './chart-data';
+import type { ChartData, ChartSeries, PlottedPoint } from './chart-data';
 
 export const VALUE_LABELS_WIDTH = 38;
 export const TICK_LABELS_HEIGHT = 20;
@@ -22,13 +22,9 @@ export interface ChartLayout {
   valueAxis: ValueAxis;
 }
 
-export function listVisiblePoints(
-  { points }: ChartSeries,
-  viewport: NumberRange,
-): (ChartPoint & { y: number })[] {
+export function listVisiblePoints({ points }: ChartSeries, viewport: NumberRange): PlottedPoint[] {
   return points.filter(
-    (point): point is ChartPoint & { y: number } =>
-      point.y !== null && isInRange(point.x, viewport),
+    (point): point is PlottedPoint => point.y !== null && isInRange(point.x, viewport),
   );
 }
 

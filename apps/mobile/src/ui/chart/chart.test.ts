@@ -31,9 +31,12 @@ test('a line’s axis fits its data', () => {
   expect(buildChart('line', [70, 72]).layout.valueAxis).toMatchObject({ min: 70, max: 72 });
 });
 
-test('bars start at zero', () => {
-  expect(buildChart('bar', [1800, 2000]).layout.valueAxis.min).toBe(0);
-});
+test.each([{ values: [1800, 2000] }, { values: [0, 0] }])(
+  'bars of $values start at zero',
+  ({ values }) => {
+    expect(buildChart('bar', values).layout.valueAxis.min).toBe(0);
+  },
+);
 
 test.each([
   { goalY: 69, expected: 69 },

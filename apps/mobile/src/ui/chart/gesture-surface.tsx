@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import { useState, type ReactNode } from 'react';
+import { createContext, memo, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { ChartPan } from './chart-data';
@@ -16,21 +16,25 @@ interface GestureSurfaceProps {
   children: ReactNode;
 }
 
-/** A drag translates `children` without rendering them again, so its cost is the same for any data. */
-export function GestureSurface({ layout, pan, onPoint, children }: GestureSurfaceProps): ReactNode {
-  const { width, height, pixelsPerUnit, drawnRange } = layout;
-  const [shift, setShift] = useState(0);
-  const [shiftOrigin, setShiftOrigin] = useState(drawnRange.min);
-  // The translation stays after a drag until the new viewport has been drawn.
-  if (shiftOrigin !== drawnRange.min) {
-    setShiftOrigin(drawnRange.min);
-    setShift(0);
-  }
+const TranslateXContext = createContext(0);
 
-  function toShift(translationX: number): number {
-    const { min, max } = pan?.limits ?? { min: 0, max: 0 };
-    return clamp(-clamp(translationX, -width, width) / pixelsPerUnit, min, max);
-  }
+function TranslatedContent({ children }: { children: ReactNode }): ReactNode {
+  const translateX = use(TranslateXContext);
+  return <View style={[styles.content, { transform: [{ translateX }] }]}>{children}</View>;
+}
+
+// Memoized, because each render of a GestureDetector reconfigures its native handlers.
+const ChartGestures = memo(function ChartGestures({
+  layout,
+  pan,
+  onPoint,
+  onDrag,
+  children,
+}: GestureSurfaceProps & { onDrag: (shift: number) => void }): ReactNode {
+  const { width, height, pixelsPerUnit } = layout;
+  const { min, max } = pan?.limits ?? { min: 0, max: 0 };
+  const toShift = (translationX: number): number =>
+    clamp(-clamp(translationX, -width, width) / pixelsPerUnit, min, max);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -38,10 +42,10 @@ export function GestureSurface({ layout, pan, onPoint, children }: GestureSurfac
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
     .onStart(() => onPoint(undefined))
-    .onUpdate(({ translationX }) => setShift(toShift(translationX)))
+    .onUpdate(({ translationX }) => onDrag(toShift(translationX)))
     .onEnd(({ translationX }) => {
       const wholeShift = Math.round(toShift(translationX));
-      setShift(wholeShift);
+      onDrag(wholeShift);
       if (wholeShift !== 0) pan?.onShift(wholeShift);
     });
   const scrub = Gesture.Pan()
@@ -60,11 +64,26 @@ export function GestureSurface({ layout, pan, onPoint, children }: GestureSurfac
         collapsable={false}
         style={[styles.window, { width, height: height + TICK_LABELS_HEIGHT }]}
       >
-        <View style={[styles.content, { transform: [{ translateX: -shift * pixelsPerUnit }] }]}>
-          {children}
-        </View>
+        <TranslatedContent>{children}</TranslatedContent>
       </View>
     </GestureDetector>
+  );
+});
+
+/** A drag translates `children` without rendering them again, so its cost is the same for any data. */
+export function GestureSurface(props: GestureSurfaceProps): ReactNode {
+  const { pixelsPerUnit, drawnRange } = props.layout;
+  const [shift, setShift] = useState(0);
+  const [shiftOrigin, setShiftOrigin] = useState(drawnRange.min);
+  // The translation stays after a drag until the new viewport has been drawn.
+  if (shiftOrigin !== drawnRange.min) {
+    setShiftOrigin(drawnRange.min);
+    setShift(0);
+  }
+  return (
+    <TranslateXContext value={-shift * pixelsPerUnit}>
+      <ChartGestures {...props} onDrag={setShift} />
+    </TranslateXContext>
   );
 }
 

@@ -1,14 +1,14 @@
 import { minBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import type { ChartPan, ChartPoint, PointDescription } from './chart-data';
+import type { ChartPan, PlottedPoint, PointDescription } from './chart-data';
 import { toPixelX, type ChartLayout } from './chart-layout';
 import { ChartReadout } from './chart-readout';
 import { GestureSurface } from './gesture-surface';
 
 interface PointSelectorProps {
   layout: ChartLayout;
-  points: (ChartPoint & { y: number })[];
-  describePoint: (point: ChartPoint) => PointDescription | undefined;
+  points: PlottedPoint[];
+  describePoint: (point: PlottedPoint) => PointDescription | undefined;
   pan: ChartPan | undefined;
   children: ReactNode;
 }
