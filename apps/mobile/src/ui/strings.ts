@@ -25,6 +25,11 @@ export const t = createTranslator({
   'band.normal': 'Normal',
   'band.high': 'High',
   noBand: 'No band',
+  'typingProblem.otherUnit':
+    'That is another unit. Enter the number in the unit that the box shows.',
+  'typingProblem.ambiguousSeparator':
+    'This could be thousands or decimals. Leave out the separator, or use fewer decimals.',
+  'typingProblem.fractionalMajorPart': 'Enter whole {{major}}, and the rest in the {{minor}} box.',
   rangeError: 'Enter a number from {{min}} to {{max}}.',
   showMore: 'Show more',
   clearSearch: 'Clear search',

@@ -1,11 +1,9 @@
 import { round } from 'es-toolkit/math';
 import type { NumberRange } from '../validation';
-import { parseDecimal, parseGroupedNumber } from './parse-number';
 
 export const KG_PER_LB = 0.45359237;
 export const CM_PER_INCH = 2.54;
 export const KJ_PER_KCAL = 4.184;
-const STORED_DECIMALS = 4;
 
 /** Describes how a stored metric value is displayed and typed. */
 export interface DisplayUnit {
@@ -87,15 +85,6 @@ export function formatQuantity(value: number, unit: DisplayUnit): string {
 
 export function formatDifference(difference: number, unit: DisplayUnit): string {
   return joinParts(splitDifference(difference, unit));
-}
-
-/** The inverse of `splitQuantity`. Returns null if all `texts` are blank, NaN if one is invalid. */
-export function parseQuantity(texts: string[], unit: DisplayUnit): number | null {
-  if (texts.every((text) => text.trim() === '')) return null;
-  const parse = unit.decimals === 0 ? parseGroupedNumber : parseDecimal;
-  const [first = 0, second = 0] = texts.map((text) => (text.trim() === '' ? 0 : parse(text)));
-  const displayed = unit.major ? first * unit.major.size + second : first;
-  return round(displayed * (unit.factor ?? 1), STORED_DECIMALS);
 }
 
 /** Rounds each limit inwards, so that typing a displayed limit is always accepted. */

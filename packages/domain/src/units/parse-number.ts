@@ -1,14 +1,21 @@
-const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,\s]\d{3})+$/;
+export type DecimalMark = 'point' | 'comma';
 
-/** Parses typed text with a decimal comma or point. Returns NaN for anything else. */
-export function parseDecimal(text: string): number {
-  const normalized = text.normalize('NFKC').trim();
-  return DECIMAL_PATTERN.test(normalized) ? Number(normalized.replace(',', '.')) : NaN;
+const GROUP_SPACE_PATTERN = /(\d)[\s'’](?=\d{3}(?!\d))/g;
+const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
+  point: /^[+-]?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d+)?$/i,
+  comma: /^[+-]?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?(e[+-]?\d+)?$/i,
+};
+
+/** Removes the spaces and apostrophes that separate thousands. */
+export function removeGroupSpaces(text: string): string {
+  return text.replace(GROUP_SPACE_PATTERN, '$1');
 }
 
-/** For quantities displayed without decimals, where `1,200` means 1200 and not 1.2. */
-export function parseGroupedNumber(text: string): number {
-  const trimmed = text.trim();
-  return parseDecimal(GROUPED_INTEGER_PATTERN.test(trimmed) ? trimmed.replace(/\D/g, '') : trimmed);
+/** The marks with which `digits` is a valid number. Both fit `1,580`. */
+export function listPossibleMarks(digits: string): DecimalMark[] {
+  return (['point', 'comma'] as const).filter((mark) => NUMBER_PATTERNS[mark].test(digits));
+}
+
+export function parseNumber(digits: string, mark: DecimalMark): number {
+  return Number(digits.replaceAll(mark === 'point' ? ',' : '.', '').replace(',', '.'));
 }

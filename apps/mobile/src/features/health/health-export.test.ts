@@ -1,5 +1,5 @@
 import { parseQuantity, WEIGHT_UNITS } from '@bht/domain/units';
-import { deriveId } from '@bht/domain/validation';
+import { deriveId, WEIGHT_RANGE_KG } from '@bht/domain/validation';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildBodyRecord } from '../../../../../test/support/entities';
 import { createHealthPhone, HEALTH_PLATFORM_NAMES } from '../../../../../test/support/health-phone';
@@ -42,7 +42,7 @@ describe.each(HEALTH_PLATFORM_NAMES)('%s', (platformName) => {
   }
 
   test('150 lb reaches the platform as 68.04 kg', async () => {
-    await takeReading({ weightKg: parseQuantity(['150'], WEIGHT_UNITS.lb) });
+    await takeReading({ weightKg: parseQuantity(['150'], WEIGHT_UNITS.lb, WEIGHT_RANGE_KG).value });
     expect(await runExport()).toEqual([expect.closeTo(68.04, 2), 25]);
   });
 

@@ -1,3 +1,4 @@
+import { normalizeDigits } from '@bht/domain/units';
 import { useState, type ReactNode } from 'react';
 import { Column, Row } from '../layout/stack';
 import { useHasLargeText } from '../layout/use-large-text';
@@ -51,7 +52,7 @@ export function DateField({ value, onChange, ref, ...field }: DateFieldProps): R
               maxLength={maxLength}
               invalid={field.error !== undefined}
               value={parts[name]}
-              onChange={(text) => changeParts({ ...parts, [name]: text.trim() })}
+              onChange={(text) => changeParts({ ...parts, [name]: normalizeDigits(text).trim() })}
             />
           </Column>
         ))}

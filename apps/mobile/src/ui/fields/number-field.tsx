@@ -3,6 +3,7 @@ import {
   parseQuantity,
   splitQuantity,
   type DisplayUnit,
+  type TypedQuantity,
 } from '@bht/domain/units';
 import type { NumberRange } from '@bht/domain/validation';
 import { isEqual } from 'es-toolkit/predicate';
@@ -49,24 +50,23 @@ export function NumberField({
   ref,
   ...input
 }: NumberFieldProps): ReactNode {
-  const [typed, setTyped] = useState<{
-    texts: string[];
-    value: number | null;
-    unit: DisplayUnit;
-  }>();
+  const [typed, setTyped] = useState<TypedQuantity & { texts: string[]; unit: DisplayUnit }>();
   const parts = splitQuantity(value ?? 0, unit);
   // Typed text is kept verbatim until `value` or `unit` changes from outside.
   const isTypedCurrent = typed && Object.is(typed.value, value) && isEqual(typed.unit, unit);
   const texts = isTypedCurrent
     ? typed.texts
     : parts.map(({ text }) => (Number.isFinite(value) ? text : ''));
-  const message = error ?? (invalid ? describeRange(range, unit) : undefined);
+  const rangeMessage = error ?? (invalid ? describeRange(range, unit) : undefined);
+  const problem = rangeMessage !== undefined && isTypedCurrent ? typed.problem : undefined;
+  const symbols = { major: unit.major?.symbol ?? '', minor: unit.symbol };
+  const message = problem ? t(`typingProblem.${problem}`, symbols) : rangeMessage;
 
   function changeText(index: number, text: string): void {
     const nextTexts = texts.with(index, text);
-    const nextValue = parseQuantity(nextTexts, unit);
-    setTyped({ texts: nextTexts, value: nextValue, unit });
-    onChange(nextValue);
+    const quantity = parseQuantity(nextTexts, unit, range);
+    setTyped({ ...quantity, texts: nextTexts, unit });
+    onChange(quantity.value);
   }
 
   const boxes = (

@@ -1,6 +1,11 @@
-import { KG_PER_LB } from '../../units';
+import {
+  KG_PER_LB,
+  listPossibleMarks,
+  parseNumber,
+  removeGroupSpaces,
+  type DecimalMark,
+} from '../../units';
 
-export type DecimalMark = 'point' | 'comma';
 export type MassUnit = keyof typeof KG_PER_UNIT;
 
 export const KG_PER_UNIT = { kg: 1, lb: KG_PER_LB, st: 14 * KG_PER_LB };
@@ -14,11 +19,6 @@ const MISSING_PATTERN = /^([-–—\s]*|null|none|nan|#?n\/?a)$/i;
 // A number, then an optional normal range in brackets, then an optional unit.
 const QUANTITY_PATTERN = /^([+-]?[.,]?\d[\d.,]*(?:e[+-]?\d+)?)\s*(?:\([^)]*\))?\s*([a-z%]*)$/i;
 const STONES_AND_POUNDS_PATTERN = /^(\d+)\s*st\s*(\d+(?:[.,]\d+)?)\s*(?:lbs?)?$/i;
-const GROUP_SPACE_PATTERN = /(\d)[\s'’](?=\d{3}(?!\d))/g;
-const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
-  point: /^[+-]?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d+)?$/i,
-  comma: /^[+-]?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?(e[+-]?\d+)?$/i,
-};
 
 export interface Quantity {
   value: number;
@@ -32,10 +32,6 @@ export function isMissing(text: string): boolean {
 
 export function readMassUnit(text: string): MassUnit | undefined {
   return MASS_UNIT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
-}
-
-function listPossibleMarks(digits: string): DecimalMark[] {
-  return (['point', 'comma'] as const).filter((mark) => NUMBER_PATTERNS[mark].test(digits));
 }
 
 /** The mark that most of the unambiguous numbers among `cells` use. */
@@ -57,13 +53,11 @@ export function readQuantity(
   if (pounds) return { value: Number(stones) * 14 + Number(pounds.replace(',', '.')), unit: 'lb' };
 
   const [, digits, unit = ''] =
-    QUANTITY_PATTERN.exec(text.replace(GROUP_SPACE_PATTERN, '$1').replace('−', '-')) ?? [];
+    QUANTITY_PATTERN.exec(removeGroupSpaces(text).replace('−', '-')) ?? [];
   if (digits === undefined) return undefined;
   if (!/[.,]/.test(digits)) return { value: Number(digits), unit };
 
   const marks = listPossibleMarks(digits);
   const mark = marks.length > 1 ? getDecimalMark() : marks[0];
-  if (!mark) return undefined;
-  const ungrouped = digits.replaceAll(mark === 'point' ? ',' : '.', '');
-  return { value: Number(ungrouped.replace(',', '.')), unit };
+  return mark && { value: parseNumber(digits, mark), unit };
 }
