@@ -2,13 +2,14 @@ import { computeBmiPercentile, computeCentileBmi, type Centile } from '@bht/doma
 import { getSubject, type Profile } from '@bht/domain/profiles';
 import type { Day } from '@bht/domain/time';
 import type { NumberRange } from '@bht/domain/validation';
+import { uniqBy } from 'es-toolkit/array';
 import { clamp, range as listIntegers } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { useSettings, useStoreQuery, useToday } from '../../data';
 import { Boundary, Card, formatShortDay, joinCaption, Text, type Tone } from '../../ui';
 import { Chart } from '../../ui/chart/chart';
-import type { ChartSeries, ChartTick } from '../../ui/chart/chart-data';
-import { loadGrowthPoints } from './growth-points';
+import type { ChartSeries, ChartTick, PointDescription } from '../../ui/chart/chart-data';
+import { loadGrowthPoints, type GrowthPoint } from './growth-points';
 import { t } from './strings';
 
 const CURVE_STEP_MONTHS = 3;
@@ -67,9 +68,16 @@ function GrowthChart({
   };
   // The margin keeps the labels of the first and last year inside the plot.
   const margin = (years.max - years.min) * 0.06;
+  const describePoint = (point: GrowthPoint): PointDescription => ({
+    title: formatPercentile(point.percentile),
+    caption: `${t('summaryBmi', { value: point.bmi.toFixed(1) })} · ${formatShortDay(point.day, today)}`,
+  });
+  const yearlyTexts = uniqBy(points.toReversed(), ({ ageMonths }) => Math.floor(ageMonths / 12))
+    .map(describePoint)
+    .map(({ title, caption }) => `${title}, ${caption}`);
   return (
     <Chart
-      summary={t('growthSummary', { name: profile.name, ...years })}
+      summary={[t('growthSummary', { name: profile.name, ...years }), ...yearlyTexts].join('. ')}
       main={{
         label: profile.name,
         shape: 'line',
@@ -80,18 +88,7 @@ function GrowthChart({
       graphStyle={graphStyle}
       decimals={0}
       listTicks={() => listAgeTicks(years)}
-      describePoint={(index) => {
-        const point = points[index];
-        return (
-          point && {
-            title: formatPercentile(point.percentile),
-            caption: joinCaption(
-              t('summaryBmi', { value: point.bmi.toFixed(1) }),
-              formatShortDay(point.day, today),
-            ),
-          }
-        );
-      }}
+      describePoint={(index) => points[index] && describePoint(points[index])}
     />
   );
 }

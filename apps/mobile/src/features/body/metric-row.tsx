@@ -1,6 +1,11 @@
-import { hasStandard, type AssessedMetric, type BodyRecord } from '@bht/domain/body';
+import {
+  hasStandard,
+  splitBandedValue,
+  type AssessedMetric,
+  type BodyRecord,
+} from '@bht/domain/body';
 import type { DisplayUnits } from '@bht/domain/profiles';
-import { splitQuantity, toDisplayValue } from '@bht/domain/units';
+import { toDisplayValue } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { BandBar, BandTag, Column, Row, Stat, Tag, Text } from '../../ui';
 import { getMetricLabel, getMetricUnit } from './metric-display';
@@ -43,7 +48,10 @@ export function MetricRow({
     >
       <Stack gap={isStacked ? 2 : 8}>
         {label}
-        <Stat variant={isStacked ? 'title' : 'heading'} parts={splitQuantity(value, unit)} />
+        <Stat
+          variant={isStacked ? 'title' : 'heading'}
+          parts={splitBandedValue({ value, band }, unit)}
+        />
         {hasStandard(key) && (
           <Row>
             <BandTag level={band?.level} />

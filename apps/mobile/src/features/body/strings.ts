@@ -87,7 +87,7 @@ export const t = createTranslator({
   'bandsFor.male': 'Bands are for a man of {{age}}, {{height}}.',
   estimateNote: 'Estimated values shift with hydration, so follow the trend.',
   incompleteProfileNote: 'Add sex and birth date to the profile to see the bands.',
-  missingHeightNote: 'Add a height to see BMI and more.',
+  missingHeightNote: 'Add a current height to see BMI and more.',
   staleHeightNote:
     'Children grow fast. Add a height from within 90 days of this reading to see the BMI percentile.',
   childNote: 'Children are never judged by adult limits.',

@@ -1,11 +1,12 @@
-import type { BodyRecord } from '@bht/domain/body';
+import { splitBandedValue, type BodyRecord } from '@bht/domain/body';
 import type { Profile } from '@bht/domain/profiles';
 import { addDays, DAYS_PER_WEEK, toEpochMs } from '@bht/domain/time';
-import { splitQuantity } from '@bht/domain/units';
+import { joinParts, splitQuantity } from '@bht/domain/units';
 import type { ReactNode } from 'react';
 import { useNavigator } from '../../navigation';
 import { Column, joinCaption, Row, Sparkline, Stat, Text, Touchable } from '../../ui';
 import { useUnits } from '../profiles';
+import { getMetricUnit } from './metric-display';
 import { useAssessment } from './queries';
 import { t } from './strings';
 import { WeightChange } from './weight-change';
@@ -21,9 +22,11 @@ export function WeightSummary({ profile, record, recent }: WeightSummaryProps): 
   const { open } = useNavigator();
   const units = useUnits(profile);
   const baseline = recent.find(({ day }) => day >= addDays(record.day, -DAYS_PER_WEEK));
-  const highlights = useAssessment(record, profile).flatMap(({ key, value }) => {
-    if (key === 'bmi') return t('summaryBmi', { value: value.toFixed(1) });
-    return key === 'bodyFatPct' ? t('summaryFat', { value: value.toFixed(1) }) : [];
+  const highlights = useAssessment(record, profile).flatMap((metric) => {
+    const { key } = metric;
+    if (key !== 'bmi' && key !== 'bodyFatPct') return [];
+    const value = joinParts(splitBandedValue(metric, { ...getMetricUnit(key, units), symbol: '' }));
+    return t(key === 'bmi' ? 'summaryBmi' : 'summaryFat', { value });
   });
 
   return (

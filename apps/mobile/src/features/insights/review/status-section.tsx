@@ -1,8 +1,8 @@
-import { assessAbdominalRate, getRateGirths } from '@bht/domain/body';
+import { assessAbdominalRate, getRateGirths, splitBandedValue } from '@bht/domain/body';
 import { listNotableMetrics, RECENT_READING_DAYS } from '@bht/domain/insights';
 import { getSubject } from '@bht/domain/profiles';
 import { getTrailingRange } from '@bht/domain/time';
-import { formatQuantity } from '@bht/domain/units';
+import { joinParts } from '@bht/domain/units';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
@@ -38,7 +38,7 @@ export function StatusSection({ profile, day }: HomeCardProps): ReactNode {
           <ListRow
             key={key}
             title={getMetricLabel(key)}
-            caption={formatQuantity(value, getMetricUnit(key, units))}
+            caption={joinParts(splitBandedValue({ value, band }, getMetricUnit(key, units)))}
             value={<BandTag level={band?.level} />}
           />
         ))}
