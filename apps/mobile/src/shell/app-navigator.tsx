@@ -39,7 +39,8 @@ export function AppNavigator(): ReactNode {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere goes back by default, which competes with dragging a chart.
+        screenOptions={{ fullScreenGestureEnabled: false, headerShown: false }}
         layout={({ state, children }) => <TwoPaneFrame state={state}>{children}</TwoPaneFrame>}
       >
         <Stack.Screen name={TABS_ROUTE} component={TabNavigator} />
