@@ -13,3 +13,4 @@ export * from './measure-record';
 export * from './metrics';
 export * from './reading-owner';
 export * from './weight-goal';
+export * from './withheld-metrics';

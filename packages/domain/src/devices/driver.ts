@@ -82,8 +82,8 @@ export interface Driver {
   capabilities: Capability[];
   evidence: 'recordedFrames' | 'layoutOnly';
   isExperimental?: boolean;
-  /** Without a `person` the driver sends a placeholder, from which the scale computes its metrics. */
-  sendsPlaceholderPerson?: boolean;
+  /** The scale computes its metrics from the `person` in the handshake, or from a placeholder. */
+  sendsPerson?: boolean;
   /** How live readings arrive. A driver that supports both uses the other for history or fallback. */
   transport: 'broadcast' | 'connection';
   matchesAdvertisement(advertisement: Advertisement): boolean;

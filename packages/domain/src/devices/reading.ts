@@ -20,6 +20,8 @@ export interface StoredReading extends ScaleValues {
 
 export interface ScaleReading extends ScaleValues {
   kind: 'scale';
+  /** The profile whose details the handshake sent, if the scale computed `metrics` from them. */
+  sentProfileId?: string;
   /** False while the weight is still settling. */
   stable: boolean;
   /** The weight is final, but impedance or composition may follow. */

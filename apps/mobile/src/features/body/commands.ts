@@ -1,4 +1,9 @@
-import { isDuplicateReading, mergeMeasurements, type BodyRecord } from '@bht/domain/body';
+import {
+  isDuplicateReading,
+  mergeMeasurements,
+  partitionMetrics,
+  type BodyRecord,
+} from '@bht/domain/body';
 import { addDays, getDay } from '@bht/domain/time';
 import type { Services, StoreWriter } from '../../data';
 import { trackHealthExports } from '../../data/database/health-export-table';
@@ -21,14 +26,18 @@ async function findDuplicate(
   return nearby.find((record) => isDuplicateReading(record, reading));
 }
 
-/** Returns `reading.id`, or the id of the duplicate into which `reading` was merged. */
+/** Returns `received.id`, or the id of the duplicate into which `received` was merged. */
 export async function writeReading(
   writer: StoreWriter,
-  reading: NewReading & { id: string },
+  received: NewReading & { id: string },
 ): Promise<string> {
+  const reading = { ...received, ...partitionMetrics(received) };
   const duplicate = await findDuplicate(writer, reading);
   if (duplicate) {
-    await writer.update('bodyRecord', duplicate.id, mergeMeasurements(duplicate, reading));
+    await writer.update('bodyRecord', duplicate.id, {
+      ...mergeMeasurements(duplicate, reading),
+      metricsProfileId: duplicate.metricsProfileId ?? reading.metricsProfileId,
+    });
     return duplicate.id;
   }
   await writer.upsert('bodyRecord', [{ ...reading, syncedToHealth: false }]);
@@ -38,6 +47,11 @@ export async function writeReading(
 
 export function saveReading({ store, generateId }: Services, reading: NewReading): Promise<string> {
   return store.write((writer) => writeReading(writer, { ...reading, id: generateId() }));
+}
+
+export async function partitionMovedMetrics(writer: StoreWriter, ids: string[]): Promise<void> {
+  for (const record of await writer.list('bodyRecord', { ids }))
+    await writer.update('bodyRecord', record.id, partitionMetrics(record));
 }
 
 export function saveTypedReading(

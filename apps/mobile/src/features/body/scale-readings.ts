@@ -16,7 +16,7 @@ import { loadOwnerCandidates } from './owner-candidates';
 
 /** A scale's reading before it has an owner. `id` becomes the id of its record. */
 export type UnassignedReading = BodyMeasurement &
-  Pick<BodyRecord, 'id' | 'measuredAt' | 'deviceId'>;
+  Pick<BodyRecord, 'id' | 'measuredAt' | 'deviceId' | 'metricsProfileId'>;
 
 interface ReceivedReading {
   status: 'saved' | 'unassigned';

@@ -1,6 +1,7 @@
 import { splitQuantity } from '@bht/domain/units';
 import Weight from 'lucide-react-native/icons/weight';
 import type { TimelineSource } from '../feature';
+import { partitionMovedMetrics } from './commands';
 import { t } from './strings';
 
 export const bodyTimelineSource: TimelineSource = {
@@ -10,6 +11,7 @@ export const bodyTimelineSource: TimelineSource = {
   icon: Weight,
   appliesToPets: true,
   topics: ['bodyRecord', 'device'],
+  onMoved: partitionMovedMetrics,
   async loadEntries(store, { profile, range, units }) {
     const devices = await store.list('device');
     const records = await store.list('bodyRecord', { profileId: profile.id, ...range });

@@ -14,10 +14,13 @@ import {
 } from '../../../../../test/support/bluetooth-phone';
 import { appendSum } from '../../../../../test/support/device-frames';
 import { DEVICE_SAMPLES } from '../../../../../test/support/device-samples';
+import { partitionMovedMetrics } from '../body/commands';
 import { assignReading, UNASSIGNED_READINGS } from '../body/scale-readings';
+import { moveRecords } from '../records/commands';
 import { UNDATED_READINGS } from './history/undated-readings';
 
 const HOUR_MS = 3_600_000;
+const FINAL_WITH_BODY_FAT = appendSum('55aa 18 000d 01 01 09 00001b62 01c2 0101 00fa');
 const QN_SCALE = { advertisement: { name: 'QN-Scale' }, characteristics: ['fff1', 'fff2'] };
 
 async function createHousehold(scaleOptions) {
@@ -53,7 +56,7 @@ describe('fault 2: filing by hand loses data', () => {
   test('a reading assigned hours later keeps its time, impedance and body fat', async () => {
     const { phone, profileId, runWeighIn } = await createHousehold(RENPHO_SCALE);
     await phone.addProfile('Sam', 70.2, { type: 'spouse' });
-    await runWeighIn([appendSum('55aa 18 000d 01 01 09 00001b62 01c2 0101 00fa')]);
+    await runWeighIn([FINAL_WITH_BODY_FAT]);
     await advanceTime(3 * HOUR_MS);
 
     const [reading] = await phone.store.getPreference(UNASSIGNED_READINGS);
@@ -65,6 +68,37 @@ describe('fault 2: filing by hand loses data', () => {
         metrics: { bodyFatPct: 25 },
       },
     ]);
+  });
+
+  test('a reading assigned to someone else loses the body fat computed for the selected person', async () => {
+    const { phone, runWeighIn } = await createHousehold(RENPHO_SCALE);
+    const spouseId = await phone.addProfile('Sam', 70.2, { type: 'spouse' });
+    await runWeighIn([FINAL_WITH_BODY_FAT]);
+
+    const [reading] = await phone.store.getPreference(UNASSIGNED_READINGS);
+    await assignReading(phone, { reading, profileId: spouseId });
+    const [{ impedanceOhm, metrics }] = await phone.listScaleRecords();
+    expect({ impedanceOhm, metrics }).toEqual({ impedanceOhm: 450, metrics: {} });
+  });
+
+  test.each([
+    { owners: ['spouse'], expected: {} },
+    { owners: ['spouse', 'self'], expected: { bodyFatPct: 25 } },
+    { owners: ['spouse', 'other', 'self'], expected: { bodyFatPct: 25 } },
+  ])('a reading moved to $owners has the metrics $expected', async ({ owners, expected }) => {
+    const { phone, profileId, runWeighIn } = await createHousehold(RENPHO_SCALE);
+    const profileIds = {
+      self: profileId,
+      spouse: await phone.addProfile('Sam', 85, { type: 'spouse' }),
+      other: await phone.addProfile('Grace', 55, { type: 'other' }),
+    };
+    await runWeighIn([FINAL_WITH_BODY_FAT]);
+
+    const [{ id }] = await phone.listScaleRecords();
+    const selection = { kind: 'bodyRecord', recordIds: [id], onMoved: partitionMovedMetrics };
+    for (const owner of owners)
+      await moveRecords(phone, { ...selection, profileId: profileIds[owner] });
+    expect((await phone.store.find('bodyRecord', id)).metrics).toEqual(expected);
   });
 });
 

@@ -33,10 +33,12 @@ export function createConversation(
     return frameDriver && frameDriver !== driver ? startDriver(frameDriver) : [];
   }
 
-  function dropPlaceholderMetrics(effect: DriverEffect): DriverEffect {
-    if (context.person || !driver.sendsPlaceholderPerson) return effect;
-    if (effect.type !== 'reading' || effect.reading.kind !== 'scale') return effect;
-    return { ...effect, reading: { ...effect.reading, metrics: {} } };
+  /** Names the profile that a reading's metrics are for, and drops those of a placeholder. */
+  function attributeMetrics(effect: DriverEffect): DriverEffect {
+    if (!driver.sendsPerson || effect.type !== 'reading' || effect.reading.kind !== 'scale')
+      return effect;
+    const patch = context.person ? { sentProfileId: context.person.profileId } : { metrics: {} };
+    return { ...effect, reading: { ...effect.reading, ...patch } };
   }
 
   /** Drops effects on characteristics that the device lacks, and repeated subscriptions. */
@@ -49,7 +51,7 @@ export function createConversation(
         if (subscriptions.has(effect.characteristic)) continue;
         subscriptions.add(effect.characteristic);
       }
-      executable.push(dropPlaceholderMetrics(effect));
+      executable.push(attributeMetrics(effect));
     }
     return executable;
   }

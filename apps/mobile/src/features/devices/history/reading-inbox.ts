@@ -1,7 +1,9 @@
+import type { BodyMeasurement, BodyRecord } from '@bht/domain/body';
 import {
   getWeightFingerprint,
   isBelievableTime,
   toMeasurement,
+  type ScaleReading,
   type ScaleValues,
   type StoredReading,
 } from '@bht/domain/devices';
@@ -27,7 +29,7 @@ type DatedReading = UndatedReading & { measuredAt: Timestamp };
 
 export interface ReadingInbox {
   /** Returns the id for the `Reading` route. */
-  receiveLive: (reading: ScaleValues, device: FoundDevice, profileId: string) => Promise<string>;
+  receiveLive: (reading: ScaleReading, device: FoundDevice, profileId: string) => Promise<string>;
   /** Returns false if `reading` was received before, or is no valid weight. */
   receiveStored: (reading: StoredReading, device: FoundDevice) => Promise<boolean>;
   /** Files an undated reading under the time that the user gave it. */
@@ -35,6 +37,15 @@ export interface ReadingInbox {
   /** Keeps a live weigh-in from returning later, as history or as a repeated advertisement. */
   markReceived: (reading: ScaleValues) => Promise<void>;
   wasReceived: (reading: WeighInIdentity, toleranceMs?: number) => Promise<boolean>;
+}
+
+function toAttributedMeasurement(
+  values: ScaleValues,
+  profileId: string | undefined,
+): BodyMeasurement & Pick<BodyRecord, 'metricsProfileId'> {
+  const measurement = toMeasurement(values);
+  const hasMetrics = Object.keys(measurement.metrics).length > 0;
+  return hasMetrics ? { ...measurement, metricsProfileId: profileId } : measurement;
 }
 
 /** Passes a scale's readings to the body feature, each weigh-in at most once. */
@@ -82,7 +93,7 @@ export function createReadingInbox(services: Services, body: BodyFeature): Readi
   ): Promise<string> {
     const deviceId = await pairDevice(services, device);
     const profileId = await findLinkedProfileId(deviceId, stored.userId);
-    const reading = { ...toMeasurement(stored), deviceId, profileId };
+    const reading = { ...toAttributedMeasurement(stored, profileId), deviceId, profileId };
     const nowMs = clock.now();
     if (!isBelievableTime(stored.deviceTimeMs, nowMs)) {
       await addUndatedReading(services, { ...reading, id: undatedId });
@@ -104,8 +115,10 @@ export function createReadingInbox(services: Services, body: BodyFeature): Readi
       // Scales' clocks are often unset, so a live reading takes the phone's time.
       const measuredAt = createTimestamp(clock.now());
       const deviceId = await pairDevice(services, device);
+      const metricsProfileId =
+        reading.sentProfileId ?? (await findLinkedProfileId(deviceId, reading.userId));
       const { recordId } = await body.receiveLiveReading(services, {
-        ...toMeasurement(reading),
+        ...toAttributedMeasurement(reading, metricsProfileId),
         measuredAt,
         deviceId,
         selectedProfileId,

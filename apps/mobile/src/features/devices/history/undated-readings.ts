@@ -1,9 +1,9 @@
-import type { BodyMeasurement } from '@bht/domain/body';
+import type { BodyMeasurement, BodyRecord } from '@bht/domain/body';
 import type { Services } from '../../../data';
 import { definePreference } from '../../../data/store/preferences';
 
 /** A reading that a scale stored while its clock was not set. */
-export interface UndatedReading extends BodyMeasurement {
+export interface UndatedReading extends BodyMeasurement, Pick<BodyRecord, 'metricsProfileId'> {
   id: string;
   deviceId: string;
   /** Known if the scale's user is linked to a profile. */

@@ -113,7 +113,7 @@ export const icomonAc02Driver: Driver = {
   models: 'Scales for the Fitdays app; Dr Trust 505; Eufy T9140',
   capabilities: ['weight', 'impedance', 'composition'],
   evidence: 'recordedFrames',
-  sendsPlaceholderPerson: true,
+  sendsPerson: true,
   transport: 'connection',
   matchesAdvertisement: (advertisement) =>
     hasName(advertisement, /^(SWAN|icomon|YG$|Hutbit Scale|FitTrack|eufy T9140)/i),

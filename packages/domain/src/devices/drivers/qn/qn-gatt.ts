@@ -122,6 +122,7 @@ export const qnGattDriver: Driver = {
   models: 'Renpho ES-CS20M, ES-26M, ES-30M, ES-32MD, R-MSB01; Etekcity ESF-17, ESF-18, ESF-24',
   capabilities: ['weight', 'impedance', 'composition', 'history'],
   evidence: 'recordedFrames',
+  sendsPerson: true,
   transport: 'connection',
   matchesAdvertisement: (advertisement) =>
     hasName(advertisement, /^(QN|Renpho|SEB)-Scale/i) &&

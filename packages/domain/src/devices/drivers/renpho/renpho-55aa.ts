@@ -127,6 +127,7 @@ export const renpho55aaDriver: Driver = {
   models: 'Elis 1 (ES-CS20M revisions B1, B2), ES-26BB-B, ES-32MD, R-A012, R-A016, R-MSC04',
   capabilities: ['weight', 'impedance', 'bodyFat', 'history'],
   evidence: 'recordedFrames',
+  sendsPerson: true,
   transport: 'connection',
   matchesAdvertisement: (advertisement) =>
     isRenphoProduct(advertisement, 'scale') ||

@@ -19,7 +19,13 @@ test('profile, clock, live weight and a final whose resistance is not impedance'
     effect.reading({ stable: false, weightKg: 70 }),
   ]);
   expect(scale.notify(encodeFinal('0000abcd'))).toEqual([
-    effect.reading({ kind: 'scale', stable: true, weightKg: 70, metrics: { bodyFatPct: 25 } }),
+    effect.reading({
+      kind: 'scale',
+      stable: true,
+      weightKg: 70,
+      sentProfileId: expect.stringMatching(/abcd$/),
+      metrics: { bodyFatPct: 25 },
+    }),
   ]);
 });
 

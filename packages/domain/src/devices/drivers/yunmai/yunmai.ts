@@ -71,7 +71,7 @@ export const yunmaiDriver: Driver = {
   models: 'Mini, Premium, SE (weight only)',
   capabilities: ['weight', 'bodyFat'],
   evidence: 'recordedFrames',
-  sendsPlaceholderPerson: true,
+  sendsPerson: true,
   transport: 'connection',
   matchesAdvertisement: (advertisement) =>
     hasName(advertisement, /^YUNMAI-(SIGNAL|ISM|ISC2P|Scale-3|ISSE)/i),
