@@ -70,7 +70,10 @@ function GrowthChart({
   const margin = (years.max - years.min) * 0.06;
   const describePoint = (point: GrowthPoint): PointDescription => ({
     title: formatPercentile(point.percentile),
-    caption: `${t('summaryBmi', { value: point.bmi.toFixed(1) })} · ${formatShortDay(point.day, today)}`,
+    caption: joinCaption(
+      t('summaryBmi', { value: point.bmi.toFixed(1) }),
+      formatShortDay(point.day, today),
+    ),
   });
   const yearlyTexts = uniqBy(points.toReversed(), ({ ageMonths }) => Math.floor(ageMonths / 12))
     .map(describePoint)
