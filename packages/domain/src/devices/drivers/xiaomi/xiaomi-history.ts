@@ -1,29 +1,19 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-import type { Advertisement } from '../../advertisement';
 import { expandUuid } from '../../bluetooth-uuid';
 import type { DriverContext, DriverEffect, DriverSession } from '../../driver';
-import type { StoredReading } from '../../reading';
-import { getManufacturerPayload } from '../../wire/advertised-data';
-import { readMacAddress } from '../../wire/bytes';
 import { encodeDateTime } from '../../wire/clock';
-import { reportStored, subscribeTo, writeTo, type LiveValues } from '../../wire/effects';
+import { reportStored, subscribeTo, writeTo } from '../../wire/effects';
+import type { XiaomiFrame } from './xiaomi-frames';
 
-const COMPANY_ID = 0x0157;
 const CURRENT_TIME = expandUuid('2A2B');
 const HISTORY = '00002a2f-0000-3512-2118-0009af100700';
 const OPCODES = { count: 0x01, send: 0x02, end: 0x03, markRead: 0x04 };
 const ENABLE_HISTORY = [0x01, 0x96, 0x8a, 0xbd, 0x62];
 
-export type XiaomiFrame = LiveValues & StoredReading;
-
 interface HistoryFormat {
   recordLength: number;
   decodeRecord: (bytes: Uint8Array) => XiaomiFrame | undefined;
   setupWrites?: DriverEffect[];
-}
-
-export function readXiaomiAddress(advertisement: Advertisement): string | undefined {
-  return readMacAddress(getManufacturerPayload(advertisement, COMPANY_ID), 0, 'forward');
 }
 
 /** Live weight is advertised, so a connection only sets the clock and unit, and fetches history. */

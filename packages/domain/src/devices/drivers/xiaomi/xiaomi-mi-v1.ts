@@ -1,11 +1,11 @@
-import { KG_PER_LB } from '../../../units';
 import { expandUuid } from '../../bluetooth-uuid';
 import type { Driver, DriverContext, DriverSession } from '../../driver';
 import { hasName } from '../../wire/advertised-data';
 import { hasBit, readU8, readU16le } from '../../wire/bytes';
 import { decodeDateTime } from '../../wire/clock';
 import { createScaleReading, reportLive, subscribeTo } from '../../wire/effects';
-import { createHistorySession, readXiaomiAddress, type XiaomiFrame } from './xiaomi-history';
+import { decodeWeightKg, readXiaomiAddress, type XiaomiFrame } from './xiaomi-frames';
+import { createHistorySession } from './xiaomi-history';
 
 const SERVICE = expandUuid('181D');
 const MEASUREMENT = expandUuid('2A9D');
@@ -18,8 +18,7 @@ function decodeFrame(bytes: Uint8Array | undefined): XiaomiFrame | undefined {
   const rawWeight = readU16le(bytes, 1);
   return {
     stable: hasBit(flags, FLAG_BITS.stable),
-    // A hundredth of a jin equals the kilogram step of 1/200.
-    weightKg: hasBit(flags, FLAG_BITS.pounds) ? (rawWeight / 100) * KG_PER_LB : rawWeight / 200,
+    weightKg: decodeWeightKg(rawWeight, hasBit(flags, FLAG_BITS.pounds)),
     steppedOff: hasBit(flags, FLAG_BITS.steppedOff),
     deviceTimeMs: decodeDateTime(bytes, 3),
   };

@@ -1,11 +1,11 @@
-import { KG_PER_LB } from '../../../units';
 import { expandUuid } from '../../bluetooth-uuid';
 import type { Driver, DriverContext, DriverSession } from '../../driver';
 import { hasName } from '../../wire/advertised-data';
 import { hasBit, readU16le } from '../../wire/bytes';
 import { decodeDateTime } from '../../wire/clock';
 import { createScaleReading, writeTo } from '../../wire/effects';
-import { createHistorySession, readXiaomiAddress, type XiaomiFrame } from './xiaomi-history';
+import { decodeWeightKg, readXiaomiAddress, type XiaomiFrame } from './xiaomi-frames';
+import { createHistorySession } from './xiaomi-history';
 
 const SERVICE = expandUuid('181B');
 const CONFIGURATION = '00001542-0000-3512-2118-0009af100700';
@@ -27,8 +27,7 @@ function decodeFrame(bytes: Uint8Array | undefined): XiaomiFrame | undefined {
   const steppedOff = hasBit(flags, FLAG_BITS.steppedOff);
   return {
     stable: hasBit(flags, FLAG_BITS.stable),
-    // A hundredth of a jin equals the kilogram step of 1/200.
-    weightKg: hasBit(flags, FLAG_BITS.pounds) ? (rawWeight / 100) * KG_PER_LB : rawWeight / 200,
+    weightKg: decodeWeightKg(rawWeight, hasBit(flags, FLAG_BITS.pounds)),
     impedanceOhm: hasImpedance ? rawImpedance : undefined,
     awaitsComposition: !isImpedanceReady && !steppedOff && !hasBit(flags, FLAG_BITS.smallObject),
     steppedOff,
