@@ -1,3 +1,4 @@
+import { SETTINGS_ID } from '@bht/domain/profiles';
 import { addDays, getLocalDay } from '@bht/domain/time';
 import { buildBodyRecord } from '../support/entities';
 import { buildExerciseEntry, buildPlannedSet, buildSet } from '../support/exercise-entities';
@@ -189,4 +190,17 @@ test('two offline phones tick different sets of one exercise, and both are kept'
     await phone.page.reload();
     await expect(phone.findByRole('group', 'Exercise')).toContainText('2 of 3 done');
   }
+});
+
+test('a load that could be one pound or a thousand is explained', async ({ openHome, account }) => {
+  await account.seedRecords((writer) =>
+    writer.upsert('settings', [{ id: SETTINGS_ID, weightUnit: 'lb' }]),
+  );
+  const phone = await openHome();
+  await phone.tap('Record now: Exercise');
+  await pickExercise(phone, 'Goblet squat');
+  await phone.type('Set 1 weight', '1,000');
+  await phone.tap('Log as done');
+
+  await expect(phone.page.getByRole('alert').first()).toContainText('thousand');
 });

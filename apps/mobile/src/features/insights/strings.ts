@@ -84,6 +84,7 @@ export const t = createTranslator({
   'keepGoing.pet': 'Weigh at the same time of day, and tell your vet about any quick change.',
 
   goal: 'Weight goal',
+  setGoal: 'Set a goal',
   editGoal: 'Change goal',
   noGoalTitle: 'No goal to plan',
   noGoalMessage: 'A plan needs a goal and a recorded weight.',

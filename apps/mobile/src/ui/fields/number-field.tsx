@@ -10,7 +10,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { useState, type ReactNode } from 'react';
 import { Column, Row } from '../layout/stack';
 import { t } from '../strings';
-import { Field, type FieldProps } from './field';
+import { ErrorText, Field, type FieldProps } from './field';
 import { Input, type InputProps } from './text-field';
 
 interface NumberFieldProps
@@ -26,7 +26,7 @@ interface NumberFieldProps
   range: NumberRange;
   /** Shows a message that names `range`. */
   invalid?: boolean;
-  /** Shows only the box, for use within a row. The caller shows `describeRange` if `invalid`. */
+  /** Omits the label, for use within a row. The caller shows `describeRange` if `invalid`. */
   bare?: boolean;
 }
 
@@ -88,7 +88,13 @@ export function NumberField({
       ))}
     </Row>
   );
-  if (bare) return boxes;
+  if (bare)
+    return (
+      <>
+        {boxes}
+        <ErrorText message={problem && message} />
+      </>
+    );
   return (
     <Field label={label} hint={hint} error={message}>
       {boxes}

@@ -41,7 +41,13 @@ export function GoalScreen(): ReactNode {
   return (
     <Screen
       header={<SelectionHeader title={t('goal')} />}
-      footer={<Button grow label={t('editGoal')} onPress={() => setIsEditing(true)} />}
+      footer={
+        <Button
+          grow
+          label={t(profile.goalWeightKg ? 'editGoal' : 'setGoal')}
+          onPress={() => setIsEditing(true)}
+        />
+      }
     >
       <GoalPlanCards profile={profile} day={day} />
       {isEditing && <GoalSheet profile={profile} onClose={() => setIsEditing(false)} />}
