@@ -6,12 +6,12 @@ import {
   type Query,
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { ApiError, PendingChangesError, TransportError, type Store, type Topic } from '../data';
+import { isRequestError, PendingChangesError, type Store, type Topic } from '../data';
 import type { Ports } from '../ports';
 import { showFailureToast } from '../ui';
 
 function isExpectedError(error: Error): boolean {
-  return [ApiError, TransportError, PendingChangesError].some((type) => error instanceof type);
+  return isRequestError(error) || error instanceof PendingChangesError;
 }
 
 export function createQueryClient({ monitoring, network }: Ports): QueryClient {

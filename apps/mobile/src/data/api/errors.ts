@@ -18,3 +18,8 @@ export class TransportError extends Error {
 export function isApiError(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
 }
+
+/** A failed request is an expected outcome, and no fault in the app. */
+export function isRequestError(error: unknown): boolean {
+  return error instanceof ApiError || error instanceof TransportError;
+}

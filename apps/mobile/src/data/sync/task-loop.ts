@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { ApiError, TransportError } from '../api/errors';
+import { isRequestError } from '../api/errors';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
@@ -26,7 +26,7 @@ function getRetryDelayMs(failureCount: number): number {
 }
 
 function isFault(error: unknown): boolean {
-  return error !== null && !(error instanceof ApiError || error instanceof TransportError);
+  return error !== null && !isRequestError(error);
 }
 
 /** Runs `task` every `intervalMs` and on demand, never concurrently, with backoff on failure. */

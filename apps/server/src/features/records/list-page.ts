@@ -1,12 +1,18 @@
 import { getEntityDefinition, type EntityKind } from '@bht/domain/entities';
-import { decodeEntity } from '@bht/domain/sync';
+import { decodeEntity, type RecordData } from '@bht/domain/sync';
 import { idSchema } from '@bht/domain/validation';
-import { sql, type NotNull } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { AccountScope } from '../../database/account-scope';
 import { presentEntities } from './present-entities';
 import type { Fields } from './representation';
 import { selectRows } from './select-entities';
+
+const MAX_PAGE_BYTES = 8 * 1024 * 1024;
+/** Null for each row that starts beyond `MAX_PAGE_BYTES`. */
+const DATA_WITHIN_PAGE = sql<RecordData | null>`case
+  when sum(octet_length(data::text)) over (order by day, id rows between unbounded preceding and 1 preceding) > ${MAX_PAGE_BYTES}
+  then null else data end`;
 
 export const listQuerySchema = z.object({
   profileId: idSchema.optional(),
@@ -35,15 +41,16 @@ export async function selectListPage(
     );
   }
   const rows = await query
-    .select(['id', 'day', 'data'])
-    .$narrowType<{ data: NotNull }>()
+    .select(['id', 'day', DATA_WITHIN_PAGE.as('data')])
     .orderBy('day')
     .orderBy('id')
     .limit(limit + 1)
     .execute();
 
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  const entities = rows.slice(0, limit).map(({ id, data }) => decodeEntity(kind, id, data));
+  const entities = rows
+    .slice(0, limit)
+    .flatMap(({ id, data }) => (data ? decodeEntity(kind, id, data) : []));
+  const lastRow = rows.length > entities.length ? rows[entities.length - 1] : undefined;
   return {
     items: await presentEntities(scope, kind, entities),
     next: lastRow ? `${lastRow.day ?? ''}_${lastRow.id}` : null,

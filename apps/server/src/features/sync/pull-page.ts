@@ -3,8 +3,12 @@ import { sql } from 'kysely';
 import type { AccountScope } from '../../database/account-scope';
 import { findCheckpoint } from './checkpoints';
 
-// Far above the largest record, so that every page makes progress.
-const MAX_PAGE_BYTES = 1024 * 1024;
+const MAX_PAGE_BYTES = 2 * 1024 * 1024;
+// Excludes the row itself, so that a page always holds its first record, however large.
+const PRECEDING_BYTES = sql<
+  number | null
+>`sum(coalesce(octet_length(data::text), 0) + octet_length(stamps::text))
+  over (order by version rows between unbounded preceding and 1 preceding)`;
 
 /** Returns a `PullResponse` as JSON text. PostgreSQL builds it, so no record is parsed here. */
 export async function selectPullPage(scope: AccountScope, since: number): Promise<string> {
@@ -12,9 +16,7 @@ export async function selectPullPage(scope: AccountScope, since: number): Promis
   const page = scope.transaction
     .selectFrom('records')
     .selectAll()
-    .select(
-      sql<number>`sum(octet_length(data::text)) over (order by version)`.as('cumulative_bytes'),
-    )
+    .select(PRECEDING_BYTES.as('preceding_bytes'))
     .where('account_id', '=', scope.accountId)
     // The literal lets a prepared statement use the partial index.
     .where(sql<boolean>`version > 0`)
@@ -25,7 +27,7 @@ export async function selectPullPage(scope: AccountScope, since: number): Promis
     .limit(MAX_PULL_RECORDS);
   const { body } = await scope.transaction
     .selectFrom(page.as('page'))
-    .where(sql<boolean>`coalesce(cumulative_bytes, 0) <= ${MAX_PAGE_BYTES}`)
+    .where(sql<boolean>`coalesce(preceding_bytes, 0) <= ${MAX_PAGE_BYTES}`)
     .select(
       sql<string>`json_build_object(
         'checkpoint', ${checkpoint}::text,

@@ -2,15 +2,19 @@ import {
   createCascadeTombstone,
   getOwnerProfileId,
   listMediaIds,
+  MAX_RECORD_LENGTH,
   mergeRecords,
   serializeRecordKey,
   type SyncRecord,
 } from '@bht/domain/sync';
 import { difference, isEqual, uniq } from 'es-toolkit';
 import type { LockedAccountScope } from '../../database/account-scope';
+import { ApiError } from '../../http/api-error';
 import { scheduleReferenceCheck } from '../media/media-table';
 import { archiveProfilesOverLimit } from './profile-limit';
 import { selectProfileRecords, selectRecords, upsertRecords } from './record-table';
+
+const MAX_MERGED_LENGTH = 2 * MAX_RECORD_LENGTH;
 
 type RecordMap = Map<string, SyncRecord>;
 
@@ -26,12 +30,20 @@ function containsEqualRecord(records: RecordMap, record: SyncRecord): boolean {
   return isEqual(record, records.get(serializeRecordKey(record)));
 }
 
+/** Each push can add fields to a record, so the limit on one pushed record does not bound the result. */
+function mergeWithinLimit(current: SyncRecord, incoming: SyncRecord): SyncRecord {
+  const merged = mergeRecords(current, incoming);
+  if (JSON.stringify(merged).length <= MAX_MERGED_LENGTH) return merged;
+  const message = `${serializeRecordKey(merged)}: Expected at most ${MAX_MERGED_LENGTH} characters of JSON after merging`;
+  throw new ApiError(413, 'record_too_large', message);
+}
+
 function mergeIncoming(stored: RecordMap, incoming: SyncRecord[]): RecordMap {
   const merged: RecordMap = new Map();
   for (const record of incoming) {
     const key = serializeRecordKey(record);
     const current = merged.get(key) ?? stored.get(key);
-    merged.set(key, current ? mergeRecords(current, record) : record);
+    merged.set(key, current ? mergeWithinLimit(current, record) : record);
   }
   return merged;
 }
