@@ -32,16 +32,16 @@ export async function selectListPage(
   kind: EntityKind,
   { limit, cursor, ...filter }: z.infer<typeof listQuerySchema>,
 ): Promise<{ items: Fields[]; next: string | null }> {
+  const isDated = getEntityDefinition(kind).timeField !== undefined;
   let query = selectRows(scope, kind, filter);
   if (cursor) {
     const [day, id] = cursor.split('_');
-    const isDated = getEntityDefinition(kind).timeField !== undefined;
     query = query.where(
       isDated ? sql<boolean>`(day, id) > (${day}, ${id})` : sql<boolean>`id > ${id}`,
     );
   }
   const rows = await query
-    .select(['id', 'day', DATA_WITHIN_PAGE.as('data')])
+    .select(['id', DATA_WITHIN_PAGE.as('data')])
     .orderBy('day')
     .orderBy('id')
     .limit(limit + 1)
@@ -50,9 +50,8 @@ export async function selectListPage(
   const entities = rows
     .slice(0, limit)
     .flatMap(({ id, data }) => (data ? decodeEntity(kind, id, data) : []));
-  const lastRow = rows.length > entities.length ? rows[entities.length - 1] : undefined;
-  return {
-    items: await presentEntities(scope, kind, entities),
-    next: lastRow ? `${lastRow.day ?? ''}_${lastRow.id}` : null,
-  };
+  const items = await presentEntities(scope, kind, entities);
+  if (items.length === rows.length) return { items, next: null };
+  const last = items.at(-1) as { id: string; day: string };
+  return { items, next: `${isDated ? last.day : ''}_${last.id}` };
 }
