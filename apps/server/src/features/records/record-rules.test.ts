@@ -123,3 +123,26 @@ test('an exercise entry takes the weight of the latest instant, whatever its UTC
   });
   expect(body.bodyWeightKg).toBe(71);
 });
+
+/** A reading with a value that a scale computed for `profileId`, moved to another profile. */
+async function createMovedReading() {
+  const { api, profileId, responses } = await createAccount(2);
+  const {
+    body: { id },
+  } = await api.post(
+    '/body-records',
+    buildBodyRecord(profileId, { metricsProfileId: profileId, metrics: { bodyFatPct: 24 } }),
+  );
+  const moveReading = async (targetId) =>
+    (await api.patch(`/body-records/${id}`, { profileId: targetId })).body;
+  return { profileId, moveReading, moved: await moveReading(responses[1].body.id) };
+}
+
+test('moving a reading withholds what the scale computed for its former owner', async () => {
+  expect((await createMovedReading()).moved.metrics).toEqual({});
+});
+
+test('moving a reading back restores what the scale computed', async () => {
+  const { profileId, moveReading } = await createMovedReading();
+  expect((await moveReading(profileId)).metrics).toEqual({ bodyFatPct: 24 });
+});

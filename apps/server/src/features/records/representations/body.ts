@@ -1,4 +1,4 @@
-import { computeAbdominalRate, getRateGirths } from '@bht/domain/body';
+import { computeAbdominalRate, getRateGirths, partitionMetrics } from '@bht/domain/body';
 import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Representations } from '../representation';
@@ -7,6 +7,11 @@ import { selectEntities } from '../select-entities';
 export const BODY_REPRESENTATIONS: Representations = {
   bodyRecord: {
     defaults: { source: 'manual', syncedToHealth: false },
+    async prepareWrite(_scope, fields, current) {
+      const { profileId } = fields;
+      const isMove = current && typeof profileId === 'string' && profileId !== current.profileId;
+      return isMove ? { ...partitionMetrics({ ...current, profileId }), ...fields } : fields;
+    },
     listReferences: ({ deviceId }) =>
       deviceId ? [{ field: 'deviceId', kind: 'device', id: deviceId }] : [],
   },
