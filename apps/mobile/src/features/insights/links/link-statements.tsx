@@ -7,7 +7,7 @@ import { useToday } from '../../../data';
 import { Column, formatShortDay, Row, Stat, Text, ToneContext } from '../../../ui';
 import { getSeriesUnit, SERIES_STYLES } from '../series-display';
 import { t } from '../strings';
-import type { LinkReport } from './link-report';
+import type { LinkReport } from './use-link-report';
 
 const OUTCOME_SERIES = {
   moodScore: 'moodScore',

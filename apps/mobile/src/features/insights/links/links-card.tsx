@@ -8,8 +8,8 @@ import { useUnits } from '../../profiles';
 import { useDailyRecords } from '../queries';
 import { t } from '../strings';
 import { AlignedStrips } from './aligned-strips';
-import { useLinkReport } from './link-report';
 import { FindingStatement, WaitingStatement } from './link-statements';
+import { useLinkReport } from './use-link-report';
 
 function LeadingStatement({ profile, day }: HomeCardProps): ReactNode {
   const units = useUnits(profile);

@@ -14,8 +14,8 @@ import { useSelection, useUnits } from '../../profiles';
 import { useDailyRecords } from '../queries';
 import { t } from '../strings';
 import { AlignedStrips } from './aligned-strips';
-import { useLinkReport } from './link-report';
 import { FindingStatement, WaitingStatement } from './link-statements';
+import { useLinkReport } from './use-link-report';
 
 const RANGE_OPTIONS = [7, 28, 90].map((count) => ({
   value: count,
