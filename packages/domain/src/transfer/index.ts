@@ -10,4 +10,3 @@ export * from './import/read-rows';
 export { findMoodLevel, MOOD_LEVELS, type MoodMeaning } from './plan/mood-meanings';
 export type { DatedRecord, PlanContext, PlannedRecord } from './plan/plan-builder';
 export * from './plan/plan-import';
-export * from './time-slicing';

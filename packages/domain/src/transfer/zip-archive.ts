@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { unzipSync, type UnzipFileFilter, type Unzipped } from 'fflate';
+import { yieldIfDue } from '../scheduling';
 import { BYTES_PER_MB, FileRefusedError, MAX_UNPACKED_BYTES, MAX_ZIP_BYTES } from './file-refusal';
-import { yieldIfDue } from './time-slicing';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const BYTES_PER_EXTRACTION = BYTES_PER_MB;

@@ -1,7 +1,7 @@
 import type { PushResponse, SyncPosition } from '@bht/domain/sync';
-import { gzipSync, strToU8 } from 'fflate';
 import type { AccountClient } from '../api/account-client';
 import type { Store } from '../store/store';
+import { gzipText } from './gzip-text';
 import { acknowledgeBatch, selectOutboxBatch, type OutboxEntry } from './outbox';
 import { SYNC_STATE, toSearchParams } from './sync-state';
 
@@ -14,7 +14,7 @@ async function prepareBatch(store: Store, inFlight: OutboxEntry[]): Promise<Batc
   const entries = await selectOutboxBatch(store, inFlight);
   if (entries.length === 0) return undefined;
   const text = `{"records":[${entries.map(({ json }) => json).join()}]}`;
-  return { entries, body: gzipSync(strToU8(text), { level: 3 }) };
+  return { entries, body: await gzipText(text) };
 }
 
 function sendBatch(

@@ -1,4 +1,4 @@
-import type { ProgressListener } from '@bht/domain/transfer';
+import type { ProgressListener } from '@bht/domain/scheduling';
 import { round } from 'es-toolkit/math';
 import { useState } from 'react';
 

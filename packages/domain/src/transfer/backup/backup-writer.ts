@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { EntityKind } from '../../entities';
+import { forEachSliced } from '../../scheduling';
 import type { Timestamp } from '../../time';
-import { forEachSliced } from '../time-slicing';
 import { BACKUP_FORMAT, BACKUP_VERSION, MANIFEST_PATH, type BackupManifest } from './backup-format';
 
 /** Builds a backup file by file, so that the caller can yield between files. */

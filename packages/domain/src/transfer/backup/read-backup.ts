@@ -2,10 +2,10 @@ import crc32 from 'crc/calculators/crc32';
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 import { getEntityDefinition, isEntityKind } from '../../entities';
+import { forEachSliced } from '../../scheduling';
 import { idSchema } from '../../validation';
 import { FileRefusedError } from '../file-refusal';
 import type { PlannedRecord } from '../plan/plan-builder';
-import { forEachSliced } from '../time-slicing';
 import { forEachZipFile, isZip, listZipEntries, type ZipEntry } from '../zip-archive';
 import {
   BACKUP_VERSION,

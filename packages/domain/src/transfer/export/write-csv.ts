@@ -6,9 +6,9 @@ import { getItemTotals, type Meal } from '../../diet';
 import { getEntityDefinition, type Entity, type EntityKind } from '../../entities';
 import { sumEntries, type ExerciseEntry } from '../../exercise';
 import { habitSchema, type Habit } from '../../habits';
+import { forEachSliced } from '../../scheduling';
 import { getCollectionFields, type RecordData } from '../../sync';
 import { getWallTime, type Timestamp } from '../../time';
-import { forEachSliced } from '../time-slicing';
 import { encodeCells, type Cell } from './field-cells';
 import { escapeText } from './spreadsheet-text';
 

@@ -1,8 +1,8 @@
 import { union, unionBy } from 'es-toolkit/array';
+import { forEachSliced } from '../../scheduling';
 import { getDay, type Day } from '../../time';
 import { findColumn, type RowMapper, type TableFormat } from '../formats/table-format';
 import { createPickedFormat } from '../formats/weight-table';
-import { forEachSliced } from '../time-slicing';
 import { applyHeadingOverrides } from './detect-format';
 import {
   createNotice,

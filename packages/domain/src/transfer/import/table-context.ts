@@ -1,9 +1,9 @@
 import { memoize } from 'es-toolkit/function';
+import { forEachSliced } from '../../scheduling';
 import { findColumn, type TableFormat } from '../formats/table-format';
 import { detectDateOrder, type DateOrder } from '../readers/read-date';
 import type { Column } from '../readers/read-heading';
 import { detectDecimalMark, isMissing } from '../readers/read-number';
-import { forEachSliced } from '../time-slicing';
 import type { SourceTable } from './open-import';
 import {
   PRESELECTED_ANSWERS,

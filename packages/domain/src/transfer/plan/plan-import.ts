@@ -1,5 +1,5 @@
+import { forEachSliced } from '../../scheduling';
 import type { ImportRow } from '../import/import-row';
-import { forEachSliced } from '../time-slicing';
 import { PlanBuilder, type ImportPlan, type PlanContext } from './plan-builder';
 import { planMeals } from './plan-meals';
 import { planOwnRecords } from './plan-own-records';

@@ -10,9 +10,9 @@ import {
   type MealItem,
   type MealSlot,
 } from '../../diet';
+import { groupBySliced, yieldIfDue } from '../../scheduling';
 import { toEpochMs } from '../../time';
 import type { RowOf } from '../import/import-row';
-import { groupBySliced, yieldIfDue } from '../time-slicing';
 import type { PlanBuilder } from './plan-builder';
 
 type FoodRow = RowOf<'food'>;

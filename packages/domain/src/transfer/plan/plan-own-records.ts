@@ -1,10 +1,10 @@
 import { uniqBy } from 'es-toolkit/array';
 import { getHabitCheckId, type Habit } from '../../habits';
 import { isSameName } from '../../profiles';
+import { forEachSliced, groupBySliced } from '../../scheduling';
 import { getCollectionFields, type RecordData } from '../../sync';
 import { idSchema } from '../../validation';
 import type { RowOf } from '../import/import-row';
-import { forEachSliced, groupBySliced } from '../time-slicing';
 import type { PlanBuilder, PlannedRecord } from './plan-builder';
 
 type EntityRow = RowOf<'entity'>;

@@ -15,9 +15,9 @@ import {
   type ExerciseDef,
   type ExerciseSet,
 } from '../../exercise';
+import { groupBySliced, yieldIfDue } from '../../scheduling';
 import { getUtcOffset } from '../../time';
 import type { RowOf } from '../import/import-row';
-import { groupBySliced, yieldIfDue } from '../time-slicing';
 import type { PlanBuilder } from './plan-builder';
 
 type SetRow = RowOf<'set'>;

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
+import { yieldIfDue } from '../../scheduling';
 import { FileRefusedError } from '../file-refusal';
-import { yieldIfDue } from '../time-slicing';
 
 const CHUNK_SIZE = 64 * 1024;
 const SAMPLE_ROW_COUNT = 60;

@@ -1,11 +1,7 @@
 import { getEntityDefinition } from '@bht/domain/entities';
 import { isSameName, type Profile } from '@bht/domain/profiles';
-import {
-  forEachSliced,
-  type Backup,
-  type PlannedRecord,
-  type ProgressListener,
-} from '@bht/domain/transfer';
+import { forEachSliced, type ProgressListener } from '@bht/domain/scheduling';
+import { type Backup, type PlannedRecord } from '@bht/domain/transfer';
 import type { Services, StoreReader, StoreWriter } from '../../../data';
 import { toSqlList } from '../../../data/database/record-table';
 import { savePhoto } from '../../../data/photos/local-photos';

@@ -1,12 +1,8 @@
 import { ENTITY_KINDS, getEntityDefinition } from '@bht/domain/entities';
+import { yieldIfDue, type ProgressListener } from '@bht/domain/scheduling';
 import type { RecordData } from '@bht/domain/sync';
 import { createTimestamp, getDay } from '@bht/domain/time';
-import {
-  BackupWriter,
-  MAX_ZIP_BYTES,
-  yieldIfDue,
-  type ProgressListener,
-} from '@bht/domain/transfer';
+import { BackupWriter, MAX_ZIP_BYTES } from '@bht/domain/transfer';
 import type { Services } from '../../../data';
 import { ApiError, TransportError } from '../../../data/api/errors';
 import { loadPhoto } from '../../../data/photos/local-photos';

@@ -1,13 +1,7 @@
 import { isEntityKind, type Entity } from '@bht/domain/entities';
+import { groupBySliced, yieldIfDue, type ProgressListener } from '@bht/domain/scheduling';
 import { createTimestamp } from '@bht/domain/time';
-import {
-  FILE_NAME_LENGTH,
-  groupBySliced,
-  IMPORT_PAGE_SIZE,
-  yieldIfDue,
-  type PlannedRecord,
-  type ProgressListener,
-} from '@bht/domain/transfer';
+import { FILE_NAME_LENGTH, IMPORT_PAGE_SIZE, type PlannedRecord } from '@bht/domain/transfer';
 import { chunk, partition } from 'es-toolkit/array';
 import type { Services, StoreWriter } from '../../../data';
 import { insertAbsentRecords } from '../storage/insert-records';

@@ -1,5 +1,6 @@
 import { isSameName, type Profile } from '@bht/domain/profiles';
-import { groupBySliced, type ImportRow } from '@bht/domain/transfer';
+import { groupBySliced } from '@bht/domain/scheduling';
+import { type ImportRow } from '@bht/domain/transfer';
 import type { StoreReader } from '../../../data';
 
 const PET_ROW_TYPES = ['body', 'girths', 'bodyRecord', 'measureRecord'];

@@ -1,9 +1,8 @@
 import type { EntityKind } from '@bht/domain/entities';
+import { forEachSliced, groupBySliced } from '@bht/domain/scheduling';
 import { getLocalDay, type Day, type DayRange } from '@bht/domain/time';
 import {
   findMoodLevel,
-  forEachSliced,
-  groupBySliced,
   planImport,
   readRows,
   type Answers,

@@ -1,10 +1,6 @@
 import type { EntityInput, EntityKind } from '@bht/domain/entities';
-import {
-  groupBySliced,
-  yieldIfDue,
-  type PlannedRecord,
-  type ProgressListener,
-} from '@bht/domain/transfer';
+import { groupBySliced, yieldIfDue, type ProgressListener } from '@bht/domain/scheduling';
+import { type PlannedRecord } from '@bht/domain/transfer';
 import { chunk } from 'es-toolkit/array';
 import type { StoreReader, StoreWriter } from '../../../data';
 import { PAGE_SIZE } from './read-pages';

@@ -1,5 +1,5 @@
 import type { Entity, EntityKind } from '@bht/domain/entities';
-import { yieldIfDue } from '@bht/domain/transfer';
+import { yieldIfDue } from '@bht/domain/scheduling';
 import { chunk } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import type { StoreReader } from '../../../data';
