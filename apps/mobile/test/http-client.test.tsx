@@ -21,6 +21,7 @@ async function createRecordingPhone(ports) {
         cursor: 0,
         latestVersion: 0,
         rejections: [],
+        missingMediaIds: [],
         records: [],
       }),
     );
@@ -60,10 +61,13 @@ test("an upload sends the file's bytes as a multipart part", async () => {
     type: 'image/jpeg',
     bytes: async () => Uint8Array.of(74, 80, 71),
   };
-  await phone.store.db.insertInto('photos').values({ id: 'photo', status: 'pending' }).execute();
+  const avatarId = phone.generateId();
+  await phone.store.write((writer) => writer.create('profile', buildProfile({ avatarId })));
+  await phone.sync();
+  await phone.store.db.insertInto('photos').values({ id: avatarId, status: 'pending' }).execute();
   await uploadPhotos(phone.store, phone.session.getApi(), { open: async () => file });
 
-  expect(strFromU8(requests[0].body)).toMatch(
+  expect(strFromU8(requests.at(-1).body)).toMatch(
     /name="file"; filename="photo.jpg"\r\ncontent-type: image\/jpeg\r\n\r\nJPG\r\n/,
   );
 });
