@@ -1,4 +1,6 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
+import { clamp } from 'es-toolkit';
 import { getChromiumLaunchOptions } from './test/support/chromium';
 
 export default defineConfig({
@@ -6,7 +8,7 @@ export default defineConfig({
   globalSetup: './test/e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: clamp(availableParallelism() - 1, 2, 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
