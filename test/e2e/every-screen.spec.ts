@@ -6,6 +6,8 @@ import { findAxeViolations } from './support/axe-violations';
 import { expect, test } from './support/fixtures';
 import { findLayoutFaults } from './support/layout-faults';
 
+// A fixed wall time, because the sample family's records depend on the day and the hour.
+const NOW_MS = new Date('2026-05-15T21:30').getTime();
 const TAB_NAMES = ['Records', 'Habits', 'Discover', 'My', 'Home'];
 const HOME_SHEET_BUTTONS = ['Maya: switch profile', 'Pick a day', 'Add weight'];
 const DISPLAYS = [
@@ -28,14 +30,16 @@ for (const { colorScheme, textPercent, ...viewport } of DISPLAYS) {
       seed: 1,
       profileCount: 4,
       yearCount: 0.3,
-      nowMs: Date.now(),
+      nowMs: NOW_MS,
     });
     await account.seedRecords(addTourRecords);
     const paramsByRoute = await loadScreenParams(account.store.list, {
       profileId: profile.id,
-      day: getLocalDay(Date.now()),
+      day: getLocalDay(NOW_MS),
     });
     const phone = await openHome({ colorScheme });
+    await phone.page.clock.setSystemTime(NOW_MS);
+    await expect(phone.findText('Today, Fri 15 May')).toBeVisible();
     if (textPercent === 200) await phone.setPanelSwitch('Text at 200 %', true);
     if (viewport.width > 1000) await phone.switchToTablet();
     await phone.page.setViewportSize(viewport);

@@ -38,7 +38,7 @@ export function MoodCard({ profile, day }: HomeCardProps): ReactNode {
           {formatEmojis(tags.slice(0, EMOJI_COUNT))}
         </Text>
       </Row>
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color="muted" numberOfLines={2}>
         {formatTags(tags)}
       </Text>
       <View style={{ marginTop: 'auto' }}>
